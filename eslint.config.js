@@ -1,0 +1,71 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+// The folders of src/, lowest first. Each may import only those before it.
+const LAYERS = [
+  "text",
+  "time",
+  "ui",
+  "storage",
+  "sky",
+  "tides",
+  "chart",
+  "preferences",
+  "tier",
+  "ports",
+  "stations",
+  "notes",
+  "level",
+  "forecast",
+  "home",
+  "editor",
+  "pro",
+  "backup",
+  "disclaimer",
+  "settings",
+  "shell",
+  "app",
+];
+
+const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(index + 1).map((higher) => `src/${higher}`),
+  message: "Imports run one way: see LAYERS in eslint.config.js.",
+}));
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "android", "ios", "coverage", "test-results"]),
+  expo,
+  {
+    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
+  },
+  {
+    files: ["src/**", "index.tsx"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: ["src", "index.tsx"],
+              from: ["dev", "test", "e2e", "scripts"],
+              message: "Stand-ins are handed in by the dev entry.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/tides/engine/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "^(?!\\./)", message: "The engine imports only its own files." }] },
+      ],
+    },
+  },
+]);
