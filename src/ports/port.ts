@@ -1,0 +1,32 @@
+import type { Harmonics } from "@/tides/engine";
+import type { PortClock } from "@/time/portTime";
+
+/** What the editor sets. */
+export type PortFields = Harmonics & PortClock & { name: string; lat: number; lon: number };
+
+export type Port = PortFields & {
+  id: string;
+  isBundled: boolean;
+  /** False while the constants are sample data, as bundled or as in the catalogue. */
+  isCalibrated: boolean;
+  /** Names a bundled port across installs, where its id differs. */
+  seedKey: string | null;
+  sortOrder: number;
+  /** What heights are measured from, such as "MLLW". */
+  datum: string | null;
+  /** The station that the constants came from, for its credit. */
+  stationId: string | null;
+  /** The water level that the user plans around, in metres above the datum. */
+  markHeight: number | null;
+  createdAt: string;
+  updatedAt: string;
+};
+
+/** A tide gauge's published constants, ready to become a port. */
+export type Station = PortFields & {
+  stationId: string;
+  /** Empty where the source names none. */
+  region: string;
+  country: string;
+  datum: string;
+};

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { numberRule, rangeRule, textRule } from "@/text/fieldRules";
+import { CONSTITUENT_NAMES, type Constituent } from "@/tides/engine";
+
+export const NAME_LIMIT = 40;
+
+/** How far from the datum Z0 and a water level may lie, in metres. */
+export const HEIGHT_LIMIT = 100;
+
+const AMPLITUDE_LIMIT = 20;
+
+// Checked by shape: a backup may name a zone that this phone doesn't know.
+const ZONE_NAME = /^[A-Za-z][\w+\-/]{0,63}$/;
+
+export const portRules = {
+  name: textRule("Name", NAME_LIMIT),
+  lat: rangeRule("Latitude", -90, 90),
+  lon: rangeRule("Longitude", -180, 180),
+  tzOffsetMin: rangeRule("Offset", -720, 840, "minutes").int(
+    "Offset must be a whole number of minutes",
+  ),
+  timeZone: z
+    .string("Time zone must be text")
+    .regex(ZONE_NAME, "Time zone must be a name such as Europe/London")
+    .nullable(),
+  z0: rangeRule("Z0", -HEIGHT_LIMIT, HEIGHT_LIMIT, "m"),
+  markHeight: rangeRule("Water level", -HEIGHT_LIMIT, HEIGHT_LIMIT, "m"),
+};
+
+export const constituentRules = {
+  name: z.enum(CONSTITUENT_NAMES, `Constituent must be one of ${CONSTITUENT_NAMES.join(", ")}`),
+  amplitude: numberRule("Amplitude")
+    .min(0, "Amplitude must be 0 or more")
+    .max(AMPLITUDE_LIMIT, `Amplitude must be ${AMPLITUDE_LIMIT} m or less`),
+  phaseDeg: numberRule("Phase")
+    .min(0, "Phase must be 0 or more")
+    .lt(360, "Phase must be below 360. For 360, enter 0"),
+};
+
+/** A list in which no constituent appears twice. It may be empty. */
+export function constituentListRule<Input>(row: z.ZodType<Constituent, Input>) {
+  return z.array(row, "Constituents must be a list").superRefine((rows, context) => {
+    const seen = new Set<string>();
+    rows.forEach(({ name }, index) => {
+      const message = `${name} is listed twice`;
+      if (seen.has(name)) context.addIssue({ code: "custom", message, path: [index, "name"] });
+      seen.add(name);
+    });
+  });
+}
+
+export const portFieldsSchema = z.object({
+  name: portRules.name,
+  lat: portRules.lat,
+  lon: portRules.lon,
+  tzOffsetMin: portRules.tzOffsetMin,
+  timeZone: portRules.timeZone,
+  z0: portRules.z0,
+  constituents: constituentListRule(z.object(constituentRules)),
+});

@@ -1,0 +1,57 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { lightFormat } from "date-fns/lightFormat";
+import { MINUS } from "@/text/numbers";
+import { DAY_MS, MINUTE_MS } from "./durations";
+import { offsetAt, toWallMs, type PortClock } from "./portTime";
+import type { Span } from "./span";
+
+export type HourStyle = "12h" | "24h";
+
+const TIME_PATTERNS = { "12h": "h:mm aaa", "24h": "HH:mm" };
+const HOUR_PATTERNS = { "12h": "h aaa", "24h": "HH" };
+
+/** Rounds to the nearest minute, but never into the port's next day. */
+export function roundToMinute(clock: PortClock, timeMs: number): number {
+  const roundedMs = Math.round(timeMs / MINUTE_MS) * MINUTE_MS;
+  const dayOf = (instantMs: number) => Math.floor(toWallMs(clock, instantMs) / DAY_MS);
+  return dayOf(roundedMs) > dayOf(timeMs) ? roundedMs - MINUTE_MS : roundedMs;
+}
+
+/** "14:24" or "2:24 pm". */
+export function formatTime(clock: PortClock, timeMs: number, style: HourStyle): string {
+  return formatWall(clock, roundToMinute(clock, timeMs), TIME_PATTERNS[style]);
+}
+
+/** "15" or "3 pm". */
+export function formatHour(clock: PortClock, timeMs: number, style: HourStyle): string {
+  return formatWall(clock, timeMs, HOUR_PATTERNS[style]);
+}
+
+function formatWall(clock: PortClock, timeMs: number, pattern: string): string {
+  return lightFormat(new UTCDateMini(toWallMs(clock, timeMs)), pattern);
+}
+
+/** "UTC", "UTC−8" or "UTC+5:30". */
+export function formatOffset(offsetMin: number): string {
+  if (offsetMin === 0) return "UTC";
+  const hours = Math.floor(Math.abs(offsetMin) / 60);
+  const minutes = Math.abs(offsetMin) % 60;
+  const fraction = minutes === 0 ? "" : `:${String(minutes).padStart(2, "0")}`;
+  return `UTC${offsetMin < 0 ? MINUS : "+"}${hours}${fraction}`;
+}
+
+/** The offset in force over a span: "UTC−8", or "UTC−8, then UTC−7" when the clocks change. */
+export function formatOffsetOver(clock: PortClock, { fromMs, toMs }: Span): string {
+  const first = formatOffset(offsetAt(clock, fromMs));
+  const last = formatOffset(offsetAt(clock, toMs - 1));
+  return first === last ? first : `${first}, then ${last}`;
+}
+
+/** "42 min", "3 h" or "3 h 42 min". */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
