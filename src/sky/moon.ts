@@ -1,0 +1,42 @@
+import { DAY_MS } from "@/time/durations";
+
+const SYNODIC_MONTH_DAYS = 29.530589;
+const WAXING_DAYS = 14.765;
+const NEW_MOON_JULIAN_DATE = 2451550.1;
+const UNIX_EPOCH_JULIAN_DATE = 2440587.5;
+
+const PHASE_NAMES = [
+  "New",
+  "Waxing crescent",
+  "First quarter",
+  "Waxing gibbous",
+  "Full",
+  "Waning gibbous",
+  "Last quarter",
+  "Waning crescent",
+] as const;
+
+export type MoonState = {
+  ageDays: number;
+  /** The lit share of the disc, from 0 to 1. */
+  illumination: number;
+  waxing: boolean;
+  phaseName: (typeof PHASE_NAMES)[number];
+};
+
+/** The mean moon, which runs up to 19 hours from the true one: too rough to date a phase by. */
+export function moonAt(timeMs: number): MoonState {
+  const julianDate = timeMs / DAY_MS + UNIX_EPOCH_JULIAN_DATE;
+  const months = (julianDate - NEW_MOON_JULIAN_DATE) / SYNODIC_MONTH_DAYS;
+  const cycle = months - Math.floor(months);
+  const ageDays = cycle * SYNODIC_MONTH_DAYS;
+  // Rounding centres each band on its phase; the last half band wraps round to New.
+  const band = Math.round(cycle * PHASE_NAMES.length) % PHASE_NAMES.length;
+
+  return {
+    ageDays,
+    illumination: (1 - Math.cos(2 * Math.PI * cycle)) / 2,
+    waxing: ageDays < WAXING_DAYS,
+    phaseName: PHASE_NAMES[band]!,
+  };
+}
