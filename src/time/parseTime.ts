@@ -1,0 +1,19 @@
+const TIME = /^(\d{1,2})(?:(?: ?[:.,h] ?| )?(\d\d))? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs?))?$/;
+
+/**
+ * Minutes after midnight, from a time as tide tables print it and people type it: "14:24", "1424",
+ * "14.24", "14h24" or "2:24 pm". Anything unclear gives null, such as "14", "14.5" or "24:00".
+ */
+export function parseTimeOfDay(text: string): number | null {
+  const plain = text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
+  const [, hourText, minuteText, halfOfDay, hoursMark] = TIME.exec(plain) ?? [];
+  if (!minuteText && !halfOfDay && !hoursMark) return null;
+
+  const hour = Number(hourText);
+  const minute = Number(minuteText ?? 0);
+  if (hour > 23 || minute > 59) return null;
+  if (!halfOfDay) return hour * 60 + minute;
+
+  if (hour < 1 || hour > 12) return null;
+  return ((hour % 12) + (halfOfDay === "p" ? 12 : 0)) * 60 + minute;
+}
