@@ -26,7 +26,8 @@ const DATE_STYLES = {
   short: "EEE d MMM",
   withYear: "EEE d MMM yyyy",
   long: "EEEE d MMMM yyyy",
-  monthYear: "MMMM yyyy",
+  month: "MMM",
+  year: "yyyy",
 };
 
 export function formatDate(date: PlainDate, style: keyof typeof DATE_STYLES): string {

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import { CARD_PADDING } from "./Card";
+import { fill } from "./Flex";
+import { usePalette } from "./hooks/usePalette";
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+import { RADIUS } from "./theme";
+
+type Props = { lead: string; message: string; onPress?: () => void };
+
+/** A warning. With `onPress`, it leads to what explains or mends it. */
+export function Banner({ lead, message, onPress }: Props) {
+  const style = [styles.banner, { backgroundColor: usePalette().warningFill }];
+  const content = (
+    <>
+      <Icon name="warning" size={20} tone="warning" />
+      <Text variant="detail" tone="warning" style={fill}>
+        <Text variant="label" tone="warning">
+          {lead}
+        </Text>{" "}
+        {message}
+      </Text>
+    </>
+  );
+
+  return onPress ? (
+    <Tappable label={`${lead} ${message}`} onPress={onPress} style={style}>
+      {content}
+      <Icon name="forward" size={20} tone="warning" />
+    </Tappable>
+  ) : (
+    <View role="alert" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    borderRadius: RADIUS.card,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 12,
+  },
+});

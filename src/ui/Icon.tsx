@@ -1,0 +1,66 @@
+import { SymbolView, type AndroidSymbol, type SFSymbol } from "expo-symbols";
+import { memo } from "react";
+import { PixelRatio, Platform, StyleSheet, View } from "react-native";
+import { usePalette } from "./hooks/usePalette";
+import type { Tone } from "./theme";
+
+const SYMBOLS = {
+  add: ["plus", "add"],
+  active: ["checkmark.circle", "check_circle"],
+  back: ["chevron.left", "chevron_left"],
+  calendar: ["calendar", "calendar_month"],
+  close: ["xmark", "close"],
+  credits: ["books.vertical", "menu_book"],
+  dark: ["moon.fill", "dark_mode"],
+  daylight: ["sun.max", "light_mode"],
+  delete: ["trash", "delete"],
+  edit: ["pencil", "edit"],
+  expand: ["chevron.down", "keyboard_arrow_down"],
+  export: ["square.and.arrow.up", "upload"],
+  falling: ["arrow.down", "arrow_downward"],
+  forward: ["chevron.right", "chevron_right"],
+  import: ["square.and.arrow.down", "download"],
+  level: ["water.waves", "waves"],
+  lock: ["lock", "lock"],
+  match: ["slider.horizontal.3", "tune"],
+  narrow: ["arrow.down.and.line.horizontal.and.arrow.up", "compress"],
+  notes: ["square.and.pencil", "edit_note"],
+  paste: ["doc.on.clipboard", "content_paste"],
+  ports: ["sailboat", "anchor"],
+  privacy: ["hand.raised", "shield"],
+  pro: ["star", "star"],
+  rising: ["arrow.up", "arrow_upward"],
+  search: ["magnifyingglass", "search"],
+  settings: ["gearshape", "settings"],
+  sunrise: ["sunrise", "light_mode"],
+  sunset: ["sunset", "wb_twilight"],
+  warning: ["exclamationmark.triangle", "warning"],
+  weather: ["wind", "air"],
+  wide: ["arrow.up.and.line.horizontal.and.arrow.down", "expand"],
+} satisfies Record<string, [SFSymbol, AndroidSymbol]>;
+
+export type IconName = keyof typeof SYMBOLS;
+
+type Props = { name: IconName; size?: number; tone?: Tone };
+
+export const Icon = memo(function Icon({ name, size = 22, tone = "water" }: Props) {
+  const [ios, material] = SYMBOLS[name];
+  const box = { width: size, height: size };
+  // Android draws a symbol as text, which the system's text size would push out of its box.
+  const glyphSize = Platform.OS === "android" ? size / PixelRatio.getFontScale() : size;
+
+  return (
+    <View aria-hidden style={box}>
+      <SymbolView
+        name={{ ios, android: material, web: material }}
+        size={glyphSize}
+        tintColor={usePalette()[tone]}
+        style={[box, styles.centred]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  centred: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+import { centredText } from "./Flex";
+import { usePalette } from "./hooks/usePalette";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+import { RADIUS } from "./theme";
+
+export type ChoiceProps<Value extends string> = {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+};
+
+/** One choice among a few, all in view. */
+export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
+  const palette = usePalette();
+  const chosenStyle = { backgroundColor: palette.card, borderColor: palette.water };
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.track, { backgroundColor: palette.line }]}
+    >
+      {props.options.map(({ value, label }) => (
+        <Tappable
+          key={value}
+          role="radio"
+          label={label}
+          aria-checked={value === props.value}
+          onPress={() => props.onChange(value)}
+          style={[styles.segment, value === props.value && chosenStyle]}
+        >
+          <Text variant="label" style={centredText}>
+            {label}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", flexWrap: "wrap", padding: 2, borderRadius: RADIUS.control + 2 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+  },
+});

@@ -1,0 +1,33 @@
+import type { Ref } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type View,
+  type ViewProps,
+} from "react-native";
+import { TOUCH_SIZE } from "./theme";
+
+type Props = Omit<PressableProps, "style"> & {
+  /** What a screen reader says. No control can be written without it. */
+  label: string;
+  style?: ViewProps["style"];
+  ref?: Ref<View>;
+};
+
+/** The base of every control: labelled, thumb-sized, and dimmed while pressed. */
+export function Tappable({ label, style, role = "button", ...props }: Props) {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: "center" },
+  dimmed: { opacity: 0.55 },
+});

@@ -1,0 +1,77 @@
+import { use, useEffect, useRef, type PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePageMetrics } from "../hooks/usePageMetrics";
+import { usePalette } from "../hooks/usePalette";
+import { KeepInSightContext } from "../ScrollBody";
+import { Text } from "../Text";
+import { RADIUS } from "../theme";
+import { ErrorText } from "./ErrorText";
+
+export type FieldProps = {
+  label: string;
+  /** A fuller label for screen readers, where a form repeats the visible one. */
+  spokenLabel?: string;
+  help?: string;
+  error?: string;
+  /** In a FieldRow: the least width at the default text size, below which the field wraps. */
+  minWidth?: number;
+};
+
+type Props = PropsWithChildren<FieldProps & { isFocused?: boolean }>;
+
+/** A control with its label above, and its error and help below. */
+export function Field({ label, help, error, minWidth, isFocused, children }: Props) {
+  const { textScale } = usePageMetrics();
+  const keepInSight = use(KeepInSightContext);
+  const view = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    keepInSight(view.current);
+    return () => keepInSight(null);
+  }, [isFocused, error, keepInSight]);
+
+  const inRow = minWidth !== undefined && [styles.inRow, { flexBasis: minWidth * textScale }];
+  return (
+    <View ref={view} collapsable={false} style={[styles.field, inRow]}>
+      <Text variant="label">{label}</Text>
+      {children}
+      <ErrorText message={error} />
+      {help !== undefined && (
+        <Text variant="detail" tone="quiet">
+          {help}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function FieldRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+/** The outline that every control in a field shares. */
+export function useControlStyle({ hasError = false, isFocused = false } = {}) {
+  const palette = usePalette();
+  const restingEdge = isFocused ? palette.water : palette.fieldLine;
+  const edge = hasError ? palette.danger : restingEdge;
+  return [
+    styles.control,
+    { backgroundColor: palette.card, borderColor: edge, outlineColor: edge },
+    (isFocused || hasError) && styles.stressed,
+  ];
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 5 },
+  inRow: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+  control: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  stressed: { outlineStyle: "solid", outlineWidth: 1 },
+});

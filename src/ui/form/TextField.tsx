@@ -1,0 +1,65 @@
+import { useState, type Ref } from "react";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { usePalette } from "../hooks/usePalette";
+import { useTypeStyle } from "../Text";
+import { Field, useControlStyle, type FieldProps } from "./Field";
+
+const VERBATIM = { autoCorrect: false, autoCapitalize: "none", autoComplete: "off" } as const;
+
+const KEYBOARDS = {
+  prose: {},
+  name: { autoCorrect: false, autoCapitalize: "words" },
+  verbatim: VERBATIM,
+  // iOS's number pads have no minus or colon key. React Native lifts Android's filter on the
+  // numeric pad, so a decimal comma can be typed there.
+  number: {
+    ...VERBATIM,
+    keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "numeric" } as const),
+  },
+} satisfies Record<string, TextInputProps>;
+
+export type TextFieldProps = FieldProps &
+  Pick<TextInputProps, "autoFocus" | "multiline" | "placeholder"> & {
+    keyboard?: keyof typeof KEYBOARDS;
+  };
+
+type Props = TextFieldProps & {
+  value: string;
+  onChange: (text: string) => void;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField(props: Props) {
+  const { value, onChange, ref, keyboard, autoFocus, multiline, placeholder, ...field } = props;
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const { fontFamily, fontSize } = useTypeStyle("body");
+  const controlStyle = useControlStyle({ hasError: field.error !== undefined, isFocused });
+
+  return (
+    <Field {...field} isFocused={isFocused}>
+      <TextInput
+        {...KEYBOARDS[keyboard ?? "prose"]}
+        {...{ ref, value, autoFocus, multiline, placeholder }}
+        aria-label={field.spokenLabel ?? field.label}
+        accessibilityHint={field.error ?? field.help}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        allowFontScaling={false}
+        placeholderTextColor={palette.quiet}
+        selectionColor={palette.fieldLine}
+        cursorColor={palette.water}
+        style={[
+          controlStyle,
+          { fontFamily, fontSize, color: palette.text },
+          multiline && styles.multiline,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { height: 160, paddingVertical: 12, textAlignVertical: "top" },
+});

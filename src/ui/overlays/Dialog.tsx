@@ -1,0 +1,63 @@
+import { useEffect, type PropsWithChildren } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePalette } from "../hooks/usePalette";
+import { Text } from "../Text";
+
+export const DIALOG_PADDING = 18;
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+
+/** The system's alert ignores our palettes, so every dialog is this one. */
+export function Dialog({ title, onClose, children }: Props) {
+  const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        style={[
+          styles.scrim,
+          { backgroundColor: palette.scrim, paddingTop: top + 8, paddingBottom: bottom + 8 },
+        ]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.dialog, { backgroundColor: palette.card, borderColor: palette.line }]}
+        >
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 3 },
+  dialog: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 350,
+    borderRadius: 22,
+    borderWidth: 1,
+  },
+  content: { gap: 10, padding: DIALOG_PADDING },
+});

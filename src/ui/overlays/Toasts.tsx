@@ -1,0 +1,64 @@
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { Row, shrink } from "../Flex";
+import { usePalette } from "../hooks/usePalette";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { GUTTER, RADIUS } from "../theme";
+
+const SHOWN_MS = 4500;
+
+// Clear of a screen's footer, which holds the button that the user may want next.
+const FOOTER_CLEARANCE = 140;
+
+export function showToast(message: string, type: "success" | "error" = "success") {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({ type, text1 }: ToastConfigParams<unknown>) {
+  const palette = usePalette();
+  const tone = type === "error" ? "danger" : "water";
+
+  return (
+    <Row
+      role="alert"
+      gap={10}
+      style={[styles.toast, { backgroundColor: palette.card, borderColor: palette[tone] }]}
+    >
+      <Icon name={type === "error" ? "warning" : "active"} tone={tone} />
+      <Text variant="strong" maxScale={1.5} style={shrink}>
+        {text1}
+      </Text>
+    </Row>
+  );
+}
+
+// The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+const renderToast: ToastConfig[string] = (toast) => toast.isVisible && <ToastCard {...toast} />;
+const CONFIG = { success: renderToast, error: renderToast };
+
+export function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={bottom + FOOTER_CLEARANCE}
+      visibilityTime={SHOWN_MS}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: "92%",
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    boxShadow: "0 6px 20px #00000040",
+    pointerEvents: "none",
+  },
+});
