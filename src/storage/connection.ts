@@ -1,0 +1,15 @@
+export type SqlValue = string | number | boolean | null;
+
+/** What queries need of SQLite. Values are always bound, never written into the statement. */
+export type Sql = {
+  execAsync(statements: string): Promise<void>;
+  runAsync(statement: string, values: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(statement: string, values: SqlValue[]): Promise<Row[]>;
+};
+
+export type OpenDatabase = () => Promise<Sql & { closeAsync(): Promise<void> }>;
+
+/** A record as SQLite returns it, with 0 and 1 for its booleans. */
+export type StoredRow<Record> = {
+  [Key in keyof Record]: Record[Key] extends boolean ? number : Record[Key];
+};
