@@ -8,3 +8,8 @@ export function markEstimated(datum: string): string {
 export function isEstimated(datum: string | null): boolean {
   return datum?.endsWith(ESTIMATE_MARK) ?? false;
 }
+
+/** "above MLLW", or "above datum" for a port whose datum has no name. */
+export function aboveDatum(datum: string | null): string {
+  return `above ${datum ?? "datum"}`;
+}

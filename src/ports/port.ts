@@ -30,3 +30,8 @@ export type Station = PortFields & {
   country: string;
   datum: string;
 };
+
+export function fieldsOf(source: PortFields): PortFields {
+  const { name, lat, lon, tzOffsetMin, timeZone, z0, constituents } = source;
+  return { name, lat, lon, tzOffsetMin, timeZone, z0, constituents };
+}

@@ -1,0 +1,39 @@
+import { formatHour, formatTime, type HourStyle } from "@/time/clockText";
+import { formatDate, type PlainDate } from "@/time/plainDate";
+import { dateAt, type PortClock } from "@/time/portTime";
+import type { TideEvent, Trend } from "./engine";
+import { formatHeight, formatHeightValue, type HeightUnit } from "./heights";
+
+export const TURN_NAMES = { high: "High", low: "Low" };
+export const TREND_NAMES: Record<Trend, string> = { rising: "Rising", falling: "Falling" };
+
+/** The palette colour that goes with each turn and trend. */
+export const TIDE_TONES = { high: "water", rising: "water", low: "low", falling: "low" } as const;
+
+export type TideFormat = ReturnType<typeof createTideFormat>;
+
+export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: HourStyle) {
+  const time = (timeMs: number) => formatTime(clock, timeMs, hourStyle);
+  const height = (metres: number) => formatHeight(metres, unit);
+
+  return {
+    clock,
+    unit,
+    hourStyle,
+    time,
+    height,
+    hour: (timeMs: number) => formatHour(clock, timeMs, hourStyle),
+    heightValue: (metres: number) => formatHeightValue(metres, unit),
+
+    /** "09:53", or "Tue 09:53" when that is not on the date in view. */
+    timeSeenFrom(date: PlainDate, timeMs: number) {
+      const ownDate = dateAt(clock, timeMs);
+      if (ownDate === date) return time(timeMs);
+      return `${formatDate(ownDate, "shortWeekday")} ${time(timeMs)}`;
+    },
+
+    /** "High 1.89 m at 07:10". */
+    turn: (turn: TideEvent) =>
+      `${TURN_NAMES[turn.type]} ${height(turn.height)} at ${time(turn.timeMs)}`,
+  };
+}

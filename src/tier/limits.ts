@@ -1,0 +1,28 @@
+import { readSettings } from "@/preferences/settingsRow";
+import type { Sql } from "@/storage/connection";
+import { Refusal } from "@/text/Refusal";
+import { shiftDate, type PlainDate } from "@/time/plainDate";
+
+/** Bundled and custom ports together. */
+export const MAX_PORTS = 50;
+
+const FREE_PORTS = 2;
+const FREE_DAYS = 2;
+const PRO_DAYS = 7;
+
+export function isPortAvailable(port: { isBundled: boolean; sortOrder: number }, isPro: boolean) {
+  return isPro || (port.isBundled && port.sortOrder < FREE_PORTS);
+}
+
+/** The week from today, split into the dates that the tier shows and those that it locks. */
+export function forecastDates(today: PlainDate, isPro: boolean) {
+  const week = Array.from({ length: PRO_DAYS }, (_, index) => shiftDate(today, index));
+  const openDays = isPro ? PRO_DAYS : FREE_DAYS;
+  return { open: week.slice(0, openDays), locked: week.slice(openDays) };
+}
+
+/** Called inside a write, so that no link or editor left open can get past the tier. */
+export async function requirePro(sql: Sql) {
+  const { isPro } = await readSettings(sql);
+  if (!isPro) throw new Refusal("Changing ports needs Ebbmark Pro");
+}
