@@ -1,5 +1,9 @@
 import { writeFileSync } from "node:fs";
-import { buildCredits, buildSeeds } from "./seeds.mjs";
+import { allStations } from "@neaps/tide-database";
+import { buildCatalogue } from "./catalogue";
+import { isUsable } from "./gauges";
+import { buildCredits, buildSeeds } from "./seeds";
+import { buildZones } from "./zones";
 
 const GENERATED = "By `npm run build:stations`. Do not edit.";
 
@@ -9,4 +13,11 @@ function writeGenerated(path: string, contents: object) {
   console.log(`${path}: ${Math.ceil(Buffer.byteLength(text) / 1000)} KB`);
 }
 
-writeGenerated("src/ports/seeds.generated.json", { credits: buildCredits(), seeds: buildSeeds() });
+const gauges = allStations.filter(isUsable);
+
+writeGenerated("src/ports/seeds.generated.json", {
+  credits: buildCredits(gauges),
+  seeds: buildSeeds(gauges),
+});
+writeGenerated("src/stations/catalogue.generated.json", buildCatalogue(gauges));
+writeGenerated("src/stations/zones.generated.json", { zones: buildZones() });

@@ -1,6 +1,5 @@
-import { stations as gauges, stationsById as gaugesById } from "@neaps/tide-database";
 import type { Credit, Seed } from "@/ports/seeds";
-import { toStation } from "./gauges.mjs";
+import { toStation, type Gauge } from "./gauges";
 
 const BUNDLED = [
   ["san-francisco", "San Francisco", "California", "noaa/9414290"],
@@ -20,28 +19,26 @@ const SOURCES = {
   kartverket: { source: "Kartverket", licence: "CC BY 4.0" },
 };
 
-export function buildSeeds(): Seed[] {
+export function buildSeeds(gauges: readonly Gauge[]): Seed[] {
   return BUNDLED.map(([seedKey, name, region, stationId]) => {
-    const gauge = gaugesById.get(stationId);
-    if (!gauge) throw new Error(`The database has no station ${stationId} for ${name}`);
+    const gauge = gauges.find(({ id }) => id === stationId);
+    if (!gauge) throw new Error(`The database has no usable station ${stationId} for ${name}`);
     return { seedKey, ...toStation(gauge, { name, region, country: gauge.country }) };
   });
 }
 
-export function buildCredits(): Record<string, Credit> {
+export function buildCredits(gauges: readonly Gauge[]): Record<string, Credit> {
   return Object.fromEntries(
     Object.entries(SOURCES).map(([prefix, source]) => [
       prefix,
-      { ...source, attribution: sharedAttribution(prefix) },
+      { ...source, attribution: sharedAttribution(gauges, prefix) },
     ]),
   );
 }
 
-function sharedAttribution(prefix: string): string {
+function sharedAttribution(gauges: readonly Gauge[], prefix: string): string {
   const [attribution, ...others] = new Set(
-    gauges
-      .filter(({ id, license }) => id.startsWith(`${prefix}/`) && license.commercial_use)
-      .map((gauge) => gauge.attribution),
+    gauges.filter(({ id }) => id.startsWith(`${prefix}/`)).map((gauge) => gauge.attribution),
   );
   if (!attribution || others.length > 0) {
     throw new Error(`The ${prefix} stations don't share one attribution`);
