@@ -24,6 +24,20 @@ export async function readNote(sql: Sql, id: string): Promise<Note | undefined> 
   return note;
 }
 
+/** Every note's id, in the order that they were added. */
+export async function readNoteIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ id: string }>("SELECT id FROM notes ORDER BY rowid", []);
+  return rows.map(({ id }) => id);
+}
+
+/** Those of the notes that exist, in the order that they were added. */
+export function readNotesById(sql: Sql, ids: readonly string[]) {
+  return sql.getAllAsync<Note>(
+    `SELECT * FROM notes WHERE id IN (${ids.map(() => "?").join(", ")}) ORDER BY rowid`,
+    [...ids],
+  );
+}
+
 /** How many notes each of the dates has. Those with none are left out. */
 export async function countNotesByDate(sql: Sql, portId: string, dates: readonly PlainDate[]) {
   const rows = await sql.getAllAsync<{ forDate: PlainDate; count: number }>(

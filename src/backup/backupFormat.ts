@@ -1,0 +1,95 @@
+import { z } from "zod";
+import { noteFieldsSchema, type Note } from "@/notes/note";
+import { portFieldsSchema, portRules } from "@/ports/portRules";
+import { numberRule, textRule } from "@/text/fieldRules";
+import { HEIGHT_UNITS } from "@/tides/heights";
+import type { Appearance } from "@/ui/theme";
+
+export const BACKUP_VERSION = 1;
+
+/** What a decoder leaves in place of bytes that aren't UTF-8. An export writes it escaped. */
+export const REPLACEMENT_CHARACTER = "\ufffd";
+
+const KEY_LIMIT = 200;
+
+const APPEARANCES: { [Name in Appearance]: Name } = {
+  system: "system",
+  light: "light",
+  dark: "dark",
+  red: "red",
+};
+
+// Fields that no form shows are called by their key, which is what a reader of the file sees.
+const keyRule = (key: string) => textRule(`"${key}"`, KEY_LIMIT);
+const flagRule = (key: string) => z.boolean(`"${key}" must be true or false`);
+
+/** Any ISO 8601 instant, brought to UTC with milliseconds so that stamps compare as text. */
+const instantRule = (key: string) =>
+  z.iso
+    .datetime({
+      offset: true,
+      error: `"${key}" must be a time with its zone, such as 2027-01-18T09:30:00Z`,
+    })
+    .transform((text) => new Date(text).toISOString());
+
+// A missing timeZone, datum or stationId stays undefined, since null would mean "has none".
+export const backupPortSchema = z
+  .object(
+    {
+      ...portFieldsSchema.shape,
+      id: keyRule("id"),
+      timeZone: portRules.timeZone.optional(),
+      datum: keyRule("datum").nullish(),
+      stationId: keyRule("stationId").nullish(),
+      markHeight: portRules.markHeight.nullable().default(null),
+      isBundled: flagRule("isBundled"),
+      isCalibrated: flagRule("isCalibrated"),
+      seedKey: keyRule("seedKey").nullable().default(null),
+      sortOrder: numberRule('"sortOrder"').int('"sortOrder" must be a whole number'),
+      createdAt: instantRule("createdAt"),
+      updatedAt: instantRule("updatedAt"),
+    },
+    "Its details are missing",
+  )
+  .refine(
+    ({ isBundled, seedKey }) => isBundled === (seedKey !== null),
+    'A bundled port must have a "seedKey", and a custom port must have none',
+  );
+
+export const backupNoteSchema = z.object(
+  {
+    id: keyRule("id"),
+    portId: keyRule("portId"),
+    text: noteFieldsSchema.shape.text,
+    forDate: noteFieldsSchema.shape.forDate.default(null),
+    createdAt: instantRule("createdAt"),
+    updatedAt: instantRule("updatedAt"),
+  },
+  "Its details are missing",
+);
+
+/** The file around its ports and notes, which are checked one at a time. */
+export const envelopeSchema = z.object({
+  version: z.literal(BACKUP_VERSION, `"version" must be the number ${BACKUP_VERSION}`),
+  exportedAt: instantRule("exportedAt"),
+  ports: z.array(z.unknown(), "The list of ports is missing"),
+  notes: z.array(z.unknown(), "The list of notes is missing"),
+  settings: z.object(
+    {
+      unit: z.enum(HEIGHT_UNITS, `Unit must be ${HEIGHT_UNITS.join(" or ")}`),
+      activePortId: keyRule("activePortId").nullable().default(null),
+      appearance: z
+        .enum(APPEARANCES, `Appearance must be one of ${Object.keys(APPEARANCES).join(", ")}`)
+        .optional(),
+    },
+    "The settings are missing",
+  ),
+});
+
+export type BackupPort = z.output<typeof backupPortSchema>;
+
+/** A backup that has passed every check that needs no database. */
+export type Backup = Omit<z.output<typeof envelopeSchema>, "ports" | "notes"> & {
+  ports: BackupPort[];
+  notes: Note[];
+};
