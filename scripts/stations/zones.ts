@@ -27,7 +27,7 @@ const CURRENT_NAMES = new Map([
 const LETTERS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
 
 // A property in Node 20, and a method in later versions.
-type LocaleWithZones = Intl.Locale & { timeZones?: string[]; getTimeZones?: () => string[] };
+type LocaleWithZones = Intl.Locale & { timeZones?: string[] };
 
 /** Every country's zones, from the time zone data in Node, by city. */
 export function buildZones(): (ZoneMatch & { aliases: string })[] {

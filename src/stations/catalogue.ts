@@ -23,7 +23,7 @@ export const STATION_COUNT = rows.length;
 
 /** The best matches by name, region or country, best first. A blank query has none. */
 export function searchStations(query: string): StationMatch[] {
-  return (searchRows(query) ?? []).slice(0, MATCH_LIMIT).map((row) => {
+  return (searchRows(query, MATCH_LIMIT) ?? []).map((row) => {
     const { stationId, name, areaIndex } = readHeading(row);
     const { datum } = areas[areaIndex]!;
     return { stationId, name, place: places[areaIndex]!, datum, ...readPosition(row) };

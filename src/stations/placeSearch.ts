@@ -47,27 +47,24 @@ const OTHER_SPELLINGS = new Map([
 export function createSearch<Item>(items: readonly Item[], describe: (item: Item) => Searchable) {
   const { entries, words } = indexItems(items, describe);
 
-  function find(phrase: string): Item[][] {
+  function addMatches(phrase: string, byRank: Item[][]) {
     const query = { phrase, grades: [...new Set(phrase.split(" "))].map(words.grade) };
     const firstGrades = query.grades[0]!;
-    const byRank = Array.from({ length: Rank.Nothing }, (): Item[] => []);
     for (let position = 0; position < entries.length; position++) {
       if (firstGrades[position] === GRADE.none) continue;
       const entry = entries[position]!;
       byRank[rank(entry, position, query)]?.push(entry.item);
     }
-    return byRank;
   }
 
-  return (text: string): Item[] | null => {
+  return (text: string, limit = Infinity): Item[] | null => {
     const phrase = foldText(text);
     if (phrase === "") return null;
 
     const respelled = phrase.replace(/\S+/g, (word) => OTHER_SPELLINGS.get(word) ?? word);
-    if (respelled === phrase) return find(phrase).flat();
-
-    const others = find(respelled);
-    return [...new Set(find(phrase).flatMap((equals, index) => equals.concat(others[index]!)))];
+    const byRank = Array.from({ length: Rank.Nothing }, (): Item[] => []);
+    for (const spelling of new Set([phrase, respelled])) addMatches(spelling, byRank);
+    return [...new Set(byRank.flatMap((equals) => equals.slice(0, limit)))].slice(0, limit);
   };
 }
 
