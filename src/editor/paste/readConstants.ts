@@ -36,7 +36,7 @@ export function readConstants(text: string): ReadResult {
 /** Evens out line ends and dashes, and drops invisible marks and t_tide's stars. */
 function plainText(text: string): string {
   return text
-    .replaceAll("m²", "sq m") // Or it would become M2.
+    .replace(/m²|㎡/g, "sq m") // Or it would become M2.
     .normalize("NFKC")
     .replace(/\r\n?|[\u2028\u2029]/g, "\n")
     .replace(/[\u2010-\u2015\u2212]/g, "-")

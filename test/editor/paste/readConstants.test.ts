@@ -165,3 +165,7 @@ test("100 KB is read, and more is refused", () => {
   expect(read("M2 0.62 141.5".padEnd(100_000)).ok).toBe(true);
   expect(read("M2 0.62 141.5".padEnd(100_001)).message).toContain("over 100 KB");
 });
+
+test("more than 2,000 lines are refused", () => {
+  expect(read("x 0 0\n".repeat(2000), "M2 0.62 141.5").message).toContain("over 2,000 lines");
+});
