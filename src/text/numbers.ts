@@ -3,7 +3,8 @@ export const MINUS = "−";
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACES_BESIDE_MARKS = /\s*([+\-.])\s*/g;
-const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
+// String() gives a very small number an exponent, and a form must read back what it shows.
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/;
 
 /**
  * Reads a number as people type it: with a decimal point or comma, any kind of minus, and stray

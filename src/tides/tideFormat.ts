@@ -14,26 +14,22 @@ export type TideFormat = ReturnType<typeof createTideFormat>;
 
 export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: HourStyle) {
   const time = (timeMs: number) => formatTime(clock, timeMs, hourStyle);
+  const dayAndTime = (timeMs: number) =>
+    `${formatDate(dateAt(clock, timeMs), "shortWeekday")} ${time(timeMs)}`;
   const height = (metres: number) => formatHeight(metres, unit);
 
   return {
     clock,
     unit,
-    hourStyle,
     time,
+    dayAndTime,
     height,
     hour: (timeMs: number) => formatHour(clock, timeMs, hourStyle),
     heightValue: (metres: number) => formatHeightValue(metres, unit),
-
+    /** "High 1.89 m". */
+    turnHeight: (turn: TideEvent) => `${TURN_NAMES[turn.type]} ${height(turn.height)}`,
     /** "09:53", or "Tue 09:53" when that is not on the date in view. */
-    timeSeenFrom(date: PlainDate, timeMs: number) {
-      const ownDate = dateAt(clock, timeMs);
-      if (ownDate === date) return time(timeMs);
-      return `${formatDate(ownDate, "shortWeekday")} ${time(timeMs)}`;
-    },
-
-    /** "High 1.89 m at 07:10". */
-    turn: (turn: TideEvent) =>
-      `${TURN_NAMES[turn.type]} ${height(turn.height)} at ${time(turn.timeMs)}`,
+    timeSeenFrom: (date: PlainDate, timeMs: number) =>
+      dateAt(clock, timeMs) === date ? time(timeMs) : dayAndTime(timeMs),
   };
 }

@@ -40,3 +40,8 @@ export function nameDay(date: PlainDate, today: PlainDate): string {
   if (date === shiftDate(today, 1)) return "Tomorrow";
   return formatDate(date, "weekday");
 }
+
+/** "Tomorrow 19 Jan". */
+export function nameDayAndDate(date: PlainDate, today: PlainDate): string {
+  return `${nameDay(date, today)} ${formatDate(date, "dayMonth")}`;
+}

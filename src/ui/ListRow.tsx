@@ -8,7 +8,7 @@ import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 type Props = {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   detail?: string;
   onPress?: () => void;
@@ -17,9 +17,10 @@ type Props = {
 
 export function ListRow({ icon, title, detail, onPress, busy }: Props) {
   const palette = usePalette();
+  const hasRoomForIcon = useFits(220);
   const content = (
     <>
-      {useFits(220) && <Icon name={icon} size={24} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={24} />}
       <Column fill gap={2}>
         <Text variant="strong">{title}</Text>
         {detail !== undefined && (

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, fill, Row } from "./Flex";
-import { goBack } from "./goBack";
+import { goBack } from "./navigation";
 import { usePalette } from "./hooks/usePalette";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";

@@ -1,10 +1,11 @@
-import { createContext, useCallback, useRef, type PropsWithChildren } from "react";
+import { useCallback, useRef, type PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { fill } from "./Flex";
+import { KeepInSightContext } from "./hooks/useKeepInSight";
 import { GUTTER } from "./theme";
 
-/** Keeps a view in sight, through changes in the keyboard, until it is called again. */
-export const KeepInSightContext = createContext<(view: View | null) => void>(() => {});
+// Room kept under a field, for an error that its table row may show.
+const ROOM_BELOW = 56;
 
 /** A screen's scrolling content, inside the gutters. */
 export function ScrollBody({ children }: PropsWithChildren) {
@@ -17,10 +18,8 @@ export function ScrollBody({ children }: PropsWithChildren) {
     watched.current = view;
     if (!view || !content.current) return;
     view.measureLayout(content.current, (_left, top, _width, height) => {
-      const showsBottom = top + height + GUTTER - viewport.current.height;
+      const showsBottom = top + height + ROOM_BELOW - viewport.current.height;
       const showsTop = Math.max(top - GUTTER, 0);
-      // A field taller than the viewport is left to follow its own caret.
-      if (showsBottom > showsTop) return;
       const y = Math.min(Math.max(viewport.current.top, showsBottom), showsTop);
       if (y !== viewport.current.top) scroller.current?.scrollTo({ y, animated: false });
     });

@@ -12,21 +12,24 @@ type Props = TextProps & {
   tabular?: boolean;
   /** Limits growth with the system's text size, where the space is fixed. */
   maxScale?: number;
+  /** Inside larger text. A phone would give the whole line this text's line height. */
+  inline?: boolean;
 };
 
-export function Text({ variant = "body", tone = "text", tabular, maxScale, ...props }: Props) {
+export function Text(allProps: Props) {
+  const { variant = "body", tone = "text", tabular, maxScale, inline, ...props } = allProps;
   const color = usePalette()[tone];
-  const typeStyle = useTypeStyle(variant, maxScale);
+  const { lineHeight, ...font } = useTypeStyle(variant, maxScale);
   return (
     <NativeText
       {...props}
       allowFontScaling={false}
-      style={[typeStyle, { color }, tabular && TABULAR, props.style]}
+      style={[{ ...font, color }, !inline && { lineHeight }, tabular && TABULAR, props.style]}
     />
   );
 }
 
-export const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
+const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
 /** Text is scaled here and not by the platform, so that layouts know the size that is drawn. */
 export function useTypeStyle(variant: Variant, maxScale = TYPE[variant].maxScale) {

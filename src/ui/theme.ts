@@ -64,8 +64,7 @@ const red: Palette = {
 
 export const PALETTES = { light, dark, red };
 
-export const APPEARANCES = ["system", "light", "dark", "red"] as const;
-export type Appearance = (typeof APPEARANCES)[number];
+export type Appearance = "system" | keyof typeof PALETTES;
 
 export const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 

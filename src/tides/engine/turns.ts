@@ -12,7 +12,7 @@ export function isSlightTurn(events: readonly TideEvent[], index: number): boole
 }
 
 /** Thins a day to two highs and two lows, always keeping its highest and lowest water. */
-export function principalTurns(dayEvents: readonly TideEvent[]): TideEvent[] {
+export function principalTurns<Turn extends TideEvent>(dayEvents: readonly Turn[]): Turn[] {
   const kept = [...dayEvents];
   while (kept.length > TABLE_TURNS + 1) kept.splice(smallestSparePair(kept), 2);
   if (kept.length <= TABLE_TURNS) return kept;

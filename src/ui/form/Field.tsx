@@ -1,8 +1,8 @@
-import { use, useEffect, useRef, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
+import { useKeepInSight } from "../hooks/useKeepInSight";
 import { usePageMetrics } from "../hooks/usePageMetrics";
 import { usePalette } from "../hooks/usePalette";
-import { KeepInSightContext } from "../ScrollBody";
 import { Text } from "../Text";
 import { RADIUS } from "../theme";
 import { ErrorText } from "./ErrorText";
@@ -15,28 +15,23 @@ export type FieldProps = {
   error?: string;
   /** In a FieldRow: the least width at the default text size, below which the field wraps. */
   minWidth?: number;
+  /** In a table, which shows the label over the column and the error under the row. */
+  isCell?: boolean;
 };
 
 type Props = PropsWithChildren<FieldProps & { isFocused?: boolean }>;
 
 /** A control with its label above, and its error and help below. */
-export function Field({ label, help, error, minWidth, isFocused, children }: Props) {
+export function Field({ label, help, error, minWidth, isCell, isFocused, children }: Props) {
   const { textScale } = usePageMetrics();
-  const keepInSight = use(KeepInSightContext);
-  const view = useRef<View>(null);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    keepInSight(view.current);
-    return () => keepInSight(null);
-  }, [isFocused, error, keepInSight]);
+  const view = useKeepInSight(isFocused ?? false, error);
 
   const inRow = minWidth !== undefined && [styles.inRow, { flexBasis: minWidth * textScale }];
   return (
     <View ref={view} collapsable={false} style={[styles.field, inRow]}>
-      <Text variant="label">{label}</Text>
+      {!isCell && <Text variant="label">{label}</Text>}
       {children}
-      <ErrorText message={error} />
+      {!isCell && <ErrorText message={error} />}
       {help !== undefined && (
         <Text variant="detail" tone="quiet">
           {help}

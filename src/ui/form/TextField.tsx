@@ -10,7 +10,8 @@ const KEYBOARDS = {
   prose: {},
   name: { autoCorrect: false, autoCapitalize: "words" },
   verbatim: VERBATIM,
-  // iOS's number pads have no minus or colon key. React Native lifts Android's filter on the
+  time: { ...VERBATIM, keyboardType: Platform.select({ ios: "numbers-and-punctuation" } as const) },
+  // iOS's number pads have no minus key. React Native lifts Android's filter on the
   // numeric pad, so a decimal comma can be typed there.
   number: {
     ...VERBATIM,

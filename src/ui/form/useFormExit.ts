@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { goBack } from "../goBack";
+import { goBack } from "../navigation";
 import { useAction } from "../hooks/useAction";
 import { useConfirm } from "../overlays/questions";
 

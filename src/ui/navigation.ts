@@ -5,3 +5,7 @@ export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
+
+export function goHome() {
+  router.dismissTo("/");
+}

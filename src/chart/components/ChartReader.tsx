@@ -1,0 +1,76 @@
+import { useMemo, type PropsWithChildren } from "react";
+import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { heightOnCurve } from "@/tides/engine";
+import { HOUR_MS } from "@/time/durations";
+import { useNow } from "@/time/hooks/useClock";
+import { isWithin } from "@/time/span";
+import { useScrub } from "../hooks/useScrub";
+import type { ChartLayout, ChartSubject } from "../layout/layoutChart";
+import { ChartMarker } from "./ChartMarker";
+
+const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+type Props = Omit<ChartSubject, "level"> & {
+  layout: ChartLayout;
+  onRead?: (timeMs: number) => void;
+};
+
+/** Reads the curve: at now, under a finger, or hour by hour for a screen reader. */
+export function ChartReader(props: PropsWithChildren<Props>) {
+  const { layout, tides, extent, format, onRead, children } = props;
+  const nowMs = useNow();
+  const showsNow = isWithin(tides, nowMs);
+  const { gesture, readMs, settleAt } = useScrub(layout, tides, {
+    fades: showsNow && extent === "day",
+    onSettle: onRead,
+  });
+
+  const when = extent === "week" ? format.dayAndTime : format.time;
+  const spokenTides = useMemo(
+    () => tides.turns.map((turn) => `${format.turnHeight(turn)} at ${when(turn.timeMs)}.`),
+    [tides, format, when],
+  );
+
+  const markedMs = readMs ?? (showsNow ? nowMs : tides.fromMs);
+  const reading = `${when(markedMs)} · ${format.height(heightOnCurve(tides.curve, markedMs))}`;
+  const pointAt = (timeMs: number) => ({
+    x: layout.xAt(timeMs),
+    y: layout.yAt(heightOnCurve(tides.curve, timeMs)),
+  });
+  const hoursIn = (timeMs: number) => Math.round((timeMs - tides.fromMs) / HOUR_MS);
+  const stepAnHour = ({ nativeEvent }: AccessibilityActionEvent) => {
+    const hours = hoursIn(markedMs) + (nativeEvent.actionName === "increment" ? 1 : -1);
+    settleAt(tides.fromMs + hours * HOUR_MS);
+  };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={["Tide curve.", ...spokenTides].join(" ")}
+        aria-valuetext={reading}
+        aria-valuemin={0}
+        aria-valuemax={hoursIn(tides.toMs)}
+        aria-valuenow={hoursIn(markedMs)}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={stepAnHour}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+        {showsNow && (
+          <ChartMarker
+            testID="now-marker"
+            layout={layout}
+            {...pointAt(nowMs)}
+            text={readMs === undefined ? "Now" : undefined}
+          />
+        )}
+        {readMs !== undefined && (
+          <ChartMarker testID="reading" layout={layout} {...pointAt(readMs)} text={reading} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

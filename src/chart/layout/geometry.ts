@@ -1,0 +1,33 @@
+export type Point = { x: number; y: number };
+export type Box = { left: number; top: number; width: number; height: number };
+export type Interval = readonly [start: number, end: number];
+
+export const across = (box: Box): Interval => [box.left, box.left + box.width];
+export const down = (box: Box): Interval => [box.top, box.top + box.height];
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function meet(first: Interval, second: Interval): boolean {
+  return first[0] < second[1] && second[0] < first[1];
+}
+
+export function collide(first: Box, second: Box): boolean {
+  return meet(across(first), across(second)) && meet(down(first), down(second));
+}
+
+// Room for the curve's stroke and the dots on it.
+const CURVE_CLEARANCE = 9;
+
+/** The band of y that the curve occupies over a stretch of x, with room around it. */
+export function curveBand(points: readonly Point[], [left, right]: Interval): Interval {
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    if (x < left - CURVE_CLEARANCE / 2 || x > right + CURVE_CLEARANCE / 2) continue;
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
+  return [top - CURVE_CLEARANCE, bottom + CURVE_CLEARANCE];
+}

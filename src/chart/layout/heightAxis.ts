@@ -1,0 +1,59 @@
+import { formatDecimal } from "@/text/numbers";
+import { toMetres, type HeightUnit } from "@/tides/heights";
+import { across, clamp, collide, curveBand, down, meet, type Box } from "./geometry";
+import { EDGE_MARGIN, LINE_SPACING, measureLines, type Label } from "./label";
+import type { Plot } from "./scales";
+
+/** A level line across the chart, and its label. */
+export type HeightTick = { y: number; text: string };
+
+const STEPS = [0.01, 0.1, 1, 10, 100, 1000].flatMap((decade) => [decade, 2 * decade, 5 * decade]);
+
+/** Round heights in the user's unit, as close together as reads well. */
+export function heightTicks(plot: Omit<Plot, "xAt" | "points">, unit: HeightUnit): HeightTick[] {
+  const lineHeight = plot.fontSize * LINE_SPACING;
+  const zeroY = plot.yAt(0);
+  const pointsPerUnit = zeroY - plot.yAt(toMetres(1, unit));
+  const step = STEPS.find((size) => size * pointsPerUnit >= 2 * lineHeight) ?? Infinity;
+  const spacing = step * pointsPerUnit;
+  const decimals = Math.max(-Math.floor(Math.log10(step)), 0);
+
+  const first = Math.ceil((zeroY - plot.bottom + lineHeight / 2) / spacing);
+  const last = Math.floor((zeroY - plot.top - lineHeight / 2) / spacing);
+  return Array.from({ length: last - first + 1 }, (_, index) => ({
+    y: zeroY - (first + index) * spacing,
+    text: `${formatDecimal((first + index) * step, decimals)} ${unit}`,
+  }));
+}
+
+/** Labels go down whichever side has more room. One that is blocked there tries the other. */
+export function placeHeightLabels(ticks: HeightTick[], plot: Plot, taken: Box[]): Label[] {
+  const downSide = (x: number) => ticks.map((tick) => labelAt(x, tick, "height", plot, taken));
+  const [left, right] = [downSide(0), downSide(plot.width)];
+  const prefersLeft = left.filter(Boolean).length >= right.filter(Boolean).length;
+  const [preferred, other] = prefersLeft ? [left, right] : [right, left];
+  return preferred.flatMap((label, index) => label ?? other[index] ?? []);
+}
+
+const SEARCH_STEP = 8;
+
+/** The water level's label takes the first clear place along its line. */
+export function placeLevelLabel(tick: HeightTick, plot: Plot, taken: Box[]): Label[] {
+  for (let x = 0; x < plot.width; x += SEARCH_STEP) {
+    const label = labelAt(x, tick, "level", plot, taken);
+    if (label) return [label];
+  }
+  return [];
+}
+
+function labelAt(x: number, tick: HeightTick, kind: Label["kind"], plot: Plot, taken: Box[]) {
+  const size = measureLines([tick.text], plot.fontSize);
+  const label: Label = {
+    ...size,
+    kind,
+    left: clamp(x, EDGE_MARGIN, plot.width - EDGE_MARGIN - size.width),
+    top: clamp(tick.y - size.height / 2, plot.top, plot.bottom - size.height),
+  };
+  const touchesCurve = meet(down(label), curveBand(plot.points, across(label)));
+  return touchesCurve || taken.some((box) => collide(box, label)) ? undefined : label;
+}

@@ -1,0 +1,55 @@
+import type { TideFormat } from "@/tides/tideFormat";
+import { DAY_MS } from "@/time/durations";
+import { formatDate, shiftDate } from "@/time/plainDate";
+import { dateAt, instantAt, portDay } from "@/time/portTime";
+import type { Span } from "@/time/span";
+import { measureLines, SMALLEST_FONT, type Label } from "./label";
+import type { Plot } from "./scales";
+
+/** Above and below the labels. */
+export const AXIS_PADDING = 5;
+
+type TimeAxis = { labels: Label[]; dividers: number[] };
+
+/** Every third hour on the port's clock, or every sixth when those would crowd. */
+export function hourAxis({ fromMs }: Span, plot: Plot, format: TideFormat): TimeAxis {
+  const date = dateAt(format.clock, fromMs);
+  const every = (hours: number) =>
+    Array.from({ length: 24 / hours - 1 }, (_, index) => {
+      const timeMs = instantAt(format.clock, date, (index + 1) * hours * 60);
+      return labelAt(timeMs, [format.hour(timeMs)], plot);
+    });
+
+  const labels = every(3);
+  return { labels: areApart(labels, 6) ? labels : every(6), dividers: [] };
+}
+
+/** Each day named under its middle, with a divider at each midnight. */
+export function dayAxis({ fromMs, toMs }: Span, plot: Plot, { clock }: TideFormat): TimeAxis {
+  const days = Array.from({ length: Math.round((toMs - fromMs) / DAY_MS) }, (_, index) =>
+    portDay(clock, shiftDate(dateAt(clock, fromMs), index)),
+  );
+  const named = (fontSize: number) =>
+    days.map((day) => {
+      const lines = [formatDate(day.date, "shortWeekday"), formatDate(day.date, "dayOfMonth")];
+      return labelAt((day.fromMs + day.toMs) / 2, lines, { ...plot, fontSize });
+    });
+
+  const labels = named(plot.fontSize);
+  return {
+    labels: areApart(labels, 0) ? labels : named(SMALLEST_FONT),
+    dividers: days.map((day) => plot.xAt(day.fromMs)),
+  };
+}
+
+function labelAt(timeMs: number, lines: string[], plot: Plot): Label {
+  const size = measureLines(lines, plot.fontSize);
+  const left = plot.xAt(timeMs) - size.width / 2;
+  return { ...size, kind: "time", left, top: plot.bottom + AXIS_PADDING };
+}
+
+function areApart(labels: Label[], gap: number): boolean {
+  return labels.every(({ left, width }, index) => {
+    return left + width + gap <= (labels[index + 1]?.left ?? Infinity);
+  });
+}

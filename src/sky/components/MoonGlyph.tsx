@@ -1,0 +1,18 @@
+import Svg, { Circle, Path } from "react-native-svg";
+import { usePalette } from "@/ui/hooks/usePalette";
+import type { MoonState } from "../moon";
+import { litPath } from "../moonPath";
+
+const RIM_POINTS = 1.25;
+
+export function MoonGlyph({ moon, size }: { moon: MoonState; size: number }) {
+  const palette = usePalette();
+  const radius = size / 2;
+
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
+      <Circle r={radius} fill={palette.moonDark} />
+      <Path testID="moon-lit" d={litPath(moon, radius - RIM_POINTS)} fill={palette.moonLit} />
+    </Svg>
+  );
+}

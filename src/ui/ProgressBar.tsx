@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "./hooks/usePalette";
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const palette = usePalette();
+  const percent = Math.round(fraction * 100);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: palette.line }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.water }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: 4 } });
