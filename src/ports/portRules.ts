@@ -4,13 +4,17 @@ import { CONSTITUENT_NAMES, type Constituent } from "@/tides/engine";
 
 export const NAME_LIMIT = 40;
 
-/** How far from the datum Z0 and a water level may lie, in metres. */
-export const HEIGHT_LIMIT = 100;
-
+// Metres.
+const HEIGHT_LIMIT = 100;
 const AMPLITUDE_LIMIT = 20;
 
 // Checked by shape: a backup may name a zone that this phone doesn't know.
 const ZONE_NAME = /^[A-Za-z][\w+\-/]{0,63}$/;
+
+/** Any height above the datum, in metres. */
+export function heightRule(label: string) {
+  return rangeRule(label, -HEIGHT_LIMIT, HEIGHT_LIMIT, "m");
+}
 
 export const portRules = {
   name: textRule("Name", NAME_LIMIT),
@@ -23,8 +27,8 @@ export const portRules = {
     .string("Time zone must be text")
     .regex(ZONE_NAME, "Time zone must be a name such as Europe/London")
     .nullable(),
-  z0: rangeRule("Z0", -HEIGHT_LIMIT, HEIGHT_LIMIT, "m"),
-  markHeight: rangeRule("Water level", -HEIGHT_LIMIT, HEIGHT_LIMIT, "m"),
+  z0: heightRule("Z0"),
+  markHeight: heightRule("Water level"),
 };
 
 export const constituentRules = {

@@ -18,7 +18,8 @@ export function isPortAvailable(port: { isBundled: boolean; sortOrder: number },
 export function forecastDates(today: PlainDate, isPro: boolean) {
   const week = Array.from({ length: PRO_DAYS }, (_, index) => shiftDate(today, index));
   const openDays = isPro ? PRO_DAYS : FREE_DAYS;
-  return { open: week.slice(0, openDays), locked: week.slice(openDays) };
+  const lastDate = shiftDate(today, openDays - 1);
+  return { open: week.slice(0, openDays), locked: week.slice(openDays), lastDate };
 }
 
 /** Called inside a write, so that no link or editor left open can get past the tier. */

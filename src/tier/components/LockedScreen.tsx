@@ -1,17 +1,11 @@
-import { Placard } from "@/ui/Placard";
-import { Screen } from "@/ui/Screen";
-import { ScrollBody } from "@/ui/ScrollBody";
+import { PlacardScreen } from "@/ui/PlacardScreen";
 import { UpgradeButton } from "./UpgradeButton";
 
-/** Stands in for a Pro screen that a free user reaches by a link. */
+/** Shown in place of a Pro screen that a free user reaches by a link. */
 export function LockedScreen({ title, message }: { title: string; message: string }) {
   return (
-    <Screen title={title}>
-      <ScrollBody>
-        <Placard icon="lock" title="Part of Ebbmark Pro" message={message}>
-          <UpgradeButton label="See what Pro adds" />
-        </Placard>
-      </ScrollBody>
-    </Screen>
+    <PlacardScreen screenTitle={title} icon="lock" title="Part of Ebbmark Pro" message={message}>
+      <UpgradeButton label="See what Pro adds" />
+    </PlacardScreen>
   );
 }

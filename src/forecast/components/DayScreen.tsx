@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from "expo-router";
+import { useActivePort } from "@/ports/hooks/useActivePort";
+import { LockedScreen } from "@/tier/components/LockedScreen";
+import { useForecastDates } from "@/tier/hooks/useForecastDates";
+import { nameDayAndDate } from "@/time/plainDate";
+import { MissingScreen } from "@/ui/MissingScreen";
+import { DayInFull } from "./DayInFull";
+
+export function DayScreen() {
+  const { date } = useLocalSearchParams<{ date: string }>();
+  const { today, open, locked } = useForecastDates(useActivePort());
+
+  if (open.includes(date)) return <DayInFull date={date} title={nameDayAndDate(date, today)} />;
+  if (locked.includes(date)) {
+    return (
+      <LockedScreen
+        title={nameDayAndDate(date, today)}
+        message="Today and tomorrow are free. Pro shows all seven days."
+      />
+    );
+  }
+  return (
+    <MissingScreen
+      title="Not in the forecast"
+      message="The forecast covers today and the six days after it."
+    />
+  );
+}

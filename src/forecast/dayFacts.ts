@@ -1,0 +1,42 @@
+import { describeLevelOn } from "@/level/levelText";
+import type { Port } from "@/ports/port";
+import { moonAt } from "@/sky/moon";
+import { countOf } from "@/text/numbers";
+import { principalTurns } from "@/tides/engine";
+import type { TideFormat } from "@/tides/tideFormat";
+import type { TideDay } from "@/tides/tideSpan";
+import type { PlainDate } from "@/time/plainDate";
+import type { TagProps } from "@/ui/Tag";
+import type { Highlights } from "./highlights";
+
+/** The moon in the middle of the day. */
+export function moonOn({ fromMs, toMs }: TideDay) {
+  return moonAt((fromMs + toMs) / 2);
+}
+
+type Context = { port: Port; highlights: Highlights; lastDate: PlainDate; format: TideFormat };
+
+/** The lines under a day's turns in the table. */
+export function dayFacts(day: TideDay, { port, highlights, lastDate, format }: Context) {
+  const facts: TagProps[] = [];
+
+  const bestLow = day.turns.find((turn) => turn === highlights.lowestDaylightLow);
+  if (bestLow) {
+    const text = `Lowest daylight low, ${format.time(bestLow.timeMs)}`;
+    facts.push({ icon: "daylight", tone: "low", text });
+  }
+  if (day === highlights.largestRange)
+    facts.push({ icon: "wide", tone: "water", text: "Largest range" });
+  if (day === highlights.smallestRange)
+    facts.push({ icon: "narrow", tone: "water", text: "Smallest range" });
+
+  if (port.markHeight !== null) {
+    const { above } = describeLevelOn(port, port.markHeight, { date: day.date, lastDate }, format);
+    const text = `Above ${format.height(port.markHeight)}: ${above.join(", ")}`;
+    facts.push({ icon: "level", text });
+  }
+
+  const leftOut = day.turns.length - principalTurns(day.turns).length;
+  if (leftOut > 0) facts.push({ icon: "add", text: `${countOf(leftOut, "more turn")} not shown` });
+  return facts;
+}

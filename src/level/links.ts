@@ -1,0 +1,5 @@
+import { router } from "expo-router";
+
+export function openWaterLevel() {
+  router.navigate("/level");
+}
