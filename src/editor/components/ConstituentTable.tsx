@@ -1,0 +1,36 @@
+import { useFieldArray } from "react-hook-form";
+import { CONSTITUENT_NAMES } from "@/tides/engine";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { useFits } from "@/ui/hooks/usePageMetrics";
+import { Text } from "@/ui/Text";
+import { useEditor } from "../hooks/useEditor";
+import { ConstituentHeadings, ConstituentRow } from "./ConstituentRow";
+
+export function ConstituentTable() {
+  const { control, getValues } = useEditor().form;
+  const { fields, append, remove } = useFieldArray({ control, name: "constituents" });
+  const isTable = useFits(360);
+
+  function addUnused() {
+    const used = getValues("constituents").map(({ name }) => name);
+    const name = CONSTITUENT_NAMES.find((each) => !used.includes(each));
+    const focusName = `constituents.${used.length}.amplitude`;
+    if (name) append({ name, amplitude: "", phaseDeg: "" }, { focusName });
+  }
+
+  return (
+    <Card>
+      <Text variant="detail" tone="quiet">
+        Phases are Greenwich (UTC) lags, not local.
+      </Text>
+      {isTable && fields.length > 0 && <ConstituentHeadings />}
+      {fields.map(({ id }, index) => (
+        <ConstituentRow key={id} {...{ control, index, isTable }} onRemove={remove} />
+      ))}
+      {fields.length < CONSTITUENT_NAMES.length && (
+        <Button kind="secondary" icon="add" label="Add a constituent" onPress={addUnused} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from "react-native";
+import { useWatch } from "react-hook-form";
+import { isEstimated } from "@/ports/datum";
+import { describeCredit } from "@/ports/portText";
+import { provenanceOf } from "@/ports/provenance";
+import { Banner } from "@/ui/Banner";
+import { Text } from "@/ui/Text";
+import { useEditor } from "../hooks/useEditor";
+import { usePreviewSite } from "../hooks/usePreviewSite";
+
+/** Whose constants these are, and a way to correct a datum that is only an estimate. */
+export function SourceNotices() {
+  const { port, form, open } = useEditor();
+  const station = useWatch({ control: form.control, name: "station" });
+  // Half-typed constants count as unchanged, so that the notices don't blink while typing.
+  const harmonics = usePreviewSite() ?? station ?? port;
+  if (!harmonics) return null;
+
+  const { datum, stationId } = provenanceOf(harmonics, port, station);
+  const credit = describeCredit(stationId);
+  return (
+    <>
+      {isEstimated(datum) && (
+        <Banner
+          lead="The datum is estimated."
+          message="Heights may be 0.4 m from your chart's. Match your tide table to correct them."
+          onPress={() => open("match")}
+        />
+      )}
+      {credit !== undefined && (
+        <Text variant="detail" tone="quiet" style={styles.credit}>
+          {credit}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ credit: { paddingHorizontal: 4 } });

@@ -1,0 +1,51 @@
+import { formatPosition } from "@/ports/portText";
+import { Loaded } from "@/storage/components/Loaded";
+import { useAttempt } from "@/storage/hooks/useAttempt";
+import { formatWhole } from "@/text/numbers";
+import { Placard } from "@/ui/Placard";
+import { SearchScreen } from "@/ui/SearchScreen";
+import { draftOf } from "../draft";
+import { useEditor } from "../hooks/useEditor";
+
+// Thousands of stations, which no other screen should pay to load.
+const loadCatalogue = () => import("@/stations/catalogue");
+
+export function StationScreen() {
+  const { fill } = useEditor();
+  const loading = useAttempt(loadCatalogue);
+  const catalogue = loading.status === "ready" ? loading.data : undefined;
+
+  const search = (query: string) =>
+    (catalogue?.searchStations(query) ?? []).map((match) => ({
+      id: match.stationId,
+      title: match.name,
+      detail: `${match.place}\n${formatPosition(match)} · ${match.datum}`,
+    }));
+
+  function pick(stationId: string) {
+    const station = catalogue?.stationById(stationId);
+    if (station) fill({ ...draftOf(station), station });
+  }
+
+  const renderEmpty = (query: string) => (
+    <Loaded what="the stations" from={loading}>
+      {({ STATION_COUNT }) => (
+        <Placard
+          icon="search"
+          title={query ? "No station found" : `${formatWhole(STATION_COUNT)} stations`}
+          message="If your harbour isn't here, pick the nearest station and then match it to your tide table."
+        />
+      )}
+    </Loaded>
+  );
+
+  return (
+    <SearchScreen
+      title="Find a station"
+      fieldLabel="Name, region or country"
+      search={search}
+      onPick={pick}
+      renderEmpty={renderEmpty}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { z } from "zod";
+import type { PortFields, Station } from "@/ports/port";
+import { constituentListRule, constituentRules, portRules } from "@/ports/portRules";
+import { typed } from "@/text/fieldRules";
+import type { Harmonics } from "@/tides/engine";
+import { standardOffset } from "@/time/zones";
+
+/** What the editor calls a port that has no time zone. */
+export const FIXED_OFFSET = "Fixed offset";
+
+/** The editor's form: a port's own rules, applied to the text in its fields. */
+export const draftSchema = z.object({
+  name: portRules.name,
+  lat: typed(portRules.lat),
+  lon: typed(portRules.lon),
+  tzOffsetMin: typed(portRules.tzOffsetMin),
+  timeZone: portRules.timeZone,
+  z0: typed(portRules.z0),
+  constituents: constituentListRule(
+    z.object({
+      name: constituentRules.name,
+      amplitude: typed(constituentRules.amplitude),
+      phaseDeg: typed(constituentRules.phaseDeg),
+    }),
+  ),
+  /** The catalogue station that filled the form, if one did. */
+  station: z.custom<Station>().optional(),
+});
+
+/** The part of a draft that a prediction needs. */
+export const draftTideSchema = draftSchema.pick({
+  tzOffsetMin: true,
+  timeZone: true,
+  z0: true,
+  constituents: true,
+});
+
+export type Draft = z.input<typeof draftSchema>;
+export type ParsedDraft = z.output<typeof draftSchema>;
+export type DraftTide = z.output<typeof draftTideSchema>;
+
+export function draftOf(port: PortFields): Draft {
+  return {
+    name: port.name,
+    lat: String(port.lat),
+    lon: String(port.lon),
+    tzOffsetMin: String(port.tzOffsetMin),
+    timeZone: port.timeZone,
+    ...draftHarmonics(port),
+  };
+}
+
+export function draftHarmonics({
+  z0,
+  constituents,
+}: Harmonics): Pick<Draft, "z0" | "constituents"> {
+  return {
+    z0: String(z0),
+    constituents: constituents.map(({ name, amplitude, phaseDeg }) => ({
+      name,
+      amplitude: String(amplitude),
+      phaseDeg: String(phaseDeg),
+    })),
+  };
+}
+
+/** A zone with its standard offset, or undefined for one that this phone doesn't know. */
+export function draftZone(timeZone: string): Pick<Draft, "timeZone" | "tzOffsetMin"> | undefined {
+  const offset = standardOffset(timeZone, new Date().getUTCFullYear());
+  return offset === null ? undefined : { timeZone, tzOffsetMin: String(offset) };
+}
+
+export function blankDraft(phoneZone: string | null): Draft {
+  return {
+    name: "",
+    lat: "",
+    lon: "",
+    tzOffsetMin: "",
+    timeZone: null,
+    ...(phoneZone && draftZone(phoneZone)),
+    z0: "",
+    constituents: [{ name: "M2", amplitude: "", phaseDeg: "" }],
+  };
+}

@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { typedHeight } from "@/ports/typedHeight";
+import type { HeightUnit } from "@/tides/heights";
+import { parseTimeOfDay } from "@/time/parseTime";
+import { instantAt, type PortClock } from "@/time/portTime";
+import type { TableEntry } from "./fitToTable";
+
+/** The form for a tide table. It parses to instants and metres, whatever the table's clock. */
+export function tableFormSchema(port: PortClock, unit: HeightUnit) {
+  const clocks = {
+    local: port,
+    standard: { tzOffsetMin: port.tzOffsetMin, timeZone: null },
+    utc: { tzOffsetMin: 0, timeZone: null },
+  };
+  const entry = z.object({
+    type: z.enum(["high", "low"]),
+    date: z.iso.date(),
+    time: z
+      .string()
+      .transform(parseTimeOfDay)
+      .pipe(z.number("Enter a time, such as 14:24 or 2:24 pm")),
+    height: typedHeight("Height", unit),
+  });
+
+  return z
+    .object({ clock: z.enum(["local", "standard", "utc"]), entries: z.array(entry) })
+    .transform(({ clock, entries }) => ({
+      entries: entries.map(({ type, date, time, height }): TableEntry => ({
+        type,
+        height,
+        timeMs: instantAt(clocks[clock], date, time),
+      })),
+    }));
+}
+
+export type TableForm = z.input<ReturnType<typeof tableFormSchema>>;
+export type ParsedTable = z.output<ReturnType<typeof tableFormSchema>>;
