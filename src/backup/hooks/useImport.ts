@@ -1,0 +1,48 @@
+import { useNavigation } from "expo-router";
+import { useState } from "react";
+import { useStore } from "@/storage/hooks/useStore";
+import { Refusal } from "@/text/Refusal";
+import { goBack } from "@/ui/navigation";
+import { showToast } from "@/ui/overlays/Toasts";
+import type { Backup } from "../backupFormat";
+import { importBackup, previewImport } from "../importBackup";
+import type { ImportSummary } from "../importSummary";
+import { readBackup } from "../readBackup";
+import { useBackupFiles } from "./useBackupFiles";
+import { useLongAction } from "./useLongAction";
+
+type Chosen = { fileName: string } & (
+  { refusal: string; summary?: undefined } | { backup: Backup; summary: ImportSummary }
+);
+
+/** The two steps of an import: choose a file and see what it would do, then merge it. */
+export function useImport() {
+  const store = useStore();
+  const files = useBackupFiles();
+  const navigation = useNavigation();
+  const { run, ...status } = useLongAction();
+  const [chosen, setChosen] = useState<Chosen>();
+
+  const choose = () =>
+    run(async (onProgress) => {
+      const file = await files.pick();
+      if (!file) return;
+      try {
+        const backup = await readBackup(file, (done) => onProgress(done / 2));
+        const summary = await previewImport(store, backup, (done) => onProgress((1 + done) / 2));
+        setChosen({ fileName: file.name, backup, summary });
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        setChosen({ fileName: file.name, refusal: error.message });
+      }
+    }, "Couldn't read that file. Nothing was changed.");
+
+  const merge = (backup: Backup) =>
+    run(async (onProgress) => {
+      await importBackup(store, backup, onProgress);
+      showToast("Backup imported");
+      if (navigation.isFocused()) goBack();
+    }, "Import failed. Nothing was changed.");
+
+  return { chosen, choose, merge, ...status };
+}
