@@ -1,0 +1,12 @@
+const { name, slug, version, scheme, userInterfaceStyle } = require("../app.json").expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ["android", "ios", "web"],
+  web: { favicon: "../assets/favicon.png" },
+  extra: { router: { sitemap: false } },
+};

@@ -1,0 +1,8 @@
+import { CrashScreen } from "@/shell/components/CrashScreen";
+
+export { RootLayout as default } from "@/shell/components/RootLayout";
+
+export const ErrorBoundary = CrashScreen;
+
+// Home lies under any screen that a link opens, and a screen that fails leaves the others working.
+export const unstable_settings = { anchor: "index", screenErrorBoundary: CrashScreen };

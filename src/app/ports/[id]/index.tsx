@@ -1,0 +1,1 @@
+export { PortEditorScreen as default } from "@/editor/components/PortEditorScreen";

@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import type { Port } from "@/ports/port";
+import { describeCredit } from "@/ports/portText";
+import { Banner } from "@/ui/Banner";
+import { centredText } from "@/ui/Flex";
+import { Text } from "@/ui/Text";
+
+export function DataNotices({ port }: { port: Port }) {
+  const credit = port.isBundled ? undefined : describeCredit(port.stationId);
+
+  return (
+    <>
+      {!port.isCalibrated && (
+        <Banner
+          lead="Sample data."
+          message="Not for navigation."
+          onPress={() => router.navigate("/settings/disclaimer")}
+        />
+      )}
+      {credit !== undefined && (
+        <Text variant="detail" tone="quiet" style={centredText}>
+          {credit}
+        </Text>
+      )}
+    </>
+  );
+}

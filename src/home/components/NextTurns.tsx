@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+import { TIDE_TONES, type TideFormat } from "@/tides/tideFormat";
+import type { Turn } from "@/tides/tideSpan";
+import { formatDuration, roundToMinute } from "@/time/clockText";
+import { formatDate } from "@/time/plainDate";
+import { dateAt } from "@/time/portTime";
+import { Card } from "@/ui/Card";
+import { fill, Spread } from "@/ui/Flex";
+import { useFits } from "@/ui/hooks/usePageMetrics";
+import { Text } from "@/ui/Text";
+
+type Props = { nowMs: number; format: TideFormat };
+
+export function NextTurns({ turns, ...props }: Props & { turns: Turn[] }) {
+  const sideBySide = useFits(300);
+
+  return (
+    <View style={[styles.pair, sideBySide && styles.sideBySide]}>
+      {turns.map((turn) => (
+        <Card
+          key={turn.type}
+          accessible
+          testID={`next-${turn.type}`}
+          style={[styles.card, sideBySide && fill]}
+        >
+          <NextTurn turn={turn} {...props} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+function NextTurn({ turn, nowMs, format }: Props & { turn: Turn }) {
+  const date = dateAt(format.clock, turn.timeMs);
+  const waitMs = roundToMinute(format.clock, turn.timeMs) - nowMs;
+  const [digits, ...qualifiers] = format.time(turn.timeMs).split(" ");
+  if (date !== dateAt(format.clock, nowMs)) qualifiers.push(formatDate(date, "shortWeekday"));
+
+  return (
+    <>
+      <Spread style={styles.top}>
+        <Text variant="label" tone={TIDE_TONES[turn.type]}>{`Next ${turn.type}`}</Text>
+        <Text variant="label" tabular>
+          {format.height(turn.height)}
+        </Text>
+      </Spread>
+      <Text variant="figure" tabular>
+        {digits}
+        {qualifiers.length > 0 && <Text inline variant="label">{` ${qualifiers.join(" ")}`}</Text>}
+      </Text>
+      <Text variant="detail" tone="quiet" tabular>
+        {waitMs > 0 ? `in ${formatDuration(waitMs)}` : "now"}
+        {turn.isSlight && " · slight"}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: 10 },
+  sideBySide: { flexDirection: "row" },
+  card: { gap: 0, paddingVertical: 10, paddingHorizontal: 12 },
+  top: { columnGap: 4 },
+});
