@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { noteFieldsSchema, type Note } from "@/notes/note";
-import { portFieldsSchema, portRules } from "@/ports/portRules";
+import {
+  constituentListRule,
+  constituentRules,
+  portFieldsSchema,
+  portRules,
+} from "@/ports/portRules";
 import { numberRule, textRule } from "@/text/fieldRules";
 import { HEIGHT_UNITS } from "@/tides/heights";
 import type { Appearance } from "@/ui/theme";
@@ -23,50 +28,55 @@ const APPEARANCES: { [Name in Appearance]: Name } = {
 const keyRule = (key: string) => textRule(`"${key}"`, KEY_LIMIT);
 const flagRule = (key: string) => z.boolean(`"${key}" must be true or false`);
 
-/** Any ISO 8601 instant, brought to UTC with milliseconds so that stamps compare as text. */
-const instantRule = (key: string) =>
-  z.iso
-    .datetime({
-      offset: true,
-      error: `"${key}" must be a time with its zone, such as 2027-01-18T09:30:00Z`,
-    })
-    .transform((text) => new Date(text).toISOString());
+const recordRule = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.object(shape, "Its details are missing");
+
+/** An instant with any offset, brought to UTC with milliseconds so that stamps compare as text. */
+function instantRule(key: string) {
+  const error = `"${key}" must be a time with its zone, such as 2027-01-18T09:30:00Z`;
+  return (
+    z
+      .string(error)
+      // Other programs write a space for the T, and +0100 for +01:00.
+      .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+      .pipe(z.iso.datetime({ offset: true, error }))
+      .transform((text) => new Date(text).toISOString())
+      // Each later edit adds to a stamp, which must keep its four-digit year.
+      .refine(
+        (stamp) => stamp > "0000" && stamp < "9999",
+        `"${key}" must be a time before the year 9999`,
+      )
+  );
+}
 
 // A missing timeZone, datum or stationId stays undefined, since null would mean "has none".
-export const backupPortSchema = z
-  .object(
-    {
-      ...portFieldsSchema.shape,
-      id: keyRule("id"),
-      timeZone: portRules.timeZone.optional(),
-      datum: keyRule("datum").nullish(),
-      stationId: keyRule("stationId").nullish(),
-      markHeight: portRules.markHeight.nullable().default(null),
-      isBundled: flagRule("isBundled"),
-      isCalibrated: flagRule("isCalibrated"),
-      seedKey: keyRule("seedKey").nullable().default(null),
-      sortOrder: numberRule('"sortOrder"').int('"sortOrder" must be a whole number'),
-      createdAt: instantRule("createdAt"),
-      updatedAt: instantRule("updatedAt"),
-    },
-    "Its details are missing",
-  )
-  .refine(
-    ({ isBundled, seedKey }) => isBundled === (seedKey !== null),
-    'A bundled port must have a "seedKey", and a custom port must have none',
-  );
-
-export const backupNoteSchema = z.object(
-  {
-    id: keyRule("id"),
-    portId: keyRule("portId"),
-    text: noteFieldsSchema.shape.text,
-    forDate: noteFieldsSchema.shape.forDate.default(null),
-    createdAt: instantRule("createdAt"),
-    updatedAt: instantRule("updatedAt"),
-  },
-  "Its details are missing",
+export const backupPortSchema = recordRule({
+  ...portFieldsSchema.shape,
+  constituents: constituentListRule(recordRule(constituentRules)),
+  id: keyRule("id"),
+  timeZone: portRules.timeZone.optional(),
+  datum: keyRule("datum").nullish(),
+  stationId: keyRule("stationId").nullish(),
+  markHeight: portRules.markHeight.nullable().default(null),
+  isBundled: flagRule("isBundled"),
+  isCalibrated: flagRule("isCalibrated"),
+  seedKey: keyRule("seedKey").toLowerCase().nullable().default(null),
+  sortOrder: numberRule('"sortOrder"').int('"sortOrder" must be a whole number'),
+  createdAt: instantRule("createdAt"),
+  updatedAt: instantRule("updatedAt"),
+}).refine(
+  ({ isBundled, seedKey }) => isBundled === (seedKey !== null),
+  'A bundled port must have a "seedKey", and a custom port must have none',
 );
+
+export const backupNoteSchema = recordRule({
+  id: keyRule("id"),
+  portId: keyRule("portId"),
+  text: noteFieldsSchema.shape.text,
+  forDate: noteFieldsSchema.shape.forDate.default(null),
+  createdAt: instantRule("createdAt"),
+  updatedAt: instantRule("updatedAt"),
+});
 
 /** The file around its ports and notes, which are checked one at a time. */
 export const envelopeSchema = z.object({

@@ -21,7 +21,7 @@ export async function summarise(
   const newPorts = plan.ports.filter(({ before }) => !before).map(({ after }) => after);
   const ports: PortIndex = new Map([...local.ports, ...newPorts].map((port) => [port.id, port]));
   const parts = [
-    describeNewPorts(local, newPorts),
+    describeNewPorts(local, plan, newPorts),
     describeMatchedPorts(local, plan),
     describeNewNotes(local, plan, ports),
     await describeMatchedNotes(plan, ports, onProgress),
@@ -34,11 +34,20 @@ export async function summarise(
   };
 }
 
-function describeNewPorts({ settings }: LocalData, newPorts: Port[]): Partial<ImportSummary> {
+function describeNewPorts(
+  { settings }: LocalData,
+  { unseededPorts }: MergePlan,
+  newPorts: Port[],
+): Partial<ImportSummary> {
   const locked = newPorts.filter((port) => !isPortAvailable(port, settings.isPro));
   return {
     additions: newPorts.map(({ name }) => `Port: ${name}`),
-    notices: lockedNotice(locked.length, "custom port"),
+    notices: [
+      ...unseededPorts.map(
+        ({ name }) => `${name} matches no bundled port, so it counts as a custom port.`,
+      ),
+      ...lockedNotice(locked.length, "custom port"),
+    ],
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Note } from "@/notes/note";
+import { seedOf } from "@/ports/bundledPorts";
 import type { Port } from "@/ports/port";
 import { nextSortOrder } from "@/ports/portActions";
 import type { Settings } from "@/preferences/settingsRow";
@@ -18,6 +19,8 @@ export type MergePlan = {
   settings: Pick<Settings, "unit" | "appearance" | "activePortId">;
   /** The backup's active port, when the tier doesn't allow it. */
   lockedActivePort: Port | undefined;
+  /** Ports that the backup calls bundled, but that this version has no seed for. */
+  unseededPorts: BackupPort[];
 };
 
 /** Works out what an import does, or refuses it. It touches nothing. */
@@ -43,6 +46,7 @@ export function planMerge(local: LocalData, backup: Backup): MergePlan {
     notes,
     settings: { unit, appearance, activePortId },
     lockedActivePort: isAllowed ? undefined : wanted,
+    unseededPorts: backup.ports.filter((port) => port.isBundled && !seedOf(port)),
   };
 }
 
