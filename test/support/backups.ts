@@ -1,0 +1,76 @@
+import { exportBackup } from "@/backup/exportBackup";
+import { importBackup } from "@/backup/importBackup";
+import { readBackup } from "@/backup/readBackup";
+import { fieldsOf } from "@/ports/port";
+import { SEEDS } from "@/ports/seeds";
+
+export const PAST = "2020-01-01T00:00:00.000Z";
+export const FUTURE = "2100-01-01T00:00:00.000Z";
+
+/** The text that an export would save. */
+export async function exportText(store, onProgress?) {
+  let text = "";
+  async function save(_, json) {
+    text = json;
+    return "saved";
+  }
+  await exportBackup(store, { save }, onProgress);
+  return text;
+}
+
+/** A picked file that holds some text, or a value as JSON. */
+export function fileOf(content) {
+  const text = typeof content === "string" ? content : JSON.stringify(content);
+  return { name: "backup.json", size: Buffer.byteLength(text), text: async () => text };
+}
+
+export async function restore(store, content) {
+  return importBackup(store, await readBackup(fileOf(content)));
+}
+
+// These build the plainest valid file, with none of the optional fields.
+
+export function backupOf({ ports = [], notes = [], settings = {} } = {}) {
+  const allSettings = { unit: "m", activePortId: null, ...settings };
+  return { version: 1, exportedAt: PAST, ports, notes, settings: allSettings };
+}
+
+export function customPort(changes = {}) {
+  return {
+    id: "dover",
+    name: "Dover",
+    lat: 51.11,
+    lon: 1.32,
+    tzOffsetMin: 0,
+    z0: 3.7,
+    isBundled: false,
+    isCalibrated: true,
+    seedKey: null,
+    sortOrder: 8,
+    createdAt: PAST,
+    updatedAt: PAST,
+    constituents: [{ id: "wave", portId: "dover", name: "M2", amplitude: 2.2, phaseDeg: 331 }],
+    ...changes,
+  };
+}
+
+/** A bundled port as another install has it. Its id there is its seed key. */
+export function bundledPort(seedKey, changes = {}) {
+  const sortOrder = SEEDS.findIndex((seed) => seed.seedKey === seedKey);
+  const identity = { id: seedKey, seedKey, sortOrder, isBundled: true, isCalibrated: false };
+  return customPort({
+    ...fieldsOf(SEEDS[sortOrder]),
+    timeZone: undefined,
+    ...identity,
+    ...changes,
+  });
+}
+
+export function noteFor(portId, changes = {}) {
+  const stamps = { createdAt: PAST, updatedAt: PAST };
+  return { id: "note", portId, text: "Slip is weedy", forDate: null, ...stamps, ...changes };
+}
+
+export function manyOf(count, build) {
+  return Array.from({ length: count }, (_, index) => build(index));
+}
