@@ -44,7 +44,7 @@ const anyPortFields = fc.tuple(anyPlace, anyHarmonics).map((parts) => Object.ass
 
 const anyNoteFields = fc.record({
   text: anyText(200),
-  forDate: fc.option(anyInstant.map(toPlainDate)),
+  forDate: fc.option(anyInstant.map((timeMs) => toPlainDate(new Date(timeMs)))),
 });
 
 /** An action on a port and a note that are picked from those that exist when it runs. */
