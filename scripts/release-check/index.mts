@@ -4,7 +4,7 @@ import { join } from "node:path";
 
 import { checkAndroid } from "./androidChecks";
 import { checkBundle, describeSize, importedInterWeights } from "./bundleChecks";
-import { exportBundles } from "./bundles";
+import { exportBundle, PLATFORMS } from "./bundles";
 import type { Check } from "./check";
 import { checkIos } from "./iosChecks";
 import { generateNativeProject } from "./nativeProject";
@@ -26,10 +26,14 @@ try {
 
   console.log("\nExporting the release entry…");
   const weights = importedInterWeights(join(root, "src"));
-  for (const bundle of exportBundles(root, join(scratch, "bundles"))) {
+  for (const platform of PLATFORMS) {
+    const bundle = exportBundle(root, platform, join(scratch, platform));
     console.log(`\n${describeSize(bundle)}`);
     report(checkBundle(bundle, weights));
   }
+} catch (error) {
+  console.error(String(error));
+  process.exitCode = 1;
 } finally {
   rmSync(scratch, { recursive: true });
 }
