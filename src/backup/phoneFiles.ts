@@ -50,5 +50,11 @@ async function saveThroughSheet(fileName: string, json: string): Promise<SaveOut
 async function pickFile(): Promise<PickedFile | null> {
   // Mail and cloud apps relabel JSON as they please, so the content is judged and not the type.
   const { result: file } = await File.pickFileAsync({ mimeTypes: ["*/*"] });
-  return file && { name: file.name, size: file.size, text: () => file.text() };
+  return file && { name: readableName(file), size: file.size, text: () => file.text() };
+}
+
+// Android gives a document's id for its name: "primary:backup.json", or only "msf:1042".
+function readableName({ uri, name }: File): string {
+  if (!uri.startsWith("content:")) return name;
+  return /[^:]+\.\w+$/.exec(name)?.[0] ?? "Chosen file";
 }

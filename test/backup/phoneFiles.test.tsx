@@ -113,6 +113,17 @@ describe("picking a file", () => {
     expect(file.exists).toBe(true);
   });
 
+  test.each([
+    ["primary%3Abackup.json", "backup.json"],
+    ["primary%3ADocuments%2Fbackup%20(1).json", "backup (1).json"],
+    ["msf%3A1042", "Chosen file"],
+  ])("names the Android document %s as %s", async (documentId, name) => {
+    const result = new File(`content://documents/document/${documentId}`);
+    filePicker().mockResolvedValue({ canceled: false, result });
+
+    expect((await phoneFiles.pick()).name).toBe(name);
+  });
+
   test("gives null when the user cancels", async () => {
     filePicker().mockResolvedValue({ canceled: true, result: null });
 
