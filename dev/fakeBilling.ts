@@ -11,6 +11,7 @@ export const STORE_OUTCOMES = [
 type StoreOutcome = (typeof STORE_OUTCOMES)[number];
 
 const DELAY_MS = 400;
+const OUT_OF_REACH = "The store can't be reached.";
 
 /** An app store kept in memory. CONTRIBUTING.md lists what each outcome does. */
 export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined): BillingService {
@@ -18,7 +19,7 @@ export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined)
 
   async function reachStore() {
     await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
-    if (chosenOutcome() === "unavailable") throw new Error("The store can't be reached.");
+    if (chosenOutcome() === "unavailable") throw new Error(OUT_OF_REACH);
     return chosenOutcome();
   }
 
@@ -34,11 +35,11 @@ export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined)
       return outcome === "owned" || (hasBought && outcome !== "revoked") ? "owned" : "not_owned";
     },
 
+    // Out of reach unless revoked: a "no" would take Pro away at each reload, which forgets the
+    // purchase, and a "yes" would leave Restore nothing to do.
     async isOwned() {
-      const outcome = await reachStore();
-      // A reload forgets a purchase, so answering "no" here would take Pro away each time.
-      if (outcome !== "owned" && outcome !== "revoked") throw new Error("No answer was chosen.");
-      return outcome === "owned";
+      if ((await reachStore()) !== "revoked") throw new Error(OUT_OF_REACH);
+      return false;
     },
   };
 }

@@ -32,7 +32,7 @@ export function dayFacts(day: TideDay, { port, highlights, lastDate, format }: C
 
   if (port.markHeight !== null) {
     const { above } = describeLevelOn(port, port.markHeight, { date: day.date, lastDate }, format);
-    const text = `Above ${format.height(port.markHeight)}: ${above.join(", ")}`;
+    const text = `Above ${format.height(port.markHeight)}:\n${above.join(", ")}`;
     facts.push({ icon: "level", text });
   }
 

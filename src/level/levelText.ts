@@ -3,8 +3,8 @@ import type { TideFormat } from "@/tides/tideFormat";
 import { LOOK_AHEAD_MS } from "@/tides/tideNow";
 import { DAY_MS, MINUTE_MS } from "@/time/durations";
 import type { PlainDate } from "@/time/plainDate";
-import { dateAt, portDay, type PortDay } from "@/time/portTime";
-import { overlaps, type Span } from "@/time/span";
+import { dateAt, portDay } from "@/time/portTime";
+import type { Span } from "@/time/span";
 
 export const SIDE_NAMES = { above: "Above", below: "Below" };
 
@@ -35,22 +35,18 @@ export function describeLevelOn(
   format: TideFormat,
 ): Record<LevelWindow["side"], string[]> {
   const day = portDay(format.clock, date);
-  const lookAheadMs = date < lastDate ? DAY_MS : MINUTE_MS;
-  const known = { fromMs: day.fromMs - DAY_MS, toMs: day.toMs + lookAheadMs };
-  const windows = levelWindows(tide, level, known.fromMs, known.toMs);
+  // On the last day, it looks just far enough to tell whether a stretch runs on.
+  const horizonMs = day.toMs + (date < lastDate ? DAY_MS : 1);
+  const windows = levelWindows(tide, level, day.fromMs, horizonMs);
 
+  const describe = ({ fromMs, toMs }: Span) => {
+    const end = toMs === horizonMs ? "past midnight" : format.timeSeenFrom(date, toMs);
+    if (fromMs > day.fromMs) return `${format.time(fromMs)} to ${end}`;
+    return toMs < day.toMs ? `Until ${end}` : "All day";
+  };
   const onSide = (side: LevelWindow["side"]) => {
-    const stretches = windows.filter((window) => window.side === side && overlaps(window, day));
-    if (stretches.length === 0) return ["At no time"];
-    return stretches.map((stretch) => describeStretch(stretch, day, known, format));
+    const stretches = windows.filter((window) => window.side === side && window.fromMs < day.toMs);
+    return stretches.length > 0 ? stretches.map(describe) : ["At no time"];
   };
   return { above: onSide("above"), below: onSide("below") };
-}
-
-function describeStretch({ fromMs, toMs }: Span, day: PortDay, known: Span, format: TideFormat) {
-  if (fromMs <= day.fromMs && toMs >= day.toMs) return "All day";
-  const from = format.timeSeenFrom(day.date, fromMs);
-  const to = format.timeSeenFrom(day.date, toMs);
-  if (fromMs === known.fromMs) return `Until ${to}`;
-  return toMs === known.toMs ? `${from} to past midnight` : `${from} to ${to}`;
 }

@@ -20,7 +20,9 @@ export function describePlace(port: Port): string {
 
 /** "San Francisco · UTC−8 · m above MLLW": what a screen's times and heights refer to. */
 export function describeFrame(port: Port, span: Span, unit: HeightUnit): string {
-  return [port.name, formatOffsetOver(port, span), `${unit} ${aboveDatum(port.datum)}`].join(" · ");
+  return [port.name, formatOffsetOver(port, span), `${unit}\u00a0${aboveDatum(port.datum)}`].join(
+    " · ",
+  );
 }
 
 export function describeCredit(stationId: string | null): string | undefined {

@@ -1,5 +1,3 @@
-import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { lightFormat } from "date-fns/lightFormat";
 import { MINUS } from "@/text/numbers";
 import { DAY_MS, MINUTE_MS } from "./durations";
 import { offsetAt, toWallMs, type PortClock } from "./portTime";
@@ -7,8 +5,7 @@ import type { Span } from "./span";
 
 export type HourStyle = "12h" | "24h";
 
-const TIME_PATTERNS = { "12h": "h:mm aaa", "24h": "HH:mm" };
-const HOUR_PATTERNS = { "12h": "h aaa", "24h": "HH" };
+const twoDigits = (value: number) => String(value).padStart(2, "0");
 
 /** Rounds to the nearest minute, but never into the port's next day. */
 export function roundToMinute(clock: PortClock, timeMs: number): number {
@@ -19,16 +16,19 @@ export function roundToMinute(clock: PortClock, timeMs: number): number {
 
 /** "14:24" or "2:24 pm". */
 export function formatTime(clock: PortClock, timeMs: number, style: HourStyle): string {
-  return formatWall(clock, roundToMinute(clock, timeMs), TIME_PATTERNS[style]);
+  const wall = new Date(toWallMs(clock, roundToMinute(clock, timeMs)));
+  return inStyle(style, wall.getUTCHours(), `:${twoDigits(wall.getUTCMinutes())}`);
 }
 
 /** "15" or "3 pm". */
 export function formatHour(clock: PortClock, timeMs: number, style: HourStyle): string {
-  return formatWall(clock, timeMs, HOUR_PATTERNS[style]);
+  return inStyle(style, new Date(toWallMs(clock, timeMs)).getUTCHours(), "");
 }
 
-function formatWall(clock: PortClock, timeMs: number, pattern: string): string {
-  return lightFormat(new UTCDateMini(toWallMs(clock, timeMs)), pattern);
+// Not by date-fns, which reads the phone's clock and so would lose the hour that it skips in spring.
+function inStyle(style: HourStyle, hour: number, minutes: string): string {
+  if (style === "24h") return twoDigits(hour) + minutes;
+  return `${hour % 12 || 12}${minutes} ${hour < 12 ? "am" : "pm"}`;
 }
 
 /** "UTC", "UTC−8" or "UTC+5:30". */
@@ -36,7 +36,7 @@ export function formatOffset(offsetMin: number): string {
   if (offsetMin === 0) return "UTC";
   const hours = Math.floor(Math.abs(offsetMin) / 60);
   const minutes = Math.abs(offsetMin) % 60;
-  const fraction = minutes === 0 ? "" : `:${String(minutes).padStart(2, "0")}`;
+  const fraction = minutes === 0 ? "" : `:${twoDigits(minutes)}`;
   return `UTC${offsetMin < 0 ? MINUS : "+"}${hours}${fraction}`;
 }
 

@@ -1,17 +1,18 @@
-import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
 
 /** A calendar date that belongs to no zone, as "2027-01-18". */
 export type PlainDate = string;
 
-/** The date's midnight, on a clock that date-fns reads the same in every phone zone. */
+/** date-fns works on the phone's clock, where noon is the hour that no change of clocks skips. */
 export function toCalendar(date: PlainDate): Date {
-  return new UTCDateMini(Date.parse(date));
+  return parseISO(`${date}T12`);
 }
 
-export function toPlainDate(calendar: Date | number): PlainDate {
-  return new Date(calendar).toISOString().slice(0, 10);
+export function toPlainDate(calendar: Date): PlainDate {
+  return formatISO(calendar, { representation: "date" });
 }
 
 export function shiftDate(date: PlainDate, days: number): PlainDate {
@@ -22,6 +23,7 @@ const DATE_STYLES = {
   dayOfMonth: "d",
   weekday: "EEEE",
   shortWeekday: "EEE",
+  tinyWeekday: "EEEEEE",
   dayMonth: "d MMM",
   short: "EEE d MMM",
   withYear: "EEE d MMM yyyy",

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from "./durations";
-import { toPlainDate, type PlainDate } from "./plainDate";
+import type { PlainDate } from "./plainDate";
 import type { Span } from "./span";
 import { zoneOffsetAt } from "./zones";
 
@@ -22,7 +22,7 @@ export function toWallMs(clock: PortClock, timeMs: number): number {
 }
 
 export function dateAt(clock: PortClock, timeMs: number): PlainDate {
-  return toPlainDate(toWallMs(clock, timeMs));
+  return new Date(toWallMs(clock, timeMs)).toISOString().slice(0, "yyyy-mm-dd".length);
 }
 
 /**

@@ -20,12 +20,13 @@ export function Spread({ style, ...props }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   wrap: { flexWrap: "wrap", rowGap: 0 },
+  onBaseline: { alignItems: "baseline" },
   centredText: { textAlign: "center" },
   row: { flexDirection: "row", alignItems: "center" },
   spread: { flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
 });
 
-export const { fill, shrink, wrap, centredText } = styles;
+export const { fill, shrink, wrap, onBaseline, centredText } = styles;

@@ -1,6 +1,7 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from "expo-symbols";
 import { memo } from "react";
 import { PixelRatio, Platform, StyleSheet, View } from "react-native";
+import { usePageMetrics } from "./hooks/usePageMetrics";
 import { usePalette } from "./hooks/usePalette";
 import type { Tone } from "./theme";
 
@@ -41,9 +42,12 @@ const SYMBOLS = {
 
 export type IconName = keyof typeof SYMBOLS;
 
+const MAX_SCALE = 1.35;
+
 type Props = { name: IconName; size?: number; tone?: Tone };
 
-export const Icon = memo(function Icon({ name, size = 22, tone = "water" }: Props) {
+export const Icon = memo(function Icon({ name, size: baseSize = 22, tone = "water" }: Props) {
+  const size = baseSize * Math.min(usePageMetrics().textScale, MAX_SCALE);
   const [ios, material] = SYMBOLS[name];
   const box = { width: size, height: size };
   // Android draws a symbol as text, which the system's text size would push out of its box.

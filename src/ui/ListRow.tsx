@@ -35,8 +35,7 @@ export function ListRow({ icon, title, detail, onPress, busy }: Props) {
 
   return (
     <Tappable
-      label={title}
-      accessibilityHint={detail}
+      label={detail ? `${title}, ${detail}` : title}
       aria-busy={busy}
       onPress={() => onPress()}
       style={styles.row}

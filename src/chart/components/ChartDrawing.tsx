@@ -66,10 +66,15 @@ export const ChartDrawing = memo(function ChartDrawing({ layout }: { layout: Cha
 
 function ChartLabel({ kind, lines: [first, second], fontSize, left, top, width }: Label) {
   const look = LABEL_LOOKS[kind];
+  const pill = [styles.pill, { backgroundColor: usePalette().warningFill }];
   const size = { fontSize, lineHeight: fontSize * LINE_SPACING };
 
   return (
-    <Text {...look} tabular style={[styles.label, size, { left, top, width }]}>
+    <Text
+      {...look}
+      tabular
+      style={[styles.label, size, { left, top, width }, kind === "level" && pill]}
+    >
       {first}
       {second !== undefined && (
         <Text variant="label" tone={look.tone} tabular style={size}>
@@ -80,4 +85,7 @@ function ChartLabel({ kind, lines: [first, second], fontSize, left, top, width }
   );
 }
 
-const styles = StyleSheet.create({ label: { position: "absolute", textAlign: "center" } });
+const styles = StyleSheet.create({
+  label: { position: "absolute", textAlign: "center" },
+  pill: { borderRadius: 8, overflow: "hidden" },
+});

@@ -1,15 +1,19 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import type { Span } from "@/time/span";
 import { usePageMetrics } from "@/ui/hooks/usePageMetrics";
+import { usePalette } from "@/ui/hooks/usePalette";
 import { GUTTER, MAX_PAGE_WIDTH, RADIUS } from "@/ui/theme";
 import { labelScale } from "../layout/label";
-import { layoutChart, type ChartSubject } from "../layout/layoutChart";
+import { layoutChart, type ChartLayout, type ChartSubject } from "../layout/layoutChart";
 import { ChartDrawing } from "./ChartDrawing";
 import { ChartReader } from "./ChartReader";
 
 type Props = ChartSubject & {
   /** Takes the screen's spare height. */
   grows?: boolean;
+  /** A stretch to underline on the time axis. */
+  selection?: Span;
   /** Told which instant a drag or a tap ended on. */
   onRead?: (timeMs: number) => void;
 };
@@ -20,7 +24,7 @@ export function useChartHeight(grows = false): number {
 }
 
 /** The tide curve, edge to edge. Place it directly in a screen's body. */
-export function TideChart({ tides, extent, format, level, grows, onRead }: Props) {
+export function TideChart({ tides, extent, format, level, grows, selection, onRead }: Props) {
   const { pageWidth, textScale } = usePageMetrics();
   const minHeight = useChartHeight(grows);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -47,15 +51,23 @@ export function TideChart({ tides, extent, format, level, grows, onRead }: Props
       {layout && (
         <ChartReader layout={layout} tides={tides} extent={extent} format={format} onRead={onRead}>
           <ChartDrawing layout={layout} />
+          {selection && <Underline layout={layout} {...selection} />}
         </ChartReader>
       )}
     </View>
   );
 }
 
+function Underline({ layout: { xAt }, fromMs, toMs }: Span & { layout: ChartLayout }) {
+  const backgroundColor = usePalette().water;
+  const place = { left: xAt(fromMs), width: xAt(toMs) - xAt(fromMs) };
+  return <View style={[styles.underline, place, { backgroundColor }]} />;
+}
+
 const styles = StyleSheet.create({
   chart: { overflow: "hidden" },
   edgeToEdge: { marginHorizontal: -GUTTER },
   inColumn: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  underline: { position: "absolute", bottom: 0, height: 3 },
   grown: { flexGrow: 1 },
 });

@@ -26,20 +26,24 @@ export function heightTicks(plot: Omit<Plot, "xAt" | "points">, unit: HeightUnit
   }));
 }
 
-/** Labels go down whichever side has more room. One that is blocked there tries the other. */
+const ENOUGH_FOR_A_SCALE = 3;
+
+/** Labels go down whichever side has more room, and use the other only if too few fit there. */
 export function placeHeightLabels(ticks: HeightTick[], plot: Plot, taken: Box[]): Label[] {
   const downSide = (x: number) => ticks.map((tick) => labelAt(x, tick, "height", plot, taken));
   const [left, right] = [downSide(0), downSide(plot.width)];
   const prefersLeft = left.filter(Boolean).length >= right.filter(Boolean).length;
   const [preferred, other] = prefersLeft ? [left, right] : [right, left];
-  return preferred.flatMap((label, index) => label ?? other[index] ?? []);
+  const spare = preferred.filter(Boolean).length < ENOUGH_FOR_A_SCALE ? other : [];
+  return preferred.flatMap((label, index) => label ?? spare[index] ?? []);
 }
 
 const SEARCH_STEP = 8;
 
-/** The water level's label takes the first clear place along its line. */
+/** The water level's label goes at an end of its line, or else in the first clear place. */
 export function placeLevelLabel(tick: HeightTick, plot: Plot, taken: Box[]): Label[] {
-  for (let x = 0; x < plot.width; x += SEARCH_STEP) {
+  const along = Array.from({ length: plot.width / SEARCH_STEP }, (_, step) => step * SEARCH_STEP);
+  for (const x of [0, plot.width, ...along]) {
     const label = labelAt(x, tick, "level", plot, taken);
     if (label) return [label];
   }

@@ -103,7 +103,8 @@ function describeLevel({ tides: { lowest, highest }, level, format }: ChartSubje
   const reach = (highest - lowest) / 2;
   const isInView = level >= lowest - reach && level <= highest + reach;
   const arrow = level > highest ? "↑" : "↓";
-  return { height: level, isInView, text: (isInView ? "" : arrow) + format.height(level) };
+  // The spaces pad the label's pill, and keep a dash of the line from reading as a minus.
+  return { height: level, isInView, text: ` ${isInView ? "" : arrow}${format.height(level)} ` };
 }
 
 function gutterFor(ticks: HeightTick[], fontSize: number): number {

@@ -29,15 +29,15 @@ export function dayAxis({ fromMs, toMs }: Span, plot: Plot, { clock }: TideForma
   const days = Array.from({ length: Math.round((toMs - fromMs) / DAY_MS) }, (_, index) =>
     portDay(clock, shiftDate(dateAt(clock, fromMs), index)),
   );
-  const named = (fontSize: number) =>
+  const named = (style: "shortWeekday" | "tinyWeekday", fontSize: number) =>
     days.map((day) => {
-      const lines = [formatDate(day.date, "shortWeekday"), formatDate(day.date, "dayOfMonth")];
+      const lines = [formatDate(day.date, style), formatDate(day.date, "dayOfMonth")];
       return labelAt((day.fromMs + day.toMs) / 2, lines, { ...plot, fontSize });
     });
 
-  const labels = named(plot.fontSize);
+  const labels = named("shortWeekday", plot.fontSize);
   return {
-    labels: areApart(labels, 0) ? labels : named(SMALLEST_FONT),
+    labels: areApart(labels, 1) ? labels : named("tinyWeekday", SMALLEST_FONT),
     dividers: days.map((day) => plot.xAt(day.fromMs)),
   };
 }

@@ -48,7 +48,7 @@ export function PlaceFields() {
         {...number}
         name="tzOffsetMin"
         label="Offset (minutes)"
-        help={`Standard time, east of UTC${offset === undefined ? "." : `: ${formatOffset(offset)}`}`}
+        help={`Standard time${offset === undefined ? "" : ` is ${formatOffset(offset)}`}. West is minus.`}
         onEdit={() => setValue("timeZone", null, { shouldDirty: true })}
       />
     </Card>

@@ -28,19 +28,21 @@ export const DayRow = memo(function DayRow({ day, today, facts, noteCount, forma
   const cardStyle = useCardStyle();
   const turns = principalTurns(day.turns);
   const moon = moonOn(day);
+  const range = `range ${format.heightValue(rangeOf(day))}`;
   const tags: TagProps[] = noteCount
     ? [...facts, { icon: "notes", text: countOf(noteCount, "note") }]
     : facts;
 
+  // In the order that it is drawn, so that voice control finds the row by what it shows.
   const spoken = [
     nameDayAndDate(day.date, today),
+    range,
     ...turns.map(
-      (turn) =>
-        `${format.turnHeight(turn)} at ${format.time(turn.timeMs)}${turn.isDark ? ", in the dark" : ""}`,
+      (turn) => `${turn.type} ${format.time(turn.timeMs)}, ${format.heightValue(turn.height)}`,
     ),
-    `Range ${format.height(rangeOf(day))}`,
-    `${moon.phaseName} moon`,
     ...tags.map(({ text }) => text),
+    ...turns.filter(({ isDark }) => isDark).map(({ timeMs }) => `Dark at ${format.time(timeMs)}`),
+    `${moon.phaseName} moon`,
   ];
 
   return (
@@ -54,7 +56,7 @@ export const DayRow = memo(function DayRow({ day, today, facts, noteCount, forma
         <DayName date={day.date} today={today} />
         <Row gap={6}>
           <Text variant="detail" tone="quiet" tabular>
-            {`range ${format.heightValue(rangeOf(day))}`}
+            {range}
           </Text>
           <MoonGlyph moon={moon} size={20} />
         </Row>

@@ -22,7 +22,7 @@ export function WeekCurve() {
 
   return (
     <>
-      <TideChart extent="week" tides={week} onRead={showDayAt} {...shared} />
+      <TideChart extent="week" tides={week} selection={day} onRead={showDayAt} {...shared} />
       <DayStepper date={date} onChange={setTouchedDate} />
       <TideChart grows extent="day" tides={day} {...shared} />
     </>

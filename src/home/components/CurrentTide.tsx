@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { aboveDatum } from "@/ports/datum";
 import { TIDE_TONES, TREND_NAMES, TURN_NAMES, type TideFormat } from "@/tides/tideFormat";
 import type { TideNow } from "@/tides/tideNow";
-import { Column, Row, Spread } from "@/ui/Flex";
+import { Column, onBaseline, Row, shrink, Spread } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 
@@ -10,38 +10,40 @@ type Props = { now: TideNow; datum: string | null; format: TideFormat };
 
 export function CurrentTide({ now: { height, trend, turning }, datum, format }: Props) {
   return (
-    <Column accessible testID="current-tide" style={styles.tide}>
-      <Spread>
-        <Text testID="current-height" variant="display" tabular style={styles.height}>
-          {format.heightValue(height)}
-          <Text inline variant="figure" tone="quiet" maxScale={1} style={styles.unit}>
-            {` ${format.unit}`}
+    <Spread accessible testID="current-tide" style={styles.tide}>
+      <Column style={shrink}>
+        <Row testID="current-height" gap={6} style={onBaseline}>
+          <Text variant="display" tabular style={styles.height}>
+            {format.heightValue(height)}
           </Text>
+          <Text variant="figure" tone="quiet" maxScale={1}>
+            {format.unit}
+          </Text>
+        </Row>
+        <Text variant="detail" tone="quiet" style={styles.datum}>
+          {aboveDatum(datum)}
         </Text>
+      </Column>
+      <Column style={styles.trend}>
         <Row gap={4}>
           <Icon name={trend} size={28} tone={TIDE_TONES[trend]} />
           <Text variant="title" tone={TIDE_TONES[trend]}>
             {TREND_NAMES[trend]}
           </Text>
         </Row>
-      </Spread>
-      <Spread style={styles.notes}>
-        <Text variant="detail" tone="quiet">
-          {aboveDatum(datum)}
-        </Text>
         {turning && (
           <Text variant="label" tone={TIDE_TONES[turning.type]}>
             {`${TURN_NAMES[turning.type]} water now`}
           </Text>
         )}
-      </Spread>
-    </Column>
+      </Column>
+    </Spread>
   );
 }
 
 const styles = StyleSheet.create({
   tide: { paddingHorizontal: 4, paddingTop: 2 },
   height: { letterSpacing: -2 },
-  unit: { letterSpacing: 0 },
-  notes: { marginVertical: -4 },
+  datum: { marginTop: -4, marginBottom: -2 },
+  trend: { alignItems: "flex-end", paddingBottom: 8 },
 });

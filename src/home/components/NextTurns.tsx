@@ -5,7 +5,7 @@ import { formatDuration, roundToMinute } from "@/time/clockText";
 import { formatDate } from "@/time/plainDate";
 import { dateAt } from "@/time/portTime";
 import { Card } from "@/ui/Card";
-import { fill, Spread } from "@/ui/Flex";
+import { fill, onBaseline, Row, Spread, wrap } from "@/ui/Flex";
 import { useFits } from "@/ui/hooks/usePageMetrics";
 import { Text } from "@/ui/Text";
 
@@ -44,10 +44,12 @@ function NextTurn({ turn, nowMs, format }: Props & { turn: Turn }) {
           {format.height(turn.height)}
         </Text>
       </Spread>
-      <Text variant="figure" tabular>
-        {digits}
-        {qualifiers.length > 0 && <Text inline variant="label">{` ${qualifiers.join(" ")}`}</Text>}
-      </Text>
+      <Row gap={4} style={[onBaseline, wrap]}>
+        <Text variant="figure" tabular>
+          {digits}
+        </Text>
+        <Text variant="label">{qualifiers.join(" ")}</Text>
+      </Row>
       <Text variant="detail" tone="quiet" tabular>
         {waitMs > 0 ? `in ${formatDuration(waitMs)}` : "now"}
         {turn.isSlight && " · slight"}

@@ -42,9 +42,9 @@ export const PortRow = memo(function PortRow({ port, isActive, isPro, unit, acti
   const spoken = [
     port.name,
     detail,
+    tide && `${tide.height} and ${tide.trend}`,
     isActive && "active",
     isLocked && "locked",
-    tide && `${tide.height} and ${tide.trend}`,
   ];
   const longPress = Gesture.LongPress()
     .enabled(isPro)

@@ -23,9 +23,10 @@ export function CreditsScreen() {
             <Section title="Also in Ebbmark">
               <Card>
                 <Text variant="detail" tone="quiet">
-                  Each station is cut to ten constituents and rounded. Sun times come from SunCalc
-                  (BSD 2-Clause). The typeface is Inter (SIL Open Font License), and the icons on
-                  Android are Material Symbols (Apache 2.0).
+                  Each station is cut to ten constituents and rounded. Place names come from
+                  GeoNames (CC BY 4.0). Sun times come from SunCalc (BSD 2-Clause). The typeface is
+                  Inter (SIL Open Font License), and the icons on Android are Material Symbols
+                  (Apache 2.0).
                 </Text>
               </Card>
             </Section>

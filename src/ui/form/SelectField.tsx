@@ -58,6 +58,6 @@ export function SelectField<Value extends string>(props: FieldProps & ChoiceProp
 }
 
 const styles = StyleSheet.create({
-  menu: { paddingHorizontal: 6, paddingVertical: 0, justifyContent: "center" },
+  menu: { paddingHorizontal: 6, paddingVertical: 0, justifyContent: "center", overflow: "hidden" },
   picker: { minHeight: 46, borderWidth: 0 },
 });
