@@ -26,9 +26,6 @@ const sourceMap = z.object({ sources: z.array(z.string()) });
 // React Native's Linux build of hermesc is for x86-64 only.
 const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
-// As the store builds compile: Gradle moves debug information to a source map, and Xcode doesn't.
-const BYTECODE_OPTIONS = { android: ["--source-maps"], ios: [] };
-
 /** Exports the release entry twice, since the source map of bytecode leaves JSON modules out. */
 export function exportBundle(root: string, platform: Platform, folder: string): Bundle {
   const plain = runExport(root, platform, join(folder, "plain"), [
@@ -36,7 +33,7 @@ export function exportBundle(root: string, platform: Platform, folder: string): 
     "--source-maps",
   ]);
   const compiled = HAS_HERMES_COMPILER
-    ? runExport(root, platform, join(folder, "compiled"), BYTECODE_OPTIONS[platform])
+    ? runExport(root, platform, join(folder, "compiled"), ["--source-maps"])
     : null;
 
   const { sources } = sourceMap.parse(readJson(`${plain.code}.map`));

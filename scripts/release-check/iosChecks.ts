@@ -56,6 +56,10 @@ export function checkIos({ folder, libraries, launchSubscribers }: NativeProject
       faults: privacyFaults(join(sources, "PrivacyInfo.xcprivacy"), libraries.ios),
     },
     {
+      promise: "iOS keeps debug data out of the bytecode, as it is measured below",
+      faults: faultUnless(xcodeProject.includes("SOURCEMAP_FILE"), "SOURCEMAP_FILE isn't set"),
+    },
+    {
       promise: "iOS supports tablets",
       faults: faultUnless(
         xcodeProject.includes('TARGETED_DEVICE_FAMILY = "1,2"'),

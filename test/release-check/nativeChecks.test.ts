@@ -58,6 +58,7 @@ test.each([
     "$1<array><dict/></array>",
   ],
   [/lacks \w+DiskSpace E174.1, from .*expo-file-system/, PRIVACY, /.*E174.*/, ""],
+  [/SOURCEMAP_FILE/, XCODE_PROJECT, /.*SOURCEMAP_FILE.*/g, ""],
   [/iPad/, XCODE_PROJECT, /"1,2"/g, '"1"'],
 ])("reports %s", async (fault, file, pattern, replacement) => {
   const faults = await faultsIn(copyWithEdit(file, pattern, replacement));
