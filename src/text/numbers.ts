@@ -1,6 +1,7 @@
 /** The typographic minus, which is as wide as a digit. */
 export const MINUS = "−";
 
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACES_BESIDE_MARKS = /\s*([+\-.])\s*/g;
 // String() gives a very small number an exponent, and a form must read back what it shows.
@@ -12,7 +13,7 @@ const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/;
  */
 export function parseDecimal(text: string): number | null {
   const plain = text
-    .normalize("NFKC")
+    .replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
     .replace(DASHES, "-")
     .replace(",", ".")
     .replace(/\s+/g, " ")

@@ -26,6 +26,11 @@ export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: 
     height,
     hour: (timeMs: number) => formatHour(clock, timeMs, hourStyle),
     heightValue: (metres: number) => formatHeightValue(metres, unit),
+    /** "2:24" and "pm" apart. A 24-hour time has no period. */
+    timeParts(timeMs: number) {
+      const [digits = "", period] = time(timeMs).split(" ");
+      return { digits, period };
+    },
     /** "High 1.89 m". */
     turnHeight: (turn: TideEvent) => `${TURN_NAMES[turn.type]} ${height(turn.height)}`,
     /** "09:53", or "Tue 09:53" when that is not on the date in view. */

@@ -38,10 +38,11 @@ export function ChartReader(props: PropsWithChildren<Props>) {
     x: layout.xAt(timeMs),
     y: layout.yAt(heightOnCurve(tides.curve, timeMs)),
   });
-  const hoursIn = (timeMs: number) => Math.round((timeMs - tides.fromMs) / HOUR_MS);
-  const stepAnHour = ({ nativeEvent }: AccessibilityActionEvent) => {
-    const hours = hoursIn(markedMs) + (nativeEvent.actionName === "increment" ? 1 : -1);
-    settleAt(tides.fromMs + hours * HOUR_MS);
+  const hoursIn = (timeMs: number) => (timeMs - tides.fromMs) / HOUR_MS;
+  const stepAnHour = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
+    const hours = hoursIn(markedMs);
+    const wholeHour = actionName === "increment" ? Math.floor(hours) + 1 : Math.ceil(hours) - 1;
+    settleAt(tides.fromMs + wholeHour * HOUR_MS);
   };
 
   return (
@@ -52,8 +53,8 @@ export function ChartReader(props: PropsWithChildren<Props>) {
         aria-label={["Tide curve.", ...spokenTides].join(" ")}
         aria-valuetext={reading}
         aria-valuemin={0}
-        aria-valuemax={hoursIn(tides.toMs)}
-        aria-valuenow={hoursIn(markedMs)}
+        aria-valuemax={Math.round(hoursIn(tides.toMs))}
+        aria-valuenow={Math.round(hoursIn(markedMs))}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={stepAnHour}
         style={StyleSheet.absoluteFill}

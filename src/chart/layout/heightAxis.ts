@@ -10,11 +10,15 @@ export type HeightTick = { y: number; text: string };
 const STEPS = [0.01, 0.1, 1, 10, 100, 1000].flatMap((decade) => [decade, 2 * decade, 5 * decade]);
 
 /** Round heights in the user's unit, as close together as reads well. */
-export function heightTicks(plot: Omit<Plot, "xAt" | "points">, unit: HeightUnit): HeightTick[] {
+export function heightTicks(
+  plot: Pick<Plot, "top" | "bottom" | "fontSize" | "yAt">,
+  unit: HeightUnit,
+): HeightTick[] {
   const lineHeight = plot.fontSize * LINE_SPACING;
   const zeroY = plot.yAt(0);
   const pointsPerUnit = zeroY - plot.yAt(toMetres(1, unit));
-  const step = STEPS.find((size) => size * pointsPerUnit >= 2 * lineHeight) ?? Infinity;
+  const closest = clamp((plot.bottom - plot.top) / 8, 1.5 * lineHeight, 3 * lineHeight);
+  const step = STEPS.find((size) => size * pointsPerUnit >= closest) ?? Infinity;
   const spacing = step * pointsPerUnit;
   const decimals = Math.max(-Math.floor(Math.log10(step)), 0);
 
@@ -24,6 +28,12 @@ export function heightTicks(plot: Omit<Plot, "xAt" | "points">, unit: HeightUnit
     y: zeroY - (first + index) * spacing,
     text: `${formatDecimal((first + index) * step, decimals)} ${unit}`,
   }));
+}
+
+/** The width of a margin that holds these labels clear of the curve. */
+export function gutterFor(ticks: HeightTick[], fontSize: number): number {
+  const texts = ticks.map(({ text }) => text);
+  return measureLines(texts, fontSize).width + 2 * EDGE_MARGIN + 1;
 }
 
 const ENOUGH_FOR_A_SCALE = 3;

@@ -2,8 +2,14 @@ import { mostExtreme } from "@/tides/engine";
 import type { TideFormat } from "@/tides/tideFormat";
 import type { TideSpan, Turn } from "@/tides/tideSpan";
 import { MINUTE_MS } from "@/time/durations";
-import { heightTicks, placeHeightLabels, placeLevelLabel, type HeightTick } from "./heightAxis";
-import { EDGE_MARGIN, labelScale, LINE_SPACING, measureLines, SMALLEST_FONT } from "./label";
+import {
+  gutterFor,
+  heightTicks,
+  placeHeightLabels,
+  placeLevelLabel,
+  type HeightTick,
+} from "./heightAxis";
+import { labelScale, LINE_SPACING, SMALLEST_FONT } from "./label";
 import { horizontalRule, polyline, verticalRule } from "./paths";
 import { heightDomain, linearScale, traceCurve, type Plot } from "./scales";
 import { AXIS_PADDING, dayAxis, hourAxis } from "./timeAxis";
@@ -16,7 +22,7 @@ const EXTENTS = {
     segments: 144,
     strokeWidth: 3,
     readoutStepMs: 5 * MINUTE_MS,
-    hasGutter: false,
+    alwaysHasGutter: false,
     labelled: (turns: Turn[]) => turns,
   },
   // A week's curve leaves no gaps, so the heights get a gutter and only the extremes a label.
@@ -26,7 +32,7 @@ const EXTENTS = {
     segments: 504,
     strokeWidth: 2,
     readoutStepMs: 30 * MINUTE_MS,
-    hasGutter: true,
+    alwaysHasGutter: true,
     labelled: (turns: Turn[]) =>
       (["high", "low"] as const).flatMap((type) => mostExtreme(turns, type) ?? []),
   },
@@ -62,19 +68,30 @@ export function layoutChart(
   const room = turnLabelRoom(fontSize);
   const shown = [tides.lowest, tides.highest, ...(level?.isInView ? [level.height] : [])];
   const yAt = linearScale(heightDomain(shown), [bottom - room, top + room]);
-  const ticks = heightTicks({ width, top, bottom, fontSize, yAt }, format.unit);
+  const ticks = heightTicks({ top, bottom, fontSize, yAt }, format.unit);
   const levelTicks = level ? [{ y: yAt(level.height), text: level.text }] : [];
-
-  const left = extent.hasGutter ? gutterFor([...ticks, ...levelTicks], fontSize) : 0;
-  const xAt = linearScale([tides.fromMs, tides.toMs], [left, width]);
-  const points = traceCurve(tides, { xAt, yAt }, extent.segments);
-  const plot: Plot = { width, top, bottom, fontSize, xAt, yAt, points };
-
   const turns = extent.labelled(tides.turns);
+
+  function arrangeFrom(left: number) {
+    const xAt = linearScale([tides.fromMs, tides.toMs], [left, width]);
+    const points = traceCurve(tides, { xAt, yAt }, extent.segments);
+    const plot: Plot = { width, left, top, bottom, fontSize, xAt, yAt, points };
+
+    const turnLabels = placeTurnLabels(turns, plot, format);
+    const levelLabels = levelTicks.flatMap((tick) => placeLevelLabel(tick, plot, turnLabels));
+    const heightLabels = placeHeightLabels(ticks, plot, [...turnLabels, ...levelLabels]);
+    const isReadable = heightLabels.length >= 2 && levelLabels.length === levelTicks.length;
+    return { plot, isReadable, plotLabels: [...turnLabels, ...levelLabels, ...heightLabels] };
+  }
+
+  // The curve runs edge to edge, unless that leaves the heights no room.
+  const edgeToEdge = extent.alwaysHasGutter ? undefined : arrangeFrom(0);
+  const { plot, plotLabels } = edgeToEdge?.isReadable
+    ? edgeToEdge
+    : arrangeFrom(gutterFor([...ticks, ...levelTicks], fontSize));
+  const { left, xAt, points } = plot;
   const axis = extent.axis(tides, plot, format);
-  const labels = [...axis.labels, ...placeTurnLabels(turns, plot, format)];
-  labels.push(...levelTicks.flatMap((tick) => placeLevelLabel(tick, plot, labels)));
-  labels.push(...placeHeightLabels(ticks, plot, labels));
+  const labels = [...axis.labels, ...plotLabels];
 
   const rule = ({ y }: HeightTick) => horizontalRule(y, [left, width], labels);
   const dividers = axis.dividers.map((x) => verticalRule(x, [0, height], labels));
@@ -105,12 +122,4 @@ function describeLevel({ tides: { lowest, highest }, level, format }: ChartSubje
   const arrow = level > highest ? "↑" : "↓";
   // The spaces pad the label's pill, and keep a dash of the line from reading as a minus.
   return { height: level, isInView, text: ` ${isInView ? "" : arrow}${format.height(level)} ` };
-}
-
-function gutterFor(ticks: HeightTick[], fontSize: number): number {
-  const widest = measureLines(
-    ticks.map(({ text }) => text),
-    fontSize,
-  ).width;
-  return widest + 2 * EDGE_MARGIN + 1;
 }

@@ -34,6 +34,8 @@ export function traceCurve(
 /** The area that the curve and its labels share, and how the tide maps onto it. */
 export type Plot = {
   width: number;
+  /** Where the curve starts: 0, or after a gutter for the heights. */
+  left: number;
   top: number;
   bottom: number;
   fontSize: number;

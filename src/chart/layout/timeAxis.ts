@@ -14,14 +14,14 @@ type TimeAxis = { labels: Label[]; dividers: number[] };
 /** Every third hour on the port's clock, or every sixth when those would crowd. */
 export function hourAxis({ fromMs }: Span, plot: Plot, format: TideFormat): TimeAxis {
   const date = dateAt(format.clock, fromMs);
-  const every = (hours: number) =>
+  const every = (hours: number, fontSize: number) =>
     Array.from({ length: 24 / hours - 1 }, (_, index) => {
       const timeMs = instantAt(format.clock, date, (index + 1) * hours * 60);
-      return labelAt(timeMs, [format.hour(timeMs)], plot);
+      return labelAt(timeMs, [format.hour(timeMs)], { ...plot, fontSize });
     });
 
-  const labels = every(3);
-  return { labels: areApart(labels, 6) ? labels : every(6), dividers: [] };
+  const labels = [3, 6].map((hours) => every(hours, plot.fontSize)).find(areApart);
+  return { labels: labels ?? every(6, SMALLEST_FONT), dividers: [] };
 }
 
 /** Each day named under its middle, with a divider at each midnight. */
@@ -36,8 +36,9 @@ export function dayAxis({ fromMs, toMs }: Span, plot: Plot, { clock }: TideForma
     });
 
   const labels = named("shortWeekday", plot.fontSize);
+  const fitsEachDay = labels.every(({ width }) => width <= (plot.width - plot.left) / days.length);
   return {
-    labels: areApart(labels, 1) ? labels : named("tinyWeekday", SMALLEST_FONT),
+    labels: fitsEachDay ? labels : named("tinyWeekday", SMALLEST_FONT),
     dividers: days.map((day) => plot.xAt(day.fromMs)),
   };
 }
@@ -48,8 +49,8 @@ function labelAt(timeMs: number, lines: string[], plot: Plot): Label {
   return { ...size, kind: "time", left, top: plot.bottom + AXIS_PADDING };
 }
 
-function areApart(labels: Label[], gap: number): boolean {
+function areApart(labels: Label[]): boolean {
   return labels.every(({ left, width }, index) => {
-    return left + width + gap <= (labels[index + 1]?.left ?? Infinity);
+    return left + width + AXIS_PADDING <= (labels[index + 1]?.left ?? Infinity);
   });
 }

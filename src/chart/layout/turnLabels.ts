@@ -16,19 +16,25 @@ export function turnLabelRoom(axisFontSize: number): number {
  * and those are moved apart sideways.
  */
 export function placeTurnLabels(turns: readonly TideEvent[], plot: Plot, format: TideFormat) {
-  const rowsOf = (labelled: readonly TideEvent[], fontSize: number) =>
+  const rowsOf = (labelled: readonly TideEvent[], fontSize: number, time = format.time) =>
     (["high", "low"] as const).map((type) =>
       labelled
         .filter((turn) => turn.type === type)
         .map((turn) => ({
           turn,
-          ...measureLines([format.time(turn.timeMs), format.heightValue(turn.height)], fontSize),
+          ...measureLines([time(turn.timeMs), format.heightValue(turn.height)], fontSize),
         })),
     );
   const fits = (row: Measured[]) =>
-    row.reduce((sum, { width }) => sum + width, 2 * EDGE_MARGIN) <= plot.width;
+    row.reduce((sum, { width }) => sum + width, plot.left + 2 * EDGE_MARGIN) <= plot.width;
 
-  const attempts = [rowsOf(turns, plot.fontSize * LARGER_THAN_AXES), rowsOf(turns, SMALLEST_FONT)];
+  // The hour axis below tells morning from afternoon.
+  const withoutPeriod = (timeMs: number) => format.timeParts(timeMs).digits;
+  const attempts = [
+    rowsOf(turns, plot.fontSize * LARGER_THAN_AXES),
+    rowsOf(turns, SMALLEST_FONT),
+    rowsOf(turns, SMALLEST_FONT, withoutPeriod),
+  ];
   const rows =
     attempts.find((attempt) => attempt.every(fits)) ?? rowsOf(principalTurns(turns), SMALLEST_FONT);
   return rows.flatMap((row) => placeRow(row, plot));
@@ -38,7 +44,7 @@ type Measured = ReturnType<typeof measureLines> & { turn: TideEvent };
 
 function placeRow(row: Measured[], plot: Plot): Label[] {
   // Push each label clear of the one before, then pull them back from the right edge.
-  let freeFrom = EDGE_MARGIN;
+  let freeFrom = plot.left + EDGE_MARGIN;
   const spread = row.map((label) => {
     const left = Math.max(plot.xAt(label.turn.timeMs) - label.width / 2, freeFrom);
     freeFrom = left + label.width;

@@ -12,7 +12,7 @@ export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideForm
   return (
     <View style={grid}>
       {turns.map(({ type, timeMs, height, isDark }) => {
-        const [digits, period] = format.time(timeMs).split(" ");
+        const { digits, period } = format.timeParts(timeMs);
         return (
           <View key={timeMs} style={column}>
             <Row gap={3}>

@@ -33,8 +33,8 @@ export function NextTurns({ turns, ...props }: Props & { turns: Turn[] }) {
 function NextTurn({ turn, nowMs, format }: Props & { turn: Turn }) {
   const date = dateAt(format.clock, turn.timeMs);
   const waitMs = roundToMinute(format.clock, turn.timeMs) - nowMs;
-  const [digits, ...qualifiers] = format.time(turn.timeMs).split(" ");
-  if (date !== dateAt(format.clock, nowMs)) qualifiers.push(formatDate(date, "shortWeekday"));
+  const { digits, period } = format.timeParts(turn.timeMs);
+  const otherDay = date !== dateAt(format.clock, nowMs) && formatDate(date, "shortWeekday");
 
   return (
     <>
@@ -48,7 +48,7 @@ function NextTurn({ turn, nowMs, format }: Props & { turn: Turn }) {
         <Text variant="figure" tabular>
           {digits}
         </Text>
-        <Text variant="label">{qualifiers.join(" ")}</Text>
+        <Text variant="label">{[period, otherDay].filter(Boolean).join(" ")}</Text>
       </Row>
       <Text variant="detail" tone="quiet" tabular>
         {waitMs > 0 ? `in ${formatDuration(waitMs)}` : "now"}

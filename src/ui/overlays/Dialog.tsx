@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren } from "react";
+import { useEffect, useState, type PropsWithChildren } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../hooks/usePalette";
@@ -6,16 +6,24 @@ import { Text } from "../Text";
 
 export const DIALOG_PADDING = 18;
 
+const DOUBLE_TAP_MS = 350;
+
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 
 /** The system's alert ignores our palettes, so every dialog is this one. */
 export function Dialog({ title, onClose, children }: Props) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const [isNew, setNew] = useState(true);
 
   useEffect(() => {
     Keyboard.dismiss();
-  }, []);
+    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
+    return () => {
+      clearTimeout(timer);
+      setNew(true);
+    };
+  }, [title]);
 
   return (
     <Modal
@@ -44,6 +52,10 @@ export function Dialog({ title, onClose, children }: Props) {
           </ScrollView>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {/* The second half of a double tap must not answer a question that nobody has read. */}
+        {isNew && (
+          <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, styles.shield]} />
+        )}
       </View>
     </Modal>
   );
@@ -59,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     borderWidth: 1,
   },
+  shield: { zIndex: 2 },
   content: { gap: 10, padding: DIALOG_PADDING },
 });
