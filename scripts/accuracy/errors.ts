@@ -1,6 +1,6 @@
 import { matchTurns, type TableEntry } from "@/editor/match/matchTurns";
 import type { Harmonics } from "@/tides/engine";
-import { percentile } from "./percentile";
+import { percentile } from "../support/percentile";
 
 /** How far out the prediction is at each official turn that it can be paired with. */
 export function turnErrors(harmonics: Harmonics, official: readonly TableEntry[]) {

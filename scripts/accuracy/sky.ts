@@ -5,7 +5,7 @@ import { sunOver } from "@/sky/sun";
 import { HOUR_MS, MINUTE_MS } from "@/time/durations";
 import { instantCell, numberCell, readCsv } from "./csv";
 import { formatSpread } from "./errors";
-import { percentile } from "./percentile";
+import { percentile } from "../support/percentile";
 import { printTable, printTarget } from "./report";
 
 const SYNODIC_MONTH_DAYS = 29.530589;

@@ -4,7 +4,7 @@ import { SEEDS } from "@/ports/seeds";
 import type { Harmonics } from "@/tides/engine";
 import { dateAt } from "@/time/portTime";
 import { turnErrors } from "./errors";
-import { percentile } from "./percentile";
+import { percentile } from "../support/percentile";
 import { printTable, printTarget } from "./report";
 import { readTurns } from "./tideFiles";
 
