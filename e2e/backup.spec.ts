@@ -1,0 +1,52 @@
+import { App } from "./support/App";
+import { expect, test } from "./support/test";
+
+test("a backup carries ports and notes to a new phone, where Pro wakes the custom port", async ({
+  app,
+  browser,
+}) => {
+  await app.startAsPro();
+  await app.tap("Notes");
+  await app.addNote("مد وجزر 🌊");
+  await app.tap("Back");
+  await app.moveToNewPort("Solar Cove");
+  await app.tap("Settings");
+  await app.field("Height unit").selectOption("ft");
+  const backup = await app.exportBackup();
+
+  const phone = new App(await browser.newPage());
+  await phone.start({ link: "/settings" });
+  await phone.tap("Import backup");
+  await phone.chooseBackup(`\ufeff${backup.replaceAll("\n", "\r\n")}`);
+  for (const line of [
+    "Port: Solar Cove",
+    "1 note for San Francisco",
+    "Unit: from metres to feet",
+    "1 custom port will be locked until you buy or restore Pro.",
+  ]) {
+    await expect(phone.text(line)).toBeVisible();
+  }
+  await phone.tap("Import");
+
+  await phone.tap("Import backup");
+  await phone.chooseBackup(backup);
+  await expect(phone.text(/^Nothing to import/)).toBeVisible();
+
+  await phone.page.goto("/notes");
+  await expect(phone.part("note")).toContainText("مد وجزر 🌊");
+  await phone.page.goto("/ports");
+  await phone.tap("Solar Cove");
+  await phone.tap("Buy Pro");
+  await expect(phone.button("Solar Cove")).toHaveAccessibleName(/ ft and falling$/);
+  await phone.page.close();
+});
+
+test("a cut-off file is refused with its cause", async ({ app }) => {
+  await app.start({ link: "/settings" });
+  const backup = await app.exportBackup();
+  await app.tap("Import backup");
+  await app.chooseBackup(backup.slice(0, 2000));
+
+  await expect(app.heading("Nothing was imported")).toBeVisible();
+  await expect(app.text(/cut off/)).toBeVisible();
+});

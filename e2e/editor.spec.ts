@@ -1,0 +1,126 @@
+import { importSampleData } from "./support/backups";
+import { expect, test } from "./support/test";
+
+test.beforeEach(async ({ app }) => {
+  await app.startAsPro();
+  await app.tap("Ports");
+});
+
+test("the preview follows the fields before anything is saved", async ({ app }) => {
+  await app.fillNewPort("Solar Cove");
+  await expect(app.part("preview-turns")).toHaveText("Low 1.00 m, 21:00High 3.00 m, Tue 03:00");
+
+  await app.fill({ "S2 amplitude (m)": " 1,5 " });
+  await expect(app.part("preview-turns")).toContainText("Low 0.50 m");
+  await expect(app.part("tide-chart")).toContainText("3.50");
+});
+
+test("the first error is scrolled into view, also after the form was filled for the user", async ({
+  app,
+}) => {
+  await app.tap("Add custom port");
+  await app.tap("Find a station");
+  await app.fill({ "Name, region or country": "dover england" });
+  await app.tap("Dover, England");
+  await app.fill({ "MS4 amplitude (m)": "1.2abc", "K1 phase (°)": "360", Name: "Dover" });
+  await app.tap("Save");
+
+  await expect(app.text("Phase must be below 360. For 360, enter 0")).toBeInViewport();
+  await expect(app.field("K1 phase (°)")).toBeFocused();
+
+  await app.fill({ Latitude: "91", "K1 phase (°)": "0" });
+  await app.tap("Save");
+  await expect(app.text("Latitude must be from −90 to 90")).toBeInViewport();
+});
+
+test("constituents are added and removed, and none may appear twice", async ({ app }) => {
+  await app.fillNewPort("Solar Cove");
+  await app.tap("Add a constituent");
+  await app.fill({ "M2 amplitude (m)": "0.5", "M2 phase (°)": "10" });
+  await app.field("Constituent 2").selectOption("S2");
+  await app.tap("Save");
+  await expect(app.text("S2 is listed twice")).toBeInViewport();
+
+  await app.button("Remove S2").first().click();
+  await expect(app.field("S2 amplitude (m)")).toHaveValue("0.5");
+  await app.tap("Save");
+  await expect(app.part("port")).toHaveCount(9);
+});
+
+test("a zone fills in its offset, and typing an offset makes it fixed", async ({ app }) => {
+  await app.tap("Add custom port");
+  await app.tap("Time zone: Australia/Sydney");
+  await app.fill({ "City or country": "india" });
+  await app.tap("Kolkata");
+  await expect(app.field("Offset (minutes)")).toHaveValue("330");
+  await expect(app.text(/^Standard time is UTC\+5:30/)).toBeVisible();
+
+  await app.fill({ "Offset (minutes)": "345" });
+  await expect(app.button("Time zone: Fixed offset")).toBeVisible();
+});
+
+test("leaving asks first only when something has changed", async ({ app }) => {
+  await app.tap("Edit Boston");
+  await app.field("Name").waitFor();
+  await app.tap("Back");
+  await app.tap("Edit Boston");
+  await app.fill({ Name: "Boston Harbor" });
+  await app.tap("Back");
+  await app.answer("Keep editing");
+  await expect(app.field("Name")).toHaveValue("Boston Harbor");
+
+  await app.tap("Back");
+  await app.answer("Discard");
+  await expect(app.button("Edit Boston")).toBeVisible();
+});
+
+test("a new Z0 asks about the level and ends the banner, and a reset brings the banner back", async ({
+  app,
+}) => {
+  await app.tap("Back");
+  await app.tap("Set a water level");
+  await app.fill({ "Level in metres": "1.2" });
+  await app.tap("Save");
+  await app.tap("Ports");
+  await app.tap("Edit San Francisco");
+  await app.fill({ "Z0 (m)": "1.951" });
+  await app.tap("Save");
+  await app.answer("Keep the level");
+  await app.tap("San Francisco");
+  await expect(app.part("current-height")).toHaveText("1.95m");
+  await expect(app.button(/^Sample data/)).toHaveCount(0);
+
+  await app.tap("Ports");
+  await app.tap("Edit San Francisco");
+  await app.tap("Reset to bundled");
+  await app.answer("Reset");
+  await app.tap("San Francisco");
+  await expect(app.part("current-height")).toHaveText("0.95m");
+  await expect(app.button(/^Sample data/)).toBeVisible();
+  await expect(app.button("Below 1.20 m until 20:10")).toBeVisible();
+});
+
+test("a double tap on Save adds one port, and on Delete removes one", async ({ app }) => {
+  for (const name of ["First Cove", "Second Cove"]) {
+    await app.fillNewPort(name);
+    await app.button("Save").dblclick();
+    await expect(app.button(name)).toHaveCount(1);
+  }
+
+  await app.tap("Edit First Cove");
+  await app.button("Delete port").dblclick();
+  await app.dialog().getByRole("button", { name: "Delete" }).dblclick();
+  await expect(app.part("port")).toHaveCount(9);
+  await expect(app.button("Second Cove")).toBeVisible();
+});
+
+test("the 51st port is refused, by button and by link", async ({ app, page }) => {
+  await app.tap("Back");
+  await importSampleData(app, { customPorts: 42, notes: 0 });
+  await app.tap("Ports");
+  await app.tap("Add custom port");
+  await expect(app.text(/^You have 50 ports/)).toBeVisible();
+
+  await page.goto("/ports/new");
+  await expect(app.heading("No room for another")).toBeVisible();
+});

@@ -1,0 +1,109 @@
+import { expect, test } from "./support/test";
+
+test("What is the tide at 3 pm on Saturday?", async ({ app, page }) => {
+  await app.startAsPro();
+
+  await app.tap("Forecast");
+  await app.tap(/^Saturday/);
+  await page.getByRole("slider").tap({ position: { x: (390 * 15) / 24, y: 120 } });
+
+  await expect(app.part("reading")).toHaveText("15:00 · 0.75 m");
+  await expect(app.part("hour").nth(15)).toHaveText("15:00 0.75");
+});
+
+test("When can I get off my mooring?", async ({ app, page }) => {
+  await app.startAsPro({ at: "2027-01-18T02:00:00Z" });
+  await app.moveToNewPort("Solar Cove");
+
+  await app.tap("Set a water level");
+  await expect(app.text(/It is not a depth/)).toBeVisible();
+  await page.keyboard.type("2,5");
+  await app.tap("Save");
+  await expect(app.button("Above 2.50 m until 05:00")).toBeVisible();
+  await expect(page.getByTestId("level")).toHaveAttribute("d", /^M/);
+
+  await page.goto("/forecast/2027-01-19");
+  await expect(app.part("above-level")).toHaveText("Above 2.50 m01:00 to 05:00 13:00 to 17:00");
+  await expect(app.part("below-level")).toHaveText(
+    "Below 2.50 mUntil 01:00 05:00 to 13:00 17:00 to Wed 01:00",
+  );
+});
+
+test("Which day has the best low in daylight?", async ({ app }) => {
+  await app.startAsPro();
+  await app.tap("Ports");
+  await app.tap("Seattle");
+
+  await app.tap("Forecast");
+
+  const rowsSaying = (text) => app.part("forecast-day").filter({ hasText: text });
+  await expect(rowsSaying("Lowest daylight low")).toHaveText([/^Sunday/]);
+  await expect(rowsSaying("Largest range")).toHaveText([/^Friday/]);
+  await expect(rowsSaying("Smallest range")).toHaveText([/^Today/]);
+  await expect(rowsSaying("Thursday")).toHaveAccessibleName(/low (22:\d\d), −.*Dark at \1/);
+});
+
+test("a level typed in feet is exported in metres, and can be removed", async ({ app }) => {
+  await app.start({ link: "/settings" });
+  await app.field("Height unit").selectOption("ft");
+  await app.tap("Back");
+  await expect(app.part("next-low")).toHaveText("Next low−0.51 ft14:24in 3 h 42 min");
+  await app.tap("Set a water level");
+  await app.fill({ "Level in feet": "10" });
+  await app.tap("Save");
+  await app.tap("Settings");
+  expect(JSON.parse(await app.exportBackup()).ports[0].markHeight).toBeCloseTo(3.048, 6);
+  await app.tap("Back");
+
+  await app.tap("Below 10.00 ft for the next 3 days");
+  await expect(app.part("above-level")).toHaveText([/At no time$/, /At no time$/]);
+  await app.tap("Remove the level");
+  await expect(app.button("Set a water level")).toBeVisible();
+});
+
+test("a locked day can't be opened, and counts in no comparison", async ({ app, page }) => {
+  await app.start({ link: "/forecast" });
+  // Thursday's daylight low is lower still, but Thursday is locked.
+  await expect(app.part("forecast-day").last()).toContainText("Lowest daylight low, 15:15");
+  await expect(app.text(/(Largest|Smallest) range/)).toHaveCount(0);
+
+  await app.tap(/^Today/);
+  await app.tap("Next day");
+  await expect(app.heading("Tomorrow 19 Jan")).toBeVisible();
+  await app.tap("Next day");
+  await expect(app.heading("Upgrade")).toBeVisible();
+
+  await page.goto("/forecast/2027-01-21");
+  await expect(app.heading("Part of Ebbmark Pro")).toBeVisible();
+  await expect(app.part("tide-chart")).toHaveCount(0);
+});
+
+test("a note added to a day shows on that day and on its row", async ({ app }) => {
+  await app.start({ link: "/forecast" });
+  await app.tap(/^Tomorrow/);
+  await app.tap("Add a note for this day");
+  await expect(app.button(/^Date/)).toContainText("Tue 19 Jan 2027");
+  await app.fill({ Note: "Clams at the low" });
+  await app.tap("Save");
+  await expect(app.part("note")).toContainText("Clams at the low");
+
+  await app.tap("Previous day");
+  await expect(app.part("note")).toHaveCount(0);
+  await app.tap("Back");
+  await expect(app.part("forecast-day").filter({ hasText: "1 note" })).toHaveText([/^Tomorrow/]);
+});
+
+test("the week's curve reads out a day and time, and shows that day below", async ({
+  app,
+  page,
+}) => {
+  await app.startAsPro();
+  await app.tap("Forecast");
+  await app.choose("Curve");
+  const saturday = await app.text("Sat 23").boundingBox();
+  await page.touchscreen.tap(saturday.x + saturday.width / 2, saturday.y - 80);
+
+  await expect(app.part("reading")).toHaveText("Sat 12:00 · 2.00 m");
+  await expect(app.text("Sat 23 Jan")).toBeVisible();
+  await expect(app.part("tide-chart").last()).toContainText("18:14");
+});

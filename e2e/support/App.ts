@@ -1,0 +1,104 @@
+import { readFile } from "node:fs/promises";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+/** Monday 18 January 2027, 10:42 in San Francisco. */
+const MONDAY_MORNING = "2027-01-18T18:42:00Z";
+
+type Name = string | RegExp;
+
+/** Drives the built app as a user would. Screens covered by another are ignored. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  text = (text: Name) => visible(this.page.getByText(text, { exact: true }));
+  /** By its label, or by what comes before the comma in a row's longer one. */
+  button = (name: Name) => this.page.getByRole("button", { name: leadingWith(name) });
+  heading = (name: Name) => this.page.getByRole("heading", { name, exact: true });
+  field = (label: string) => visible(this.page.getByLabel(label, { exact: true }));
+  part = (testId: string) => visible(this.page.getByTestId(testId));
+  dialog = () => this.page.getByRole("dialog");
+
+  tap = (name: Name) => this.button(name).click();
+  choose = (name: string) => this.page.getByRole("radio", { name, exact: true }).click();
+  answer = (name: string) => this.dialog().getByRole("button", { name, exact: true }).click();
+
+  /** Opens a fresh install, with the clock running from `at`. */
+  async launch({ at = MONDAY_MORNING, link = "/" } = {}) {
+    await this.page.clock.install({ time: new Date(at) });
+    await this.page.goto(link);
+  }
+
+  /** A fresh install, past the disclaimer. */
+  async start(options: Parameters<App["launch"]>[0] = {}) {
+    await this.launch(options);
+    await this.tap("I understand");
+    await expect(this.button("I understand")).toBeHidden();
+  }
+
+  /** A fresh install on Home, with Pro bought. */
+  async startAsPro({ at }: { at?: string } = {}) {
+    await this.start({ at, link: "/upgrade" });
+    await this.tap("Buy Pro");
+    await expect(this.button("Forecast")).toBeVisible();
+  }
+
+  async fill(fields: Record<string, string>) {
+    for (const [label, text] of Object.entries(fields)) await this.field(label).fill(text);
+  }
+
+  /** From the Ports list: S2 alone, with highs of 3 m at 03:00 and 15:00 UTC and lows of 1 m. */
+  async fillNewPort(name: string, overrides: Record<string, string> = {}) {
+    await this.tap("Add custom port");
+    await this.field("Constituent 1").selectOption("S2");
+    await this.fill({
+      Name: name,
+      Latitude: "50",
+      Longitude: "0",
+      "Offset (minutes)": "0",
+      "Z0 (m)": "2",
+      "S2 amplitude (m)": "1",
+      "S2 phase (°)": "90",
+      ...overrides,
+    });
+  }
+
+  /** From Home: adds that port, and returns to Home with it active. */
+  async moveToNewPort(name: string, overrides: Record<string, string> = {}) {
+    await this.tap("Ports");
+    await this.fillNewPort(name, overrides);
+    await this.tap("Save");
+    await this.tap(name);
+    await expect(this.button("Forecast")).toBeVisible();
+  }
+
+  /** From Notes. */
+  async addNote(text: string) {
+    await this.tap("Add a note");
+    await this.fill({ Note: text });
+    await this.tap("Save");
+    await expect(this.part("note").first()).toContainText(text);
+  }
+
+  /** From Settings. Resolves to the file's text. */
+  async exportBackup() {
+    const download = this.page.waitForEvent("download");
+    await this.tap("Export backup");
+    return readFile(await (await download).path(), "utf8");
+  }
+
+  /** From Import backup. */
+  async chooseBackup(text: string) {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap(/^Choose (a backup|another) file$/);
+    const file = { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(text) };
+    await (await chooser).setFiles(file);
+  }
+}
+
+function leadingWith(name: Name): RegExp {
+  return typeof name === "string" ? new RegExp(`^${name.replace(/[().]/g, "\\$&")}(,|$)`) : name;
+}
+
+function visible(locator: Locator): Locator {
+  return locator.filter({ visible: true });
+}
