@@ -2,7 +2,8 @@ import { z } from "zod";
 import type { PortFields, Station } from "@/ports/port";
 import { constituentListRule, constituentRules, portRules } from "@/ports/portRules";
 import { typed } from "@/text/fieldRules";
-import type { Harmonics } from "@/tides/engine";
+import { hasTide, type Harmonics } from "@/tides/engine";
+import type { TideSite } from "@/tides/tideSpan";
 import { standardOffset } from "@/time/zones";
 
 /** What the editor calls a port that has no time zone. */
@@ -28,7 +29,7 @@ export const draftSchema = z.object({
 });
 
 /** The part of a draft that a prediction needs. */
-export const draftTideSchema = draftSchema.pick({
+const draftTideSchema = draftSchema.pick({
   tzOffsetMin: true,
   timeZone: true,
   z0: true,
@@ -37,7 +38,6 @@ export const draftTideSchema = draftSchema.pick({
 
 export type Draft = z.input<typeof draftSchema>;
 export type ParsedDraft = z.output<typeof draftSchema>;
-export type DraftTide = z.output<typeof draftTideSchema>;
 
 export function draftOf(port: PortFields): Draft {
   return {
@@ -80,5 +80,21 @@ export function blankDraft(phoneZone: string | null): Draft {
     ...(phoneZone && draftZone(phoneZone)),
     z0: "",
     constituents: [{ name: "M2", amplitude: "", phaseDeg: "" }],
+  };
+}
+
+const MINUTES_PER_DEGREE = 4;
+
+/** The tide that a draft describes, or undefined while it describes none. */
+export function siteOf(draft: Draft): TideSite | undefined {
+  const { data: tide } = draftTideSchema.safeParse(draft);
+  if (!tide || !hasTide(tide)) return undefined;
+
+  // Until a position is typed, night falls as it does on the equator in the middle of the zone.
+  const { lat, lon } = draftSchema.shape;
+  return {
+    ...tide,
+    lat: lat.safeParse(draft.lat).data ?? 0,
+    lon: lon.safeParse(draft.lon).data ?? tide.tzOffsetMin / MINUTES_PER_DEGREE,
   };
 }

@@ -1,7 +1,7 @@
 import type { Station } from "@/ports/port";
 import generated from "./catalogue.generated.json";
 import { createSearch } from "./placeSearch";
-import { findRow, readConstants, readHeading, readPosition, type Area } from "./stationRow";
+import { findRow, readHarmonics, readHeading, readPosition, type Area } from "./stationRow";
 
 /** No two stations have both the same name and the same place. */
 export type StationMatch = Pick<Station, "stationId" | "name" | "lat" | "lon" | "datum"> & {
@@ -36,5 +36,5 @@ export function stationById(stationId: string): Station {
 
   const { name, areaIndex } = readHeading(row);
   const { aliases, ...area } = areas[areaIndex]!;
-  return { stationId, name, ...area, ...readPosition(row), ...readConstants(row) };
+  return { stationId, name, ...area, ...readPosition(row), ...readHarmonics(row) };
 }

@@ -59,7 +59,7 @@ export function readPosition(row: string): Position {
   return { lat: lat! / POSITION_SCALE, lon: lon! / POSITION_SCALE };
 }
 
-export function readConstants(row: string): Constants {
+export function readHarmonics(row: string): Constants {
   const [, , z0, ...waves] = readNumbers(row);
   const constituents = waves.map((wave, index) => ({
     name: CONSTITUENT_NAMES[index]!,

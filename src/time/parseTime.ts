@@ -5,8 +5,7 @@ const TIME = /^(\d{1,2})(?:(?: ?[:.,h] ?| )?(\d\d))? ?(?:([ap])\.? ?(?:m\.?)?|(h
  * "14.24", "14h24" or "2:24 pm". Anything unclear gives null, such as "14", "14.5" or "24:00".
  */
 export function parseTimeOfDay(text: string): number | null {
-  const plain = text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
-  const [, hourText, minuteText, halfOfDay, hoursMark] = TIME.exec(plain) ?? [];
+  const [, hourText, minuteText, halfOfDay, hoursMark] = partsOf(text);
   if (!minuteText && !halfOfDay && !hoursMark) return null;
 
   const hour = Number(hourText);
@@ -16,4 +15,15 @@ export function parseTimeOfDay(text: string): number | null {
 
   if (hour < 1 || hour > 12) return null;
   return ((hour % 12) + (halfOfDay === "p" ? 12 : 0)) * 60 + minute;
+}
+
+/** Whether someone used to a 12-hour clock could mean morning or afternoon, as by "2:24". */
+export function couldBeEitherHalf(text: string): boolean {
+  const [whole = "", hourText = "", , halfOfDay] = partsOf(text);
+  const isFourFigure = /^\d{4}/.test(whole);
+  return !halfOfDay && !isFourFigure && /^([1-9]|1[0-2])$/.test(hourText);
+}
+
+function partsOf(text: string) {
+  return TIME.exec(text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim()) ?? [];
 }

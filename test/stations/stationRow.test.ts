@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { readConstants, readHeading, readPosition, writeRow } from "@/stations/stationRow";
+import { readHarmonics, readHeading, readPosition, writeRow } from "@/stations/stationRow";
 import { CONSTITUENT_NAMES } from "@/tides/engine";
 
 const decimal = (min, max, scale) => fc.integer({ min, max }).map((whole) => whole / scale);
@@ -29,7 +29,7 @@ test("a row gives back exactly what was written", () => {
     fc.property(anyFields, (fields) => {
       const row = writeRow(fields);
 
-      expect({ ...readHeading(row), ...readPosition(row), ...readConstants(row) }).toEqual(fields);
+      expect({ ...readHeading(row), ...readPosition(row), ...readHarmonics(row) }).toEqual(fields);
     }),
   );
 });

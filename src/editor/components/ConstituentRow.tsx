@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useController, useFormState } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { CONSTITUENT_NAMES } from "@/tides/engine";
 import { Divider } from "@/ui/Card";
 import { Column, fill, Row } from "@/ui/Flex";
@@ -14,11 +14,18 @@ import { TOUCH_SIZE } from "@/ui/theme";
 import type { Editor } from "../hooks/useEditor";
 
 const NAMES = CONSTITUENT_NAMES.map((name) => ({ value: name, label: name }));
+const NAME_FIELDS = NAMES.map((_, index) => `constituents.${index}.name` as const);
 
 const NUMBERS = [
   { key: "amplitude", label: "Amplitude (m)", share: { flex: 1.3 } },
   { key: "phaseDeg", label: "Phase (°)", share: { flex: 1 } },
 ] as const;
+
+// Android's menu pads its text and its arrow widely.
+const NAME_WIDTH = Platform.OS === "android" ? 132 : 92;
+
+/** The narrowest page on which a constituent fits one line. */
+export const TABLE_WIDTH = NAME_WIDTH + 268;
 
 export function ConstituentHeadings() {
   return (
@@ -45,7 +52,12 @@ type Props = {
 
 export const ConstituentRow = memo(function ConstituentRow(props: Props) {
   const { control, index, isTable, onRemove } = props;
-  const { field, fieldState } = useController({ control, name: `constituents.${index}.name` });
+  const { field, fieldState } = useController({
+    control,
+    name: `constituents.${index}.name`,
+    // Renaming one row can make or mend a duplicate in another.
+    rules: { deps: NAME_FIELDS },
+  });
   const { errors } = useFormState({ control, name: `constituents.${index}` });
   const { value: name, onChange } = field;
 
@@ -106,6 +118,5 @@ const styles = StyleSheet.create({
   // The remove button's own margin takes the place of the card's.
   row: { marginRight: -12 },
   headings: { paddingRight: TOUCH_SIZE, marginBottom: -4 },
-  // Android's menu needs this much for "MS4" and its arrow.
-  name: { width: 96 },
+  name: { width: NAME_WIDTH },
 });

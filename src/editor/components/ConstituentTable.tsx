@@ -2,15 +2,16 @@ import { useFieldArray } from "react-hook-form";
 import { CONSTITUENT_NAMES } from "@/tides/engine";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { DoubleTapShield } from "@/ui/DoubleTapShield";
 import { useFits } from "@/ui/hooks/usePageMetrics";
 import { Text } from "@/ui/Text";
 import { useEditor } from "../hooks/useEditor";
-import { ConstituentHeadings, ConstituentRow } from "./ConstituentRow";
+import { ConstituentHeadings, ConstituentRow, TABLE_WIDTH } from "./ConstituentRow";
 
 export function ConstituentTable() {
   const { control, getValues } = useEditor().form;
   const { fields, append, remove } = useFieldArray({ control, name: "constituents" });
-  const isTable = useFits(360);
+  const isTable = useFits(TABLE_WIDTH);
 
   function addUnused() {
     const used = getValues("constituents").map(({ name }) => name);
@@ -31,6 +32,7 @@ export function ConstituentTable() {
       {fields.length < CONSTITUENT_NAMES.length && (
         <Button kind="secondary" icon="add" label="Add a constituent" onPress={addUnused} />
       )}
+      <DoubleTapShield key={fields.length} />
     </Card>
   );
 }

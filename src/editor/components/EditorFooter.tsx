@@ -10,13 +10,13 @@ import { Column, Row } from "@/ui/Flex";
 import { useFits } from "@/ui/hooks/usePageMetrics";
 import { Text } from "@/ui/Text";
 import { useEditor } from "../hooks/useEditor";
-import { usePreviewSite } from "../hooks/usePreviewSite";
+import { usePreview } from "../hooks/usePreview";
 import { useSavePort } from "../hooks/useSavePort";
 
 /** Save, with the next turns beside it, so that a typo shows from anywhere in the form. */
 export function EditorFooter() {
   const { isBusy } = useEditor();
-  const site = usePreviewSite();
+  const { site } = usePreview();
   const save = useSavePort();
 
   return (

@@ -1,3 +1,4 @@
+import { BelowTheFold } from "@/ui/BelowTheFold";
 import { Card } from "@/ui/Card";
 import { FormTextField } from "@/ui/form/FormTextField";
 import { Screen } from "@/ui/Screen";
@@ -9,6 +10,7 @@ import { EditorFooter } from "./EditorFooter";
 import { FillChoices } from "./FillChoices";
 import { PlaceFields } from "./PlaceFields";
 import { Preview } from "./Preview";
+import { PreviewProvider } from "./PreviewProvider";
 import { ResetOrDelete } from "./ResetOrDelete";
 import { SourceNotices } from "./SourceNotices";
 
@@ -16,28 +18,36 @@ export function PortEditorScreen() {
   const { port, form } = useEditor();
 
   return (
-    <Screen title={port ? "Edit port" : "New port"} subtitle={port?.name} footer={<EditorFooter />}>
-      <ScrollBody>
-        <FillChoices />
-        <SourceNotices />
-        <Preview />
-        <Section title="Place">
-          <PlaceFields />
-        </Section>
-        <Section title="Constants" detail="In metres, whichever unit the app shows.">
-          <Card>
-            <FormTextField
-              control={form.control}
-              name="z0"
-              label="Z0 (m)"
-              help="Mean sea level above the chart datum."
-              keyboard="number"
-            />
-          </Card>
-          <ConstituentTable />
-        </Section>
-        {port && <ResetOrDelete port={port} />}
-      </ScrollBody>
-    </Screen>
+    <PreviewProvider>
+      <Screen
+        title={port ? "Edit port" : "New port"}
+        subtitle={port?.name}
+        footer={<EditorFooter />}
+      >
+        <ScrollBody>
+          <FillChoices />
+          <SourceNotices />
+          <Preview />
+          <Section title="Place">
+            <PlaceFields />
+          </Section>
+          <BelowTheFold>
+            <Section title="Constants" detail="In metres, whichever unit the app shows.">
+              <Card>
+                <FormTextField
+                  control={form.control}
+                  name="z0"
+                  label="Z0 (m)"
+                  help="Mean sea level above the chart datum."
+                  keyboard="number"
+                />
+              </Card>
+              <ConstituentTable />
+            </Section>
+            {port && <ResetOrDelete port={port} />}
+          </BelowTheFold>
+        </ScrollBody>
+      </Screen>
+    </PreviewProvider>
   );
 }

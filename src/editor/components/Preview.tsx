@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { TideChart, useChartHeight } from "@/chart/components/TideChart";
 import { useTideFormat } from "@/preferences/hooks/useTideFormat";
@@ -11,16 +11,14 @@ import { centredText } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { usePreviewSite } from "../hooks/usePreviewSite";
+import { usePreview } from "../hooks/usePreview";
 
 /** Today's curve from the form. Once shown it keeps its room, so no field jumps under the caret. */
 export function Preview() {
-  const site = usePreviewSite();
+  const { site, lastSite } = usePreview();
   const nowMs = useNow();
   const height = useChartHeight();
-  const [hasShown, setHasShown] = useState(false);
-  if (site && !hasShown) setHasShown(true);
-  if (!hasShown) return null;
+  if (!lastSite) return null;
 
   return (
     <Section title={site ? `Today · ${formatOffset(offsetAt(site, nowMs))}` : "Today"}>

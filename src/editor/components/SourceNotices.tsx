@@ -6,17 +6,16 @@ import { provenanceOf } from "@/ports/provenance";
 import { Banner } from "@/ui/Banner";
 import { Text } from "@/ui/Text";
 import { useEditor } from "../hooks/useEditor";
-import { usePreviewSite } from "../hooks/usePreviewSite";
+import { usePreview } from "../hooks/usePreview";
 
 /** Whose constants these are, and a way to correct a datum that is only an estimate. */
 export function SourceNotices() {
   const { port, form, open } = useEditor();
   const station = useWatch({ control: form.control, name: "station" });
-  // Half-typed constants count as unchanged, so that the notices don't blink while typing.
-  const harmonics = usePreviewSite() ?? station ?? port;
-  if (!harmonics) return null;
+  const { lastSite } = usePreview();
+  if (!lastSite) return null;
 
-  const { datum, stationId } = provenanceOf(harmonics, port, station);
+  const { datum, stationId } = provenanceOf(lastSite, port, station);
   const credit = describeCredit(stationId);
   return (
     <>

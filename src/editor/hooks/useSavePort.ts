@@ -26,7 +26,7 @@ export function useSavePort() {
   }
 
   async function save({ station, ...fields }: ParsedDraft) {
-    if (!port) return void (await addPort(store, { fields, station }));
+    if (!port) return addPort(store, { fields, station });
 
     const level = await decideOnLevel(port, fields.z0);
     if (level === null) return false;

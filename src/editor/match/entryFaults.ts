@@ -4,17 +4,17 @@ import { REACH_HOURS, type Difference, type Match, type TableEntry } from "./mat
 import { median, sum } from "./statistics";
 
 /** `entryIndex` is the entry at fault, or null when no single one is. */
-export type Refusal = { ok: false; message: string; entryIndex: number | null };
+export type EntryFault = { ok: false; message: string; entryIndex: number | null };
 
 type Pair = [Match, Match];
 
 const MISFIT_MINUTES = 45;
 
-export function refuse(message: string, entryIndex: number | null = null): Refusal {
+export function refuse(message: string, entryIndex: number | null = null): EntryFault {
   return { ok: false, message, entryIndex };
 }
 
-export function findUnmatched(entries: readonly TableEntry[], matches: Match[]): Refusal | null {
+export function findUnmatched(entries: readonly TableEntry[], matches: Match[]): EntryFault | null {
   if (matches.length === entries.length) return null;
   if (matches.length === 0) {
     return refuse(
@@ -31,17 +31,17 @@ export function findUnmatched(entries: readonly TableEntry[], matches: Match[]):
   );
 }
 
-export function findRepeat(harmonics: Harmonics, matches: Match[]): Refusal | null {
+export function findRepeat(harmonics: Harmonics, matches: Match[]): EntryFault | null {
   const pair = pairsOf(matches).find(([one, other]) => one.turn.timeMs === other.turn.timeMs);
   if (!pair) return null;
   const [odd, other] = odderFirst(harmonics, pair, matches);
   return refuse(
-    `This is the same ${odd.entry.type} water as ${labelOf(other)}. Check its date and time.`,
+    `This is the same ${odd.entry.type} water as ${entryName(other.index)}. Check its date and time.`,
     odd.index,
   );
 }
 
-export function findHighBelowLow(harmonics: Harmonics, matches: Match[]): Refusal | null {
+export function findHighBelowLow(harmonics: Harmonics, matches: Match[]): EntryFault | null {
   const pair = pairsOf(matches).find(
     ([high, low]) =>
       high.entry.type === "high" &&
@@ -52,11 +52,11 @@ export function findHighBelowLow(harmonics: Harmonics, matches: Match[]): Refusa
   if (!pair) return null;
   const [odd, other] = odderFirst(harmonics, pair, matches);
   const fault = odd.entry.type === "high" ? "high is below the low" : "low is above the high";
-  return refuse(`This ${fault} of ${labelOf(other)}. Check both heights.`, odd.index);
+  return refuse(`This ${fault} of ${entryName(other.index)}. Check both heights.`, odd.index);
 }
 
 /** One wrong time drags the shift, and so the other entries: only the furthest out is blamed. */
-export function findMisfit(fitted: Match[]): Refusal | null {
+export function findMisfit(fitted: Match[]): EntryFault | null {
   const minutesOut = fitted.map(({ difference }) => Math.round(Math.abs(difference.minutes)));
   const worst = Math.max(...minutesOut);
   if (worst < MISFIT_MINUTES) return null;
@@ -102,6 +102,7 @@ function pairsOf(matches: Match[]): Pair[] {
   );
 }
 
-function labelOf({ index }: Match): string {
+/** What an entry is called, on its card and in messages. */
+export function entryName(index: number): string {
   return `Tide ${index + 1}`;
 }

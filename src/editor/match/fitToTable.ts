@@ -1,14 +1,14 @@
 import { portRules } from "@/ports/portRules";
 import { roundTo } from "@/text/numbers";
 import { hasTide, type Harmonics } from "@/tides/engine";
-import { adjustConstituents } from "./adjustConstituents";
+import { adjustConstituents } from "../adjustConstituents";
 import {
   findHighBelowLow,
   findMisfit,
   findRepeat,
   findUnmatched,
   refuse,
-  type Refusal,
+  type EntryFault,
 } from "./entryFaults";
 import { matchTurns, type Difference, type Match, type TableEntry } from "./matchTurns";
 import { fitLine, mean } from "./statistics";
@@ -23,10 +23,10 @@ export type TableFit = {
   scale: number;
   isScaleDoubtful: boolean;
   /** In the entries' order. */
-  differences: { before: Difference; after: Difference }[];
+  differences: { entry: TableEntry; before: Difference; after: Difference }[];
 };
 
-type FitResult = { ok: true; fit: TableFit } | Refusal;
+type FitResult = { ok: true; fit: TableFit } | EntryFault;
 
 export const MIN_ENTRIES = 2;
 export const MAX_ENTRIES = 12;
@@ -51,7 +51,10 @@ export function fitToTable(harmonics: Harmonics, entries: readonly TableEntry[])
   );
 }
 
-function findUnusableInput(harmonics: Harmonics, entries: readonly TableEntry[]): Refusal | null {
+function findUnusableInput(
+  harmonics: Harmonics,
+  entries: readonly TableEntry[],
+): EntryFault | null {
   if (!hasTide(harmonics)) {
     return refuse("This port has no tide to match yet. Find a nearby station first.");
   }
@@ -89,7 +92,8 @@ function fitMatches(harmonics: Harmonics, before: Match[]): FitResult {
   const misfit = findUnmatched(entries, after) ?? findMisfit(after);
   if (misfit) return misfit;
 
-  const differences = after.map(({ index, difference }) => ({
+  const differences = after.map(({ index, entry, difference }) => ({
+    entry,
     before: before[index]!.difference,
     after: difference,
   }));
@@ -100,6 +104,6 @@ function fitMatches(harmonics: Harmonics, before: Match[]): FitResult {
   };
 }
 
-function refuseHeights(cause: string): Refusal {
+function refuseHeights(cause: string): EntryFault {
   return refuse(`These heights give an impossible tide. ${cause}. Check them and their unit.`);
 }

@@ -1,12 +1,13 @@
 import { z } from "zod";
-import { typedHeight } from "@/ports/typedHeight";
+import { typedHeight } from "@/ports/portRules";
 import type { HeightUnit } from "@/tides/heights";
-import { parseTimeOfDay } from "@/time/parseTime";
+import type { HourStyle } from "@/time/clockText";
+import { couldBeEitherHalf, parseTimeOfDay } from "@/time/parseTime";
 import { instantAt, type PortClock } from "@/time/portTime";
 import type { TableEntry } from "./fitToTable";
 
 /** The form for a tide table. It parses to instants and metres, whatever the table's clock. */
-export function tableFormSchema(port: PortClock, unit: HeightUnit) {
+export function tableFormSchema(port: PortClock, unit: HeightUnit, hourStyle: HourStyle) {
   const clocks = {
     local: port,
     standard: { tzOffsetMin: port.tzOffsetMin, timeZone: null },
@@ -17,6 +18,8 @@ export function tableFormSchema(port: PortClock, unit: HeightUnit) {
     date: z.iso.date(),
     time: z
       .string()
+      // Twelve hours out lands near a turn of the same type, so the fit itself wouldn't notice.
+      .refine((text) => hourStyle === "24h" || !couldBeEitherHalf(text), "Add am or pm")
       .transform(parseTimeOfDay)
       .pipe(z.number("Enter a time, such as 14:24 or 2:24 pm")),
     height: typedHeight("Height", unit),

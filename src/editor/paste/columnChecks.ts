@@ -40,11 +40,21 @@ export function needsNoHeader(rows: readonly Line[], amplitude: number, phase: n
   );
 }
 
-/** Whether the last row ends in this column, with fewer decimals than every row above it. */
-export function endsShort(rows: readonly Line[], column: number): boolean {
-  if (rows.length < 3 || rows.at(-1)?.cells.length !== column + 1) return false;
-  const decimals = rows.map(({ cells }) => /[.,](\d*)/.exec(cells[column]!)?.[1]?.length ?? 0);
-  return decimals.at(-1)! < Math.min(...decimals.slice(0, -1));
+/**
+ * Whether the last number has fewer decimals than its column, in a table that otherwise keeps to
+ * a fixed count. A spreadsheet drops trailing zeros, so there a short number means nothing.
+ */
+export function endsShort(rows: readonly Line[], columns: readonly number[]): boolean {
+  const last = Math.max(...columns);
+  if (rows.length < 3 || rows.at(-1)?.cells.length !== last + 1) return false;
+
+  const decimalsIn = (column: number) =>
+    rows.map(({ cells }) => /[.,](\d*)/.exec(cells[column]!)?.[1]?.length ?? 0);
+  const above = decimalsIn(last).slice(0, -1);
+  const isFixed = [above, decimalsIn(Math.min(...columns))].every(
+    (counts) => new Set(counts).size === 1,
+  );
+  return isFixed && decimalsIn(last).at(-1)! < above[0]!;
 }
 
 function countsUpwards(rows: readonly Line[], column: number): boolean {

@@ -1,6 +1,6 @@
 import { CONSTITUENT_NAMES, type Constituent } from "@/tides/engine";
 import { toMetres, type LengthUnit } from "@/tides/heights";
-import { adjustConstituents, type Adjusted } from "../match/adjustConstituents";
+import { adjustConstituents, type Adjusted } from "../adjustConstituents";
 
 /** To metres and Greenwich phases: Greenwich phase = local phase − speed × the zone's offset. */
 export function convertConstants(

@@ -29,11 +29,14 @@ export function quantityOf(heading = ""): Quantity | undefined {
   return QUANTITIES.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
-/** A line's headings, if it is a header. Any separator serves, as a phone has no tab key. */
+/**
+ * A line's headings, if it is a header. Any separator serves, as a phone has no tab key. Two words
+ * alone count only when they say that the columns aren't in the usual order.
+ */
 export function headingsIn(text: string): string[] | undefined {
   return [...DELIMITED.map((split) => split(text)), text.match(SPACED_HEADING) ?? []].find(
     (cells) =>
-      cells.length >= 3 &&
+      (cells.length >= 3 || quantityOf(cells[0]) === "phase") &&
       !cells.some((cell) => isNumber(cell) || PROSE_WORD.test(cell)) &&
       cells.filter(quantityOf).length >= 2,
   );

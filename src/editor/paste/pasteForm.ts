@@ -1,10 +1,11 @@
+import isEqual from "fast-deep-equal";
 import { z } from "zod";
-import { typedHeight } from "@/ports/typedHeight";
+import { typedHeight } from "@/ports/portRules";
 import { roundTo } from "@/text/numbers";
 import type { Harmonics } from "@/tides/engine";
 import { formatOffset } from "@/time/clockText";
 import { convertConstants } from "./convertConstants";
-import { readConstants } from "./readConstants";
+import { readConstants, type PastedTable } from "./readConstants";
 
 export const PASTE_UNITS = ["m", "cm", "ft"] as const;
 
@@ -35,6 +36,16 @@ export const pasteFormSchema = z
   });
 
 export type PasteForm = z.input<typeof pasteFormSchema>;
+
+/** Whether one text is the other with corrections: they state the same, and share a row. */
+export function isSameTable(first: PastedTable, second: PastedTable): boolean {
+  const rowsOf = ({ rows }: PastedTable) =>
+    rows
+      .filter((row) => row.amplitude > 0)
+      .map((row) => `${row.name} ${row.amplitude} ${row.phaseDeg}`);
+  const sharesRow = rowsOf(first).some((row) => rowsOf(second).includes(row));
+  return sharesRow && isEqual(first.stated, second.stated);
+}
 
 /** Greenwich, the port's own standard time, any offset that the text states, then every hour. */
 export function phaseZoneOptions(portOffset: number | undefined, statedOffset: number | null) {

@@ -86,7 +86,7 @@ function checkColumns(rows: Line[], { amplitude, phase }: Layout) {
 
 function checkEnding(text: string, rows: Line[], { amplitude, phase }: Layout) {
   const last = rows.at(-1)!;
-  if (text.endsWith(last.text) && endsShort(rows, Math.max(amplitude, phase))) {
+  if (text.endsWith(last.text) && endsShort(rows, [amplitude, phase])) {
     throw new TableFault(
       last.number,
       "the last number looks cut off. If it is whole, start a new line after it.",

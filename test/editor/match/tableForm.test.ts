@@ -8,7 +8,7 @@ test.each([
   ["standard", "17:30"],
   ["utc", "09:30"],
 ])("a summer table on the %s clock is read as %s UTC, in metres", (clock, time) => {
-  const { entries } = tableFormSchema(pacific, "ft").parse({ clock, entries: [entry] });
+  const { entries } = tableFormSchema(pacific, "ft", "12h").parse({ clock, entries: [entry] });
 
   expect(entries).toEqual([
     { type: "high", timeMs: Date.parse(`2027-07-15T${time}Z`), height: 1.524 },
@@ -17,10 +17,25 @@ test.each([
 
 test("a blank time and a blank height each get their own message", () => {
   const entries = [{ ...entry, time: "", height: "" }];
-  const { error } = tableFormSchema(pacific, "m").safeParse({ clock: "utc", entries });
+  const { error } = tableFormSchema(pacific, "m", "12h").safeParse({ clock: "utc", entries });
 
   expect(error.issues.map(({ path, message }) => [path.at(-1), message])).toEqual([
     ["time", "Enter a time, such as 14:24 or 2:24 pm"],
     ["height", "Height must be a number"],
   ]);
+});
+
+test.each([
+  ["1:14", "12h", "Add am or pm"],
+  ["12:05", "12h", "Add am or pm"],
+  ["01:14", "12h", undefined],
+  ["13:14", "12h", undefined],
+  ["1114", "12h", undefined],
+  ["1:14", "24h", undefined],
+])("%s on a %s phone gets the message: %s", (time, hourStyle, message) => {
+  const form = { clock: "utc", entries: [{ ...entry, time }] };
+
+  expect(tableFormSchema(pacific, "m", hourStyle).safeParse(form).error?.issues[0].message).toBe(
+    message,
+  );
 });

@@ -131,7 +131,6 @@ test.each([
   ["K1,0.3,412.8", "the phase must be"],
   ["K1,0.3", "Is part of it missing?"],
   ["K1,0,3,12,8", "write decimals with a point"],
-  ["K1,0.3,12", "looks cut off"],
   ["K1 0.3 12.8", "isn't laid out like the rest"],
   ["K1 (lunar),0.3,12.8", "isn't laid out like the rest"],
   ["M2,0.7,150.1", "M2 is listed twice"],
@@ -153,12 +152,20 @@ test.each([
   ["Name Amp Phase\nM2 1 2.4\nS2 1 2.9\nK1 1 0.2\nO1 1 6.1", "too small to be in degrees"],
   ["Name,Amp,Phase,Notes\nM2,0,62,141,", "Line 2: there are 4 columns, but this row has 5"],
   ["Freq Amp Phase Notes\nM2 0.08 0.62 141.5", "Line 2: the columns don't line up"],
+  ["Phase Amplitude\nM2 12.5 57.6\nS2 16.2 13.7", "Line 2: the columns don't line up"],
   ["M2\n0.62\n141.5", "Line 1: write a name and two plain numbers"],
   [NOAA_JSON.slice(0, -1).join("\n"), "this JSON is cut off"],
+  ["M2,0.62,141.5\nS2,0.20,170.3\nK1,0.30,12", "Line 3: the last number looks cut off"],
   ["SA 0.1 200.5", "None of M2, S2"],
   ["", "None of M2, S2"],
 ])("refuses %j", (text, cause) => {
   expect(read(text).message).toContain(cause);
+});
+
+test("a spreadsheet that drops trailing zeros is not taken as cut off", () => {
+  const { table } = read("M2\t0.576\t208.2", "S2\t0.137\t216.2", "K1\t0.37\t225");
+
+  expect(table.rows.at(-1)).toMatchObject({ name: "K1", amplitude: 0.37, phaseDeg: 225 });
 });
 
 test("100 KB is read, and more is refused", () => {

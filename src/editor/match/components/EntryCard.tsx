@@ -11,6 +11,7 @@ import { FormTextField } from "@/ui/form/FormTextField";
 import { IconButton } from "@/ui/IconButton";
 import { Segmented } from "@/ui/Segmented";
 import { Text } from "@/ui/Text";
+import { entryName } from "../entryFaults";
 import type { ParsedTable, TableForm } from "../tableForm";
 
 const TYPES = (["high", "low"] as const).map((value) => ({ value, label: TURN_NAMES[value] }));
@@ -28,7 +29,7 @@ export function EntryCard({ control, index, today, refusal, onDate, onRemove }: 
   const { unit } = useSettings();
   const { field: type } = useController({ control, name: `entries.${index}.type` });
   const date = useWatch({ control, name: `entries.${index}.date` });
-  const title = `Tide ${index + 1}`;
+  const title = entryName(index);
   const labelled = (label: string) => ({ label, spokenLabel: `${title} ${label.toLowerCase()}` });
 
   return (
@@ -46,12 +47,7 @@ export function EntryCard({ control, index, today, refusal, onDate, onRemove }: 
           />
         </Column>
         {onRemove && (
-          <IconButton
-            icon="close"
-            tone="quiet"
-            label={`Remove tide ${index + 1}`}
-            onPress={onRemove}
-          />
+          <IconButton icon="close" tone="quiet" label={`Remove ${title}`} onPress={onRemove} />
         )}
       </Row>
       <DateField {...labelled("Date")} value={date} today={today} onChange={onDate} />

@@ -1,6 +1,7 @@
-import { useSettings } from "@/preferences/hooks/useSettings";
+import { useTideFormat } from "@/preferences/hooks/useTideFormat";
 import { formatDecimal } from "@/text/numbers";
-import { formatHeight } from "@/tides/heights";
+import { TURN_NAMES } from "@/tides/tideFormat";
+import type { TideSite } from "@/tides/tideSpan";
 import { formatDuration } from "@/time/clockText";
 import { MINUTE_MS } from "@/time/durations";
 import { Card, Divider } from "@/ui/Card";
@@ -10,16 +11,16 @@ import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import type { Difference, TableFit } from "../fitToTable";
 
-export function FitReport({ fit, z0Before }: { fit: TableFit; z0Before: number }) {
-  const { unit } = useSettings();
+export function FitReport({ fit, tide }: { fit: TableFit; tide: TideSite }) {
+  const format = useTideFormat(tide);
   const shift = formatDuration(Math.abs(fit.shiftMinutes) * MINUTE_MS);
   const changes = {
     Times: `${shift} ${fit.shiftMinutes < 0 ? "earlier" : "later"}`,
     Range: `× ${formatDecimal(fit.scale, 2)}`,
-    Z0: `${formatHeight(z0Before, unit)} → ${formatHeight(fit.harmonics.z0, unit)}`,
+    Z0: `${format.height(tide.z0)} → ${format.height(fit.harmonics.z0)}`,
   };
   const describe = ({ minutes, metres }: Difference) =>
-    `${formatDecimal(minutes, 0)} min\n${formatHeight(metres, unit)}`;
+    `${formatDecimal(minutes, 0)} min\n${format.height(metres)}`;
 
   return (
     <ScrollBody>
@@ -33,16 +34,20 @@ export function FitReport({ fit, z0Before }: { fit: TableFit; z0Before: number }
       </Card>
       <Section
         title="Difference from your table"
-        detail="Minus means that the prediction is early, or low."
+        detail="Times are local. Minus means that the prediction is early, or low."
       >
         <Card>
           <Cells variant="label" texts={["", "Before", "After"]} />
-          {fit.differences.map(({ before, after }, index) => (
+          {fit.differences.map(({ entry, before, after }, index) => (
             <Column key={index} gap={10}>
               <Divider />
               <Cells
                 variant="detail"
-                texts={[`Tide ${index + 1}`, describe(before), describe(after)]}
+                texts={[
+                  `${TURN_NAMES[entry.type]}\n${format.time(entry.timeMs)}`,
+                  describe(before),
+                  describe(after),
+                ]}
               />
             </Column>
           ))}

@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useSettings } from "@/preferences/hooks/useSettings";
 import { UNIT_NAMES } from "@/tides/heights";
-import { useToday } from "@/time/hooks/useClock";
+import type { TideSite } from "@/tides/tideSpan";
+import { useHourStyle, useToday } from "@/time/hooks/useClock";
 import { Button } from "@/ui/Button";
+import { DoubleTapShield } from "@/ui/DoubleTapShield";
 import { useFormExit } from "@/ui/form/useFormExit";
 import { useConfirm } from "@/ui/overlays/questions";
 import { Screen } from "@/ui/Screen";
-import { draftHarmonics, type DraftTide } from "../../draft";
+import { draftHarmonics } from "../../draft";
 import { useEditor } from "../../hooks/useEditor";
 import { fitToTable, type TableFit } from "../fitToTable";
 import { tableFormSchema, type ParsedTable, type TableForm } from "../tableForm";
@@ -16,7 +18,7 @@ import { FitReport } from "./FitReport";
 import { TableFields } from "./TableFields";
 
 /** Takes the table's tides, then shows the fit for the user to accept. */
-export function MatchForm({ title, tide }: { title: string; tide: DraftTide }) {
+export function MatchForm({ title, tide }: { title: string; tide: TideSite }) {
   const { fill } = useEditor();
   const { unit } = useSettings();
   const confirm = useConfirm();
@@ -24,7 +26,7 @@ export function MatchForm({ title, tide }: { title: string; tide: DraftTide }) {
   const [result, setResult] = useState<ReturnType<typeof fitToTable>>();
 
   const form = useForm<TableForm, unknown, ParsedTable>({
-    resolver: zodResolver(tableFormSchema(tide, unit)),
+    resolver: zodResolver(tableFormSchema(tide, unit, useHourStyle())),
     defaultValues: {
       clock: "local",
       entries: (["high", "low"] as const).map((type) => ({
@@ -37,7 +39,13 @@ export function MatchForm({ title, tide }: { title: string; tide: DraftTide }) {
   });
   const { finish } = useFormExit(form.formState.isDirty);
   const match = form.handleSubmit(({ entries }) => setResult(fitToTable(tide, entries)));
-  const forgetResult = () => setResult(undefined);
+
+  // A refusal is about the tides as they were.
+  const { subscribe } = form;
+  useEffect(() => {
+    const callback = () => setResult((last) => (last?.ok ? last : undefined));
+    return subscribe({ formState: { values: true }, callback });
+  }, [subscribe]);
 
   async function apply({ harmonics, scale, isScaleDoubtful }: TableFit) {
     const isWanted =
@@ -53,7 +61,7 @@ export function MatchForm({ title, tide }: { title: string; tide: DraftTide }) {
   if (!result?.ok) {
     return (
       <Screen title={title} footer={<Button label="Match" onPress={match} />}>
-        <TableFields form={form} tide={tide} refusal={result} onRearrange={forgetResult} />
+        <TableFields form={form} tide={tide} refusal={result} />
       </Screen>
     );
   }
@@ -61,12 +69,13 @@ export function MatchForm({ title, tide }: { title: string; tide: DraftTide }) {
   const footer = (
     <>
       <Button label="Use this fit" onPress={() => finish(() => apply(result.fit))} />
-      <Button kind="secondary" label="Change the tides" onPress={forgetResult} />
+      <Button kind="secondary" label="Change the tides" onPress={() => setResult(undefined)} />
+      <DoubleTapShield />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <FitReport fit={result.fit} z0Before={tide.z0} />
+      <FitReport fit={result.fit} tide={tide} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { hasTide } from "@/tides/engine";
 import { Button } from "@/ui/Button";
 import { goBack } from "@/ui/navigation";
 import { PlacardScreen } from "@/ui/PlacardScreen";
-import { draftTideSchema } from "../../draft";
+import { siteOf } from "../../draft";
 import { useEditor } from "../../hooks/useEditor";
 import { MatchForm } from "./MatchForm";
 
@@ -11,8 +10,8 @@ const TITLE = "Match my tide table";
 
 export function MatchScreen() {
   const { form } = useEditor();
-  const [tide] = useState(() => draftTideSchema.safeParse(form.getValues()).data);
-  if (tide && hasTide(tide)) return <MatchForm title={TITLE} tide={tide} />;
+  const [tide] = useState(() => siteOf(form.getValues()));
+  if (tide) return <MatchForm title={TITLE} tide={tide} />;
 
   return (
     <PlacardScreen

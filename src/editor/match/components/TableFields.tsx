@@ -1,15 +1,16 @@
 import { useController, useFieldArray, type UseFormReturn } from "react-hook-form";
+import type { TideSite } from "@/tides/tideSpan";
 import { formatOffset } from "@/time/clockText";
 import { useToday } from "@/time/hooks/useClock";
 import type { PlainDate } from "@/time/plainDate";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { DoubleTapShield } from "@/ui/DoubleTapShield";
 import { ErrorText } from "@/ui/form/ErrorText";
 import { Field } from "@/ui/form/Field";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Segmented } from "@/ui/Segmented";
 import { Text } from "@/ui/Text";
-import type { DraftTide } from "../../draft";
 import { MAX_ENTRIES, MIN_ENTRIES } from "../fitToTable";
 import type { ParsedTable, TableForm } from "../tableForm";
 import { EntryCard } from "./EntryCard";
@@ -22,13 +23,11 @@ const CLOCKS = [
 
 type Props = {
   form: UseFormReturn<TableForm, unknown, ParsedTable>;
-  tide: DraftTide;
+  tide: TideSite;
   refusal: { message: string; entryIndex: number | null } | undefined;
-  /** The entries have moved, so a refusal no longer points at the right one. */
-  onRearrange: () => void;
 };
 
-export function TableFields({ form, tide, refusal, onRearrange }: Props) {
+export function TableFields({ form, tide, refusal }: Props) {
   const { control, getValues, setValue } = form;
   const today = useToday(tide);
   const { field: clock } = useController({ control, name: "clock" });
@@ -49,16 +48,11 @@ export function TableFields({ form, tide, refusal, onRearrange }: Props) {
     );
   }
 
-  function removeAt(index: number) {
-    remove(index);
-    onRearrange();
-  }
-
   // Tides are copied in order, so a date carries on to the blank entries after it.
   function setDateFrom(start: number, date: PlainDate) {
     getValues("entries").forEach(({ time }, index) => {
       if (index === start || (index > start && time === ""))
-        setValue(`entries.${index}.date`, date);
+        setValue(`entries.${index}.date`, date, { shouldDirty: true });
     });
   }
 
@@ -83,13 +77,14 @@ export function TableFields({ form, tide, refusal, onRearrange }: Props) {
           {...{ control, index, today }}
           refusal={refusalAt(index)}
           onDate={(date) => setDateFrom(index, date)}
-          onRemove={fields.length > MIN_ENTRIES ? () => removeAt(index) : undefined}
+          onRemove={fields.length > MIN_ENTRIES ? () => remove(index) : undefined}
         />
       ))}
       {fields.length < MAX_ENTRIES && (
         <Button kind="secondary" icon="add" label="Add a tide" onPress={addNext} />
       )}
       <ErrorText message={refusalAt(null)} scrollsIntoView />
+      <DoubleTapShield key={fields.length} />
     </ScrollBody>
   );
 }

@@ -18,7 +18,12 @@ type Props = { control: Control<PasteForm, unknown, Harmonics>; statedOffset: nu
 export function PasteFacts({ control, statedOffset }: Props) {
   const { form } = useEditor();
   const portOffset = draftSchema.shape.tzOffsetMin.safeParse(form.getValues("tzOffsetMin")).data;
-  const { field: unit, fieldState: unitState } = useController({ control, name: "unit" });
+  const { field: unit, fieldState: unitState } = useController({
+    control,
+    name: "unit",
+    // Z0's limit depends on the unit.
+    rules: { deps: "z0" },
+  });
   const { field: zone, fieldState: zoneState } = useController({ control, name: "phaseOffsetMin" });
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { countOf } from "@/text/numbers";
 import { Button } from "@/ui/Button";
@@ -11,8 +11,8 @@ import { ScrollBody } from "@/ui/ScrollBody";
 import { Tag } from "@/ui/Tag";
 import { draftHarmonics } from "../../draft";
 import { useEditor } from "../../hooks/useEditor";
-import { pasteFormSchema } from "../pasteForm";
-import { readConstants } from "../readConstants";
+import { isSameTable, pasteFormSchema } from "../pasteForm";
+import { readConstants, type PastedTable } from "../readConstants";
 import { PasteFacts } from "./PasteFacts";
 
 export function PasteScreen() {
@@ -27,11 +27,16 @@ export function PasteScreen() {
   const [reading, setReading] = useState<ReturnType<typeof readConstants>>();
   const table = reading?.ok ? reading.table : undefined;
 
-  // Other text may be another table, so the answers start again from what it states.
+  // The user's answers outlast a correction, but not a change to another table.
+  const answeredFor = useRef<PastedTable>(undefined);
   function read(text: string) {
     const result = text.trim() ? readConstants(text) : undefined;
     setReading(result);
     if (!result?.ok) return;
+    const isCorrection = answeredFor.current && isSameTable(answeredFor.current, result.table);
+    answeredFor.current = result.table;
+    if (isCorrection) return;
+
     const { unit, phaseOffsetMin, z0 } = result.table.stated;
     setValue("unit", unit);
     setValue("phaseOffsetMin", String(phaseOffsetMin ?? ""));
