@@ -8,21 +8,10 @@ import {
 } from "@/ports/portRules";
 import { numberRule, textRule } from "@/text/fieldRules";
 import { HEIGHT_UNITS } from "@/tides/heights";
-import type { Appearance } from "@/ui/theme";
-
-export const BACKUP_VERSION = 1;
-
-/** What a decoder leaves in place of bytes that aren't UTF-8. An export writes it escaped. */
-export const REPLACEMENT_CHARACTER = "\ufffd";
+import { APPEARANCES } from "@/ui/theme";
+import { BACKUP_VERSION } from "./fileConstants";
 
 const KEY_LIMIT = 200;
-
-const APPEARANCES: { [Name in Appearance]: Name } = {
-  system: "system",
-  light: "light",
-  dark: "dark",
-  red: "red",
-};
 
 // Fields that no form shows are called by their key, which is what a reader of the file sees.
 const keyRule = (key: string) => textRule(`"${key}"`, KEY_LIMIT);
@@ -89,7 +78,7 @@ export const envelopeSchema = z.object({
       unit: z.enum(HEIGHT_UNITS, `Unit must be ${HEIGHT_UNITS.join(" or ")}`),
       activePortId: keyRule("activePortId").nullable().default(null),
       appearance: z
-        .enum(APPEARANCES, `Appearance must be one of ${Object.keys(APPEARANCES).join(", ")}`)
+        .enum(APPEARANCES, `Appearance must be one of ${APPEARANCES.join(", ")}`)
         .optional(),
     },
     "The settings are missing",

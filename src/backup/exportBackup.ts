@@ -6,7 +6,7 @@ import type { Sql } from "@/storage/connection";
 import type { Store } from "@/storage/store";
 import { timestamp } from "@/time/timestamp";
 import type { BackupFiles, SaveOutcome } from "./BackupFiles";
-import { BACKUP_VERSION, REPLACEMENT_CHARACTER } from "./backupFormat";
+import { BACKUP_VERSION, REPLACEMENT_CHARACTER } from "./fileConstants";
 import { mapSlices, type OnProgress } from "./slices";
 
 /** Progress reaches 1 before the user is asked where to save. */

@@ -4,7 +4,7 @@ import { readSettings, writeSettings } from "@/preferences/settingsRow";
 import type { Sql } from "@/storage/connection";
 import type { Store } from "@/storage/store";
 import type { Backup } from "./backupFormat";
-import { summarise, type ImportSummary } from "./importSummary";
+import { summarise, type MergeReport } from "./mergeReport";
 import { planMerge, recordsToWrite } from "./mergePlan";
 import { forEachSlice, mapSlices, stage, type OnProgress } from "./slices";
 
@@ -13,7 +13,7 @@ export async function previewImport(
   store: Store,
   backup: Backup,
   onProgress?: OnProgress,
-): Promise<ImportSummary> {
+): Promise<MergeReport> {
   onProgress?.(0);
   const { summary } = await store.read((sql) => prepareImport(sql, backup, onProgress));
   return summary;
@@ -24,7 +24,7 @@ export async function importBackup(
   store: Store,
   backup: Backup,
   onProgress?: OnProgress,
-): Promise<ImportSummary> {
+): Promise<MergeReport> {
   onProgress?.(0);
   return store.write(async (sql) => {
     // Planned afresh, because the data or the tier may have changed since the preview.

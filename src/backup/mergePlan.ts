@@ -51,7 +51,7 @@ export function planMerge(local: LocalData, backup: Backup): MergePlan {
 }
 
 /** The records that a plan adds or overwrites. */
-export function recordsToWrite<Record>(merges: readonly Merge<Record>[]): Record[] {
+export function recordsToWrite<Item>(merges: readonly Merge<Item>[]): Item[] {
   return merges.filter(({ before, after }) => after !== before).map(({ after }) => after);
 }
 

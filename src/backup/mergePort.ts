@@ -6,10 +6,10 @@ import type { BackupPort } from "./backupFormat";
 import { portDifferences, type PortContent } from "./portDifferences";
 
 /** One of the backup's records: the app's copy if it has one, and what it is to hold. */
-export type Merge<Record> = {
-  before: Record | undefined;
+export type Merge<Item> = {
+  before: Item | undefined;
   /** The same object as `before` when there is nothing to write. */
-  after: Record;
+  after: Item;
   /** The backup's copy differs, but the app's wins. */
   isOverruled: boolean;
 };

@@ -3,8 +3,9 @@ import { formatWhole } from "@/text/numbers";
 import { Refusal } from "@/text/Refusal";
 import { MAX_PORTS } from "@/tier/limits";
 import type { PickedFile } from "./BackupFiles";
-import { BACKUP_VERSION, REPLACEMENT_CHARACTER, type Backup } from "./backupFormat";
+import type { Backup } from "./backupFormat";
 import { checkEnvelope, checkNotes, checkPorts } from "./checkRecords";
+import { BACKUP_VERSION, REPLACEMENT_CHARACTER } from "./fileConstants";
 import { stage, type OnProgress } from "./slices";
 
 const LIMIT_MB = 100;

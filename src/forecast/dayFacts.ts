@@ -1,6 +1,5 @@
 import { describeLevelOn } from "@/level/levelText";
 import type { Port } from "@/ports/port";
-import { moonAt } from "@/sky/moon";
 import { countOf } from "@/text/numbers";
 import { principalTurns } from "@/tides/engine";
 import type { TideFormat } from "@/tides/tideFormat";
@@ -8,11 +7,6 @@ import type { TideDay } from "@/tides/tideSpan";
 import type { PlainDate } from "@/time/plainDate";
 import type { TagProps } from "@/ui/Tag";
 import type { Highlights } from "./highlights";
-
-/** The moon in the middle of the day. */
-export function moonOn({ fromMs, toMs }: TideDay) {
-  return moonAt((fromMs + toMs) / 2);
-}
 
 type Context = { port: Port; highlights: Highlights; lastDate: PlainDate; format: TideFormat };
 

@@ -1,7 +1,6 @@
 import { mostExtreme } from "@/tides/engine";
 import type { TideDay, Turn } from "@/tides/tideSpan";
-
-const WEEK_DAYS = 7;
+import { WEEK_DAYS } from "@/tier/limits";
 
 // Metres. Ranges that differ by less would print the same.
 const NOTICEABLE_RANGE = 0.01;

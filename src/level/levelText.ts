@@ -1,7 +1,7 @@
 import { levelWindows, type Harmonics, type LevelWindow } from "@/tides/engine";
 import type { TideFormat } from "@/tides/tideFormat";
 import { LOOK_AHEAD_MS } from "@/tides/tideNow";
-import { DAY_MS, MINUTE_MS } from "@/time/durations";
+import { DAY_MS } from "@/time/durations";
 import type { PlainDate } from "@/time/plainDate";
 import { dateAt, portDay } from "@/time/portTime";
 import type { Span } from "@/time/span";

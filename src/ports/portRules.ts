@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { numberRule, rangeRule, textRule } from "@/text/fieldRules";
+import { numberRule, rangeRule, textRule, typed } from "@/text/fieldRules";
 import { CONSTITUENT_NAMES, type Constituent } from "@/tides/engine";
+import { toMetres, type LengthUnit } from "@/tides/heights";
 
 export const NAME_LIMIT = 40;
 
@@ -11,9 +12,15 @@ const AMPLITUDE_LIMIT = 20;
 // Checked by shape: a backup may name a zone that this phone doesn't know.
 const ZONE_NAME = /^[A-Za-z][\w+\-/]{0,63}$/;
 
-/** Any height above the datum, in metres. */
-export function heightRule(label: string) {
-  return rangeRule(label, -HEIGHT_LIMIT, HEIGHT_LIMIT, "m");
+/** Any height above the datum. */
+function heightRule(label: string, unit: LengthUnit = "m") {
+  const limit = Math.floor(HEIGHT_LIMIT / toMetres(1, unit));
+  return rangeRule(label, -limit, limit, unit);
+}
+
+/** A form field for a height, typed in any unit and parsed into metres. */
+export function typedHeight(label: string, unit: LengthUnit) {
+  return typed(heightRule(label, unit).transform((height) => toMetres(height, unit)));
 }
 
 export const portRules = {

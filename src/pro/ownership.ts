@@ -19,11 +19,11 @@ export async function buyPro(store: Store, billing?: BillingService): Promise<Pr
 }
 
 export function restorePro(store: Store, billing?: BillingService): Promise<ProResult> {
-  return followStore(store, async () => billing && (await billing.restore()) === "owned");
+  return askAndRecord(store, async () => billing && (await billing.restore()) === "owned");
 }
 
 export function checkProAtLaunch(store: Store, billing?: BillingService): Promise<ProResult> {
-  return followStore(store, () => billing?.isOwned());
+  return askAndRecord(store, () => billing?.isOwned());
 }
 
 type BillingCall<Answer> = () => Promise<Answer | undefined> | undefined;
@@ -37,7 +37,7 @@ async function answerOf<Answer>(call: BillingCall<Answer>): Promise<Answer | und
   }
 }
 
-async function followStore(store: Store, askIsOwned: BillingCall<boolean>): Promise<ProResult> {
+async function askAndRecord(store: Store, askIsOwned: BillingCall<boolean>): Promise<ProResult> {
   const before = await store.read(readSettings);
   const isOwned = await answerOf(askIsOwned);
   if (isOwned === undefined) return UNAVAILABLE;

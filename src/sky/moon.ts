@@ -1,4 +1,5 @@
 import { DAY_MS } from "@/time/durations";
+import type { Span } from "@/time/span";
 
 const SYNODIC_MONTH_DAYS = 29.530589;
 const WAXING_DAYS = 14.765;
@@ -39,4 +40,9 @@ export function moonAt(timeMs: number): MoonState {
     waxing: ageDays < WAXING_DAYS,
     phaseName: PHASE_NAMES[band]!,
   };
+}
+
+/** The moon in the middle of a day. */
+export function moonOn({ fromMs, toMs }: Span): MoonState {
+  return moonAt((fromMs + toMs) / 2);
 }

@@ -4,7 +4,7 @@ import { isWithin, type Span } from "@/time/span";
 
 type Place = { lat: number; lon: number };
 
-export type SunEvent = { type: "sunrise" | "sunset"; timeMs: number };
+type SunEvent = { type: "sunrise" | "sunset"; timeMs: number };
 
 /** With no events, the sun is down throughout if there is a night, and up throughout if not. */
 export type Sunlight = { events: SunEvent[]; nights: Span[] };

@@ -10,6 +10,6 @@ export type Sql = {
 export type OpenDatabase = () => Promise<Sql & { closeAsync(): Promise<void> }>;
 
 /** A record as SQLite returns it, with 0 and 1 for its booleans. */
-export type StoredRow<Record> = {
-  [Key in keyof Record]: Record[Key] extends boolean ? number : Record[Key];
+export type StoredRow<Fields> = {
+  [Key in keyof Fields]: Fields[Key] extends boolean ? number : Fields[Key];
 };

@@ -14,13 +14,9 @@ export function toMetres(length: number, unit: LengthUnit): number {
   return length * METRES_PER_UNIT[unit];
 }
 
-export function fromMetres(metres: number, unit: LengthUnit): number {
-  return metres / METRES_PER_UNIT[unit];
-}
-
 /** "−0.16": converted first, then rounded. */
 export function formatHeightValue(metres: number, unit: HeightUnit): string {
-  return formatDecimal(fromMetres(metres, unit), 2);
+  return formatDecimal(metres / METRES_PER_UNIT[unit], 2);
 }
 
 /** "−0.16 m". */

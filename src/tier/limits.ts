@@ -8,7 +8,7 @@ export const MAX_PORTS = 50;
 
 const FREE_PORTS = 2;
 const FREE_DAYS = 2;
-const PRO_DAYS = 7;
+export const WEEK_DAYS = 7;
 
 export function isPortAvailable(port: { isBundled: boolean; sortOrder: number }, isPro: boolean) {
   return isPro || (port.isBundled && port.sortOrder < FREE_PORTS);
@@ -16,8 +16,8 @@ export function isPortAvailable(port: { isBundled: boolean; sortOrder: number },
 
 /** The week from today, split into the dates that the tier shows and those that it locks. */
 export function forecastDates(today: PlainDate, isPro: boolean) {
-  const week = Array.from({ length: PRO_DAYS }, (_, index) => shiftDate(today, index));
-  const openDays = isPro ? PRO_DAYS : FREE_DAYS;
+  const week = Array.from({ length: WEEK_DAYS }, (_, index) => shiftDate(today, index));
+  const openDays = isPro ? WEEK_DAYS : FREE_DAYS;
   const lastDate = shiftDate(today, openDays - 1);
   return { open: week.slice(0, openDays), locked: week.slice(openDays), lastDate };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { CARD_PADDING } from "./Card";
 import { fill } from "./Flex";
 import { usePalette } from "./hooks/usePalette";
@@ -7,13 +7,14 @@ import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { RADIUS } from "./theme";
 
-type Props = { lead: string; message: string; onPress?: () => void };
+type Props = { lead: string; message: string; onPress: () => void };
 
-/** A warning. With `onPress`, it leads to what explains or mends it. */
+/** A warning that leads to what explains or mends it. */
 export function Banner({ lead, message, onPress }: Props) {
   const style = [styles.banner, { backgroundColor: usePalette().warningFill }];
-  const content = (
-    <>
+
+  return (
+    <Tappable label={`${lead} ${message}`} onPress={onPress} style={style}>
       <Icon name="warning" size={20} tone="warning" />
       <Text variant="detail" tone="warning" style={fill}>
         <Text variant="label" tone="warning">
@@ -21,18 +22,8 @@ export function Banner({ lead, message, onPress }: Props) {
         </Text>{" "}
         {message}
       </Text>
-    </>
-  );
-
-  return onPress ? (
-    <Tappable label={`${lead} ${message}`} onPress={onPress} style={style}>
-      {content}
       <Icon name="forward" size={20} tone="warning" />
     </Tappable>
-  ) : (
-    <View role="alert" style={style}>
-      {content}
-    </View>
   );
 }
 

@@ -42,6 +42,9 @@ const SYMBOLS = {
 
 export type IconName = keyof typeof SYMBOLS;
 
+// iOS stretches a symbol to fill its box, where Material leaves these a wide margin.
+const SLIM_SYMBOLS: IconName[] = ["back", "forward", "expand", "close", "add"];
+
 const MAX_SCALE = 1.35;
 
 type Props = { name: IconName; size?: number; tone?: Tone };
@@ -49,17 +52,18 @@ type Props = { name: IconName; size?: number; tone?: Tone };
 export const Icon = memo(function Icon({ name, size: baseSize = 22, tone = "water" }: Props) {
   const size = baseSize * Math.min(usePageMetrics().textScale, MAX_SCALE);
   const [ios, material] = SYMBOLS[name];
-  const box = { width: size, height: size };
+  const side = Platform.OS === "ios" && SLIM_SYMBOLS.includes(name) ? size * 0.65 : size;
   // Android draws a symbol as text, which the system's text size would push out of its box.
-  const glyphSize = Platform.OS === "android" ? size / PixelRatio.getFontScale() : size;
+  const glyphSize = Platform.OS === "android" ? side / PixelRatio.getFontScale() : side;
 
   return (
-    <View aria-hidden style={box}>
+    <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
       <SymbolView
         name={{ ios, android: material, web: material }}
         size={glyphSize}
+        resizeMode="scaleAspectFit"
         tintColor={usePalette()[tone]}
-        style={[box, styles.centred]}
+        style={[styles.centred, { width: side, height: side }]}
       />
     </View>
   );

@@ -12,12 +12,11 @@ type Props = PropsWithChildren<{
   /** With a title comes a header, and its way back. */
   title?: string;
   subtitle?: string;
-  actions?: ReactNode;
   /** Stays in reach: under the content and above the keyboard. */
   footer?: ReactNode;
 }>;
 
-export function Screen({ title, subtitle, actions, footer, children }: Props) {
+export function Screen({ title, subtitle, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const frame = {
     backgroundColor: usePalette().page,
@@ -44,7 +43,6 @@ export function Screen({ title, subtitle, actions, footer, children }: Props) {
                 </Text>
               )}
             </Column>
-            {actions}
           </Row>
         )}
         {children}

@@ -7,7 +7,7 @@ import { ListRow } from "./ListRow";
 import { Screen } from "./Screen";
 import { GUTTER } from "./theme";
 
-export type SearchResult = { id: string; title: string; detail: string };
+type SearchResult = { id: string; title: string; detail: string };
 
 type Props = {
   title: string;

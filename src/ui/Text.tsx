@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
 import { usePageMetrics } from "./hooks/usePageMetrics";
 import { usePalette } from "./hooks/usePalette";
 import { TYPE, type Tone } from "./theme";
@@ -18,22 +18,32 @@ type Props = TextProps & {
 
 export function Text(allProps: Props) {
   const { variant = "body", tone = "text", tabular, maxScale, inline, ...props } = allProps;
-  const color = usePalette()[tone];
-  const { lineHeight, ...font } = useTypeStyle(variant, maxScale);
-  return (
-    <NativeText
-      {...props}
-      allowFontScaling={false}
-      style={[{ ...font, color }, !inline && { lineHeight }, tabular && TABULAR, props.style]}
-    />
-  );
+  const scale = useTypeScale(variant, maxScale);
+  const look = lookOf(variant, scale, usePalette()[tone], { tabular, inline });
+  return <NativeText {...props} allowFontScaling={false} style={[look, props.style]} />;
 }
 
-const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
+/** The body font, for controls that draw their own text. */
+export function useBodyFont() {
+  return { fontFamily: TYPE.body.font, fontSize: TYPE.body.size * useTypeScale("body") };
+}
 
-/** Text is scaled here and not by the platform, so that layouts know the size that is drawn. */
-export function useTypeStyle(variant: Variant, maxScale = TYPE[variant].maxScale) {
-  const { font, size, leading } = TYPE[variant];
-  const scale = Math.min(usePageMetrics().textScale, maxScale);
-  return { fontFamily: font, fontSize: size * scale, lineHeight: leading * scale };
+// Text is scaled here and not by the platform, so that layouts know the size that is drawn.
+function useTypeScale(variant: Variant, maxScale = TYPE[variant].maxScale): number {
+  return Math.min(usePageMetrics().textScale, maxScale);
+}
+
+// A screen has hundreds of texts and only a few looks, so each look is made once.
+const looks = new Map<string, TextStyle>();
+
+function lookOf(variant: Variant, scale: number, color: string, { tabular, inline }: Props) {
+  const key = `${variant} ${scale} ${color} ${tabular} ${inline}`;
+  if (!looks.has(key)) {
+    const { font, size, leading } = TYPE[variant];
+    const look: TextStyle = { color, fontFamily: font, fontSize: size * scale };
+    if (!inline) look.lineHeight = leading * scale;
+    if (tabular) look.fontVariant = ["tabular-nums"];
+    looks.set(key, StyleSheet.create({ look }).look);
+  }
+  return looks.get(key);
 }

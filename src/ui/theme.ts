@@ -1,6 +1,4 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import type { FONTS } from "./fonts";
 
 const light = {
   page: "#F3F7FA",
@@ -21,7 +19,7 @@ const light = {
   scrim: "#07141F99",
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type Tone = keyof Palette;
 
 const dark: Palette = {
@@ -64,9 +62,16 @@ const red: Palette = {
 
 export const PALETTES = { light, dark, red };
 
-export type Appearance = "system" | keyof typeof PALETTES;
+export const APPEARANCES = ["system", "light", "dark", "red"] as const;
 
-export const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+export type Appearance = (typeof APPEARANCES)[number];
+
+export const APPEARANCE_NAMES: Record<Appearance, string> = {
+  system: "System",
+  light: "Light",
+  dark: "Dark",
+  red: "Red night",
+};
 
 type TypeStyle = { font: keyof typeof FONTS; size: number; leading: number; maxScale: number };
 

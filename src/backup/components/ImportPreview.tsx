@@ -5,9 +5,9 @@ import { bodyPadding } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
 import { Tag } from "@/ui/Tag";
 import { Text } from "@/ui/Text";
-import type { ImportSummary } from "../importSummary";
+import type { MergeReport } from "../mergeReport";
 
-type Props = { summary: ImportSummary; hasChanges: boolean };
+type Props = { summary: MergeReport; hasChanges: boolean };
 
 /** Virtualised, because every overwritten note is named. */
 export const ImportPreview = memo(function ImportPreview({ summary, hasChanges }: Props) {

@@ -3,11 +3,11 @@ import { Placard } from "@/ui/Placard";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
-import { useImport } from "../hooks/useImport";
+import { useBackupMerge } from "../hooks/useBackupMerge";
 import { ImportPreview } from "./ImportPreview";
 
 export function ImportScreen() {
-  const { chosen, choose, merge, isBusy, progress } = useImport();
+  const { chosen, choose, merge, isBusy, progress } = useBackupMerge();
   const summary = chosen?.summary;
   const hasChanges = summary && summary.additions.length + summary.overwrites.length > 0;
 

@@ -9,6 +9,9 @@ import { EDGE_MARGIN, measureLines } from "../layout/label";
 import { PILL_PADDING, type ChartLayout } from "../layout/layoutChart";
 import { verticalRule } from "../layout/paths";
 
+// Android makes a new bitmap of the whole drawing at each move, so the drawing is kept narrow.
+const STRIP_WIDTH = 20;
+
 type Props = Point & { layout: ChartLayout; text: string | undefined; testID: string };
 
 /** A dot on the curve. With text, it also has a line, and a pill at the top to hold the text. */
@@ -17,11 +20,17 @@ export const ChartMarker = memo(function ChartMarker({ layout, x, y, text, testI
   const { width: textWidth, height, fontSize } = measureLines([text ?? ""], layout.fontSize);
   const width = textWidth + 4 * PILL_PADDING;
   const left = clamp(x - width / 2, EDGE_MARGIN, layout.width - EDGE_MARGIN - width);
+  const stripLeft = x - STRIP_WIDTH / 2;
   const line = verticalRule(x, [layout.top - PILL_PADDING, layout.bottom], layout.labels);
 
   return (
     <View testID={testID} aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={layout.width} height={layout.height}>
+      <Svg
+        width={STRIP_WIDTH}
+        height={layout.height}
+        viewBox={`${stripLeft} 0 ${STRIP_WIDTH} ${layout.height}`}
+        style={{ marginLeft: stripLeft }}
+      >
         {text !== undefined && <Path d={line} stroke={palette.text} strokeWidth={1.5} />}
         <Circle cx={x} cy={y} r={7.5} fill={palette.text} stroke={palette.page} strokeWidth={2.5} />
       </Svg>

@@ -1,7 +1,7 @@
 import { useActivePort } from "@/ports/hooks/useActivePort";
 import { openPortEditor } from "@/ports/links";
 import { useSettings } from "@/preferences/hooks/useSettings";
-import { openUpgrade } from "@/tier/components/UpgradeButton";
+import { openUpgrade } from "@/tier/links";
 import { CardList } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";

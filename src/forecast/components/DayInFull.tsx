@@ -8,13 +8,14 @@ import { useActivePort } from "@/ports/hooks/useActivePort";
 import { describeFrame } from "@/ports/portText";
 import { useTideFormat } from "@/preferences/hooks/useTideFormat";
 import { SkyCard } from "@/sky/components/SkyCard";
+import { moonOn } from "@/sky/moon";
 import { hasTide } from "@/tides/engine";
 import { tidesOn } from "@/tides/tideSpan";
 import type { PlainDate } from "@/time/plainDate";
+import { BelowTheFold } from "@/ui/BelowTheFold";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
-import { moonOn } from "../dayFacts";
 import { DayStepper } from "./DayStepper";
 import { HourlyHeights } from "./HourlyHeights";
 import { TurnList } from "./TurnList";
@@ -36,15 +37,17 @@ export function DayInFull({ date, title }: { date: PlainDate; title: string }) {
             <TideChart extent="day" tides={day} format={format} level={port.markHeight} />
             <TurnList turns={day.turns} format={format} />
             <SkyCard moon={moonOn(day)} sun={day.sun} formatTime={format.time} />
-            <Section title="Water level">
-              <DayLevel date={date} />
-            </Section>
-            <Section title="Notes">
-              <DayNotes date={date} />
-            </Section>
-            <Section title="Hour by hour">
-              <HourlyHeights day={day} format={format} />
-            </Section>
+            <BelowTheFold>
+              <Section title="Water level">
+                <DayLevel date={date} />
+              </Section>
+              <Section title="Notes">
+                <DayNotes date={date} />
+              </Section>
+              <Section title="Hour by hour">
+                <HourlyHeights day={day} format={format} />
+              </Section>
+            </BelowTheFold>
           </>
         ) : (
           <NoHarmonics />

@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { MoonGlyph } from "@/sky/components/MoonGlyph";
+import { moonOn } from "@/sky/moon";
 import { countOf } from "@/text/numbers";
 import { principalTurns } from "@/tides/engine";
 import type { TideFormat } from "@/tides/tideFormat";
@@ -7,10 +8,11 @@ import type { TideDay } from "@/tides/tideSpan";
 import { nameDayAndDate, type PlainDate } from "@/time/plainDate";
 import { useCardStyle } from "@/ui/Card";
 import { Row, Spread } from "@/ui/Flex";
+import { useFits } from "@/ui/hooks/usePageMetrics";
+import { Icon } from "@/ui/Icon";
 import { Tag, type TagProps } from "@/ui/Tag";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
-import { moonOn } from "../dayFacts";
 import { rangeOf } from "../highlights";
 import { openDay } from "../links";
 import { DayName } from "./DayName";
@@ -26,6 +28,7 @@ type Props = {
 
 export const DayRow = memo(function DayRow({ day, today, facts, noteCount, format }: Props) {
   const cardStyle = useCardStyle();
+  const hasRoomForArrow = useFits(385);
   const turns = principalTurns(day.turns);
   const moon = moonOn(day);
   const range = `range ${format.heightValue(rangeOf(day))}`;
@@ -59,6 +62,7 @@ export const DayRow = memo(function DayRow({ day, today, facts, noteCount, forma
             {range}
           </Text>
           <MoonGlyph moon={moon} size={20} />
+          {hasRoomForArrow && <Icon name="forward" size={18} tone="quiet" />}
         </Row>
       </Spread>
       <TurnColumns turns={turns} format={format} />

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { useActivePort } from "@/ports/hooks/useActivePort";
 import { LockedScreen } from "@/tier/components/LockedScreen";
 import { useForecastDates } from "@/tier/hooks/useForecastDates";
@@ -7,8 +8,11 @@ import { MissingScreen } from "@/ui/MissingScreen";
 import { DayInFull } from "./DayInFull";
 
 export function DayScreen() {
-  const { date } = useLocalSearchParams<{ date: string }>();
+  const { date: linkedDate } = useLocalSearchParams<{ date: string }>();
   const { today, open, locked } = useForecastDates(useActivePort());
+  const [openedOn] = useState(today);
+  // A day that ends while it is on screen gives way to the new today.
+  const date = linkedDate >= openedOn && linkedDate < today ? today : linkedDate;
 
   if (open.includes(date)) return <DayInFull date={date} title={nameDayAndDate(date, today)} />;
   if (locked.includes(date)) {

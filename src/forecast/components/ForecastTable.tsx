@@ -6,11 +6,14 @@ import type { Sql } from "@/storage/connection";
 import { useStored } from "@/storage/hooks/useStored";
 import { tidesOn } from "@/tides/tideSpan";
 import { useForecastDates } from "@/tier/hooks/useForecastDates";
+import { BelowTheFold } from "@/ui/BelowTheFold";
 import { dayFacts } from "../dayFacts";
 import { findHighlights } from "../highlights";
 import { DayRow } from "./DayRow";
 import { LockedDayRow } from "./LockedDayRow";
 import { TableKey } from "./TableKey";
+
+const ROWS_IN_FIRST_FRAME = 4;
 
 export function ForecastTable() {
   const port = useActivePort();
@@ -28,19 +31,19 @@ export function ForecastTable() {
     useCallback((sql: Sql) => countNotesByDate(sql, port.id, open), [port.id, open]),
   );
 
+  const counts = noteCounts.status === "ready" ? noteCounts.data : {};
+  const table = [
+    ...rows.map(({ day, facts }) => (
+      <DayRow key={day.date} {...{ day, facts, today, format }} noteCount={counts[day.date]} />
+    )),
+    <TableKey key="key" hasDaylightLow={highlights.lowestDaylightLow !== undefined} />,
+    ...locked.map((date) => <LockedDayRow key={date} date={date} today={today} />),
+  ];
+
   return (
     <>
-      {rows.map(({ day, facts }) => (
-        <DayRow
-          key={day.date}
-          {...{ day, facts, today, format }}
-          noteCount={noteCounts.status === "ready" ? noteCounts.data[day.date] : undefined}
-        />
-      ))}
-      <TableKey hasDaylightLow={highlights.lowestDaylightLow !== undefined} />
-      {locked.map((date) => (
-        <LockedDayRow key={date} date={date} today={today} />
-      ))}
+      {table.slice(0, ROWS_IN_FIRST_FRAME)}
+      <BelowTheFold>{table.slice(ROWS_IN_FIRST_FRAME)}</BelowTheFold>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { openUpgrade } from "@/tier/components/UpgradeButton";
+import { openUpgrade } from "@/tier/links";
 import { nameDayAndDate, type PlainDate } from "@/time/plainDate";
 import { CARD_PADDING } from "@/ui/Card";
 import { usePalette } from "@/ui/hooks/usePalette";

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { seedOf } from "@/ports/bundledPorts";
 import type { Port } from "@/ports/port";
 import { describeCredit } from "@/ports/portText";
 import { Banner } from "@/ui/Banner";
@@ -6,7 +7,9 @@ import { centredText } from "@/ui/Flex";
 import { Text } from "@/ui/Text";
 
 export function DataNotices({ port }: { port: Port }) {
-  const credit = port.isBundled ? undefined : describeCredit(port.stationId);
+  // The bundled stations are credited in Settings, which keeps Home to one screen.
+  const isBundledStation = port.stationId === seedOf(port)?.stationId;
+  const credit = isBundledStation ? undefined : describeCredit(port.stationId);
 
   return (
     <>

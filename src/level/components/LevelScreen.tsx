@@ -7,7 +7,7 @@ import { useActivePort } from "@/ports/hooks/useActivePort";
 import type { Port } from "@/ports/port";
 import { setWaterLevel } from "@/ports/portActions";
 import { describeFrame } from "@/ports/portText";
-import { typedHeight } from "@/ports/typedHeight";
+import { typedHeight } from "@/ports/portRules";
 import { useSettings } from "@/preferences/hooks/useSettings";
 import { useStore } from "@/storage/hooks/useStore";
 import { formatHeightValue, UNIT_NAMES } from "@/tides/heights";

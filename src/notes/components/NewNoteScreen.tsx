@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useActivePort } from "@/ports/hooks/useActivePort";
 import { useStore } from "@/storage/hooks/useStore";
-import { useLinkedDate } from "../links";
+import { useLinkedDate } from "../hooks/useLinkedDate";
 import { addNote } from "../noteActions";
 import { NoteForm } from "./NoteForm";
 
@@ -16,7 +16,7 @@ export function NewNoteScreen() {
       title="New note"
       port={port}
       initial={{ text: "", forDate }}
-      save={async (fields) => void (await addNote(store, port.id, fields))}
+      save={(fields) => addNote(store, port.id, fields)}
     />
   );
 }

@@ -20,7 +20,7 @@ type Props = {
   title: string;
   port: Port;
   initial: NoteFields;
-  save: (fields: NoteFields) => Promise<void>;
+  save: (fields: NoteFields) => Promise<unknown>;
   remove?: () => Promise<void>;
 };
 

@@ -7,8 +7,9 @@ import { Button } from "@/ui/Button";
 import { Placard } from "@/ui/Placard";
 import { Screen } from "@/ui/Screen";
 import { bodyPadding } from "@/ui/ScrollBody";
+import { useLinkedDate } from "../hooks/useLinkedDate";
 import { useNotes } from "../hooks/useNotes";
-import { openNewNote, useLinkedDate } from "../links";
+import { openNewNote } from "../links";
 import { NoteCard } from "./NoteCard";
 
 const FIRST_PAGE = 20;

@@ -7,15 +7,11 @@ import { Field } from "@/ui/form/Field";
 import { SelectField } from "@/ui/form/SelectField";
 import { showToast } from "@/ui/overlays/Toasts";
 import { Segmented } from "@/ui/Segmented";
+import { APPEARANCE_NAMES, APPEARANCES } from "@/ui/theme";
 
 const UNITS = HEIGHT_UNITS.map((value) => ({ value, label: `${UNIT_NAMES[value]} (${value})` }));
 
-const APPEARANCES = [
-  { value: "system", label: "System" },
-  { value: "light", label: "Light" },
-  { value: "dark", label: "Dark" },
-  { value: "red", label: "Red night" },
-] as const;
+const LOOKS = APPEARANCES.map((value) => ({ value, label: APPEARANCE_NAMES[value] }));
 
 const reportFailure = () => showToast("Couldn't save that setting", "error");
 
@@ -34,7 +30,7 @@ export function DisplayChoices() {
       <Field label="Appearance" help="Red night keeps your eyes used to the dark.">
         <Segmented
           label="Appearance"
-          options={APPEARANCES}
+          options={LOOKS}
           value={appearance}
           onChange={(choice) => chooseAppearance(store, choice).catch(reportFailure)}
         />

@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 import { router } from "expo-router";
 import { BackupRows } from "@/backup/components/BackupRows";
 import { useSettings } from "@/preferences/hooks/useSettings";
-import { openUpgrade } from "@/tier/components/UpgradeButton";
+import { openUpgrade } from "@/tier/links";
 import { CardList } from "@/ui/Card";
 import { centredText } from "@/ui/Flex";
 import { ListRow } from "@/ui/ListRow";

@@ -1,9 +1,5 @@
-import { router } from "expo-router";
 import { Button } from "@/ui/Button";
-
-export function openUpgrade() {
-  router.navigate("/upgrade");
-}
+import { openUpgrade } from "../links";
 
 export function UpgradeButton({ label }: { label: string }) {
   return <Button label={label} onPress={openUpgrade} />;

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useKeepInSight } from "../hooks/useKeepInSight";
 import { Text } from "../Text";
 
@@ -10,11 +11,12 @@ type Props = {
 
 export function ErrorText({ message, scrollsIntoView = false }: Props) {
   const view = useKeepInSight(scrollsIntoView && message !== undefined, message);
+  useAnnouncement(message);
   if (message === undefined) return null;
 
   return (
     <View ref={view} collapsable={false}>
-      <Text role="alert" aria-live="polite" variant="label" tone="danger">
+      <Text role="alert" variant="label" tone="danger">
         {message}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import { Button } from "../Button";
 import { usePalette } from "../hooks/usePalette";
 import { Dialog } from "../overlays/Dialog";
 import type { ChoiceProps } from "../Segmented";
-import { useTypeStyle } from "../Text";
+import { useBodyFont } from "../Text";
 import { ButtonField } from "./ButtonField";
 import { Field, useControlStyle, type FieldProps } from "./Field";
 
@@ -14,7 +14,7 @@ export function SelectField<Value extends string>(props: FieldProps & ChoiceProp
   const { options, value, onChange, ...field } = props;
   const palette = usePalette();
   const controlStyle = useControlStyle();
-  const { fontFamily, fontSize } = useTypeStyle("body");
+  const font = useBodyFont();
   const [isWheelOpen, setWheelOpen] = useState(false);
   const colours = { color: palette.text, backgroundColor: palette.card };
 
@@ -27,7 +27,7 @@ export function SelectField<Value extends string>(props: FieldProps & ChoiceProp
       dropdownIconColor={palette.water}
       selectionColor={`${palette.water}22`}
       itemStyle={colours}
-      style={[styles.picker, colours, { fontFamily, fontSize }]}
+      style={[styles.picker, colours, font]}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} color={palette.text} style={colours} />

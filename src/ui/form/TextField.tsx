@@ -1,7 +1,7 @@
 import { useState, type Ref } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { usePalette } from "../hooks/usePalette";
-import { useTypeStyle } from "../Text";
+import { useBodyFont } from "../Text";
 import { Field, useControlStyle, type FieldProps } from "./Field";
 
 const VERBATIM = { autoCorrect: false, autoCapitalize: "none", autoComplete: "off" } as const;
@@ -34,7 +34,7 @@ export function TextField(props: Props) {
   const { value, onChange, ref, keyboard, autoFocus, multiline, placeholder, ...field } = props;
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
-  const { fontFamily, fontSize } = useTypeStyle("body");
+  const font = useBodyFont();
   const controlStyle = useControlStyle({ hasError: field.error !== undefined, isFocused });
 
   return (
@@ -51,11 +51,7 @@ export function TextField(props: Props) {
         placeholderTextColor={palette.quiet}
         selectionColor={palette.fieldLine}
         cursorColor={palette.water}
-        style={[
-          controlStyle,
-          { fontFamily, fontSize, color: palette.text },
-          multiline && styles.multiline,
-        ]}
+        style={[controlStyle, { ...font, color: palette.text }, multiline && styles.multiline]}
       />
     </Field>
   );

@@ -29,7 +29,7 @@ export function useFormExit(hasUnsavedChanges: boolean, leave = goBack) {
     if (mayLeave) navigation.dispatch(data.action);
   });
 
-  const finish = (lastStep: () => Promise<boolean | void>, failureMessage = SAVE_FAILED) =>
+  const finish = (lastStep: () => Promise<unknown>, failureMessage = SAVE_FAILED) =>
     run(async () => {
       if (isFinished.current || (await lastStep()) === false) return;
       isFinished.current = true;

@@ -1,12 +1,11 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
+import { useEffect, type PropsWithChildren } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DoubleTapShield } from "../DoubleTapShield";
 import { usePalette } from "../hooks/usePalette";
 import { Text } from "../Text";
 
 export const DIALOG_PADDING = 18;
-
-const DOUBLE_TAP_MS = 350;
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 
@@ -14,16 +13,10 @@ type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 export function Dialog({ title, onClose, children }: Props) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const [isNew, setNew] = useState(true);
 
   useEffect(() => {
     Keyboard.dismiss();
-    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
-    return () => {
-      clearTimeout(timer);
-      setNew(true);
-    };
-  }, [title]);
+  }, []);
 
   return (
     <Modal
@@ -52,10 +45,7 @@ export function Dialog({ title, onClose, children }: Props) {
           </ScrollView>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {/* The second half of a double tap must not answer a question that nobody has read. */}
-        {isNew && (
-          <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, styles.shield]} />
-        )}
+        <DoubleTapShield key={title} />
       </View>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { Row, shrink } from "../Flex";
@@ -8,11 +8,14 @@ import { Text } from "../Text";
 import { GUTTER, RADIUS } from "../theme";
 
 const SHOWN_MS = 4500;
+const SLIDE = { type: "timing", duration: 160 } as const;
 
 // Clear of a screen's footer, which holds the button that the user may want next.
 const FOOTER_CLEARANCE = 140;
 
 export function showToast(message: string, type: "success" | "error" = "success") {
+  // Android would draw the toast behind the keyboard.
+  Keyboard.dismiss();
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -47,6 +50,7 @@ export function Toasts() {
       position="bottom"
       bottomOffset={bottom + FOOTER_CLEARANCE}
       visibilityTime={SHOWN_MS}
+      animationConfig={SLIDE}
     />
   );
 }

@@ -2,13 +2,14 @@ import type { Port } from "@/ports/port";
 import { countOf } from "@/text/numbers";
 import { formatHeight, UNIT_NAMES } from "@/tides/heights";
 import { isPortAvailable } from "@/tier/limits";
+import { APPEARANCE_NAMES } from "@/ui/theme";
 import { firstWords } from "./firstWords";
 import type { LocalData, MergePlan } from "./mergePlan";
 import { portDifferences } from "./portDifferences";
 import { mapSlices, type OnProgress } from "./slices";
 
 /** Lines for the user. With no additions and no overwrites, the import changes nothing. */
-export type ImportSummary = { additions: string[]; overwrites: string[]; notices: string[] };
+export type MergeReport = { additions: string[]; overwrites: string[]; notices: string[] };
 
 /** Every port by id, in list order. One that the app has goes by the name that the user knows. */
 type PortIndex = ReadonlyMap<string | null, Port>;
@@ -17,7 +18,7 @@ export async function summarise(
   local: LocalData,
   plan: MergePlan,
   onProgress: OnProgress,
-): Promise<ImportSummary> {
+): Promise<MergeReport> {
   const newPorts = plan.ports.filter(({ before }) => !before).map(({ after }) => after);
   const ports: PortIndex = new Map([...local.ports, ...newPorts].map((port) => [port.id, port]));
   const parts = [
@@ -38,7 +39,7 @@ function describeNewPorts(
   { settings }: LocalData,
   { unseededPorts }: MergePlan,
   newPorts: Port[],
-): Partial<ImportSummary> {
+): Partial<MergeReport> {
   const locked = newPorts.filter((port) => !isPortAvailable(port, settings.isPro));
   return {
     additions: newPorts.map(({ name }) => `Port: ${name}`),
@@ -51,8 +52,8 @@ function describeNewPorts(
   };
 }
 
-function describeMatchedPorts({ settings }: LocalData, plan: MergePlan): ImportSummary {
-  const summary: ImportSummary = { additions: [], overwrites: [], notices: [] };
+function describeMatchedPorts({ settings }: LocalData, plan: MergePlan): MergeReport {
+  const summary: MergeReport = { additions: [], overwrites: [], notices: [] };
   const height = (metres: number) => formatHeight(metres, settings.unit);
 
   for (const { before, after, isOverruled } of plan.ports) {
@@ -76,7 +77,7 @@ function describeNewNotes(
   { settings }: LocalData,
   plan: MergePlan,
   ports: PortIndex,
-): Partial<ImportSummary> {
+): Partial<MergeReport> {
   const counts = new Map<string, number>();
   for (const { before, after } of plan.notes) {
     if (!before) counts.set(after.portId, (counts.get(after.portId) ?? 0) + 1);
@@ -96,7 +97,7 @@ async function describeMatchedNotes(
   { notes }: MergePlan,
   ports: PortIndex,
   onProgress: OnProgress,
-): Promise<Partial<ImportSummary>> {
+): Promise<Partial<MergeReport>> {
   const overwritten = notes.flatMap(({ before, after }) =>
     before && before !== after ? before : [],
   );
@@ -114,14 +115,16 @@ function describeSettings(
   { settings: before }: LocalData,
   { settings: after, lockedActivePort }: MergePlan,
   ports: PortIndex,
-): Partial<ImportSummary> {
+): Partial<MergeReport> {
   const change = <Value>(label: string, from: Value, to: Value, word: (value: Value) => unknown) =>
     from === to ? [] : [`${label}: from ${word(from)} to ${word(to)}`];
 
   return {
     overwrites: [
       ...change("Unit", before.unit, after.unit, (unit) => UNIT_NAMES[unit].toLowerCase()),
-      ...change("Appearance", before.appearance, after.appearance, String),
+      ...change("Appearance", before.appearance, after.appearance, (name) =>
+        APPEARANCE_NAMES[name].toLowerCase(),
+      ),
       ...change(
         "Active port",
         before.activePortId,

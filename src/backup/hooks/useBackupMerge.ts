@@ -6,17 +6,17 @@ import { goBack } from "@/ui/navigation";
 import { showToast } from "@/ui/overlays/Toasts";
 import type { Backup } from "../backupFormat";
 import { importBackup, previewImport } from "../importBackup";
-import type { ImportSummary } from "../importSummary";
+import type { MergeReport } from "../mergeReport";
 import { readBackup } from "../readBackup";
 import { useBackupFiles } from "./useBackupFiles";
 import { useLongAction } from "./useLongAction";
 
 type Chosen = { fileName: string } & (
-  { refusal: string; summary?: undefined } | { backup: Backup; summary: ImportSummary }
+  { refusal: string; summary?: undefined } | { backup: Backup; summary: MergeReport }
 );
 
 /** The two steps of an import: choose a file and see what it would do, then merge it. */
-export function useImport() {
+export function useBackupMerge() {
   const store = useStore();
   const files = useBackupFiles();
   const navigation = useNavigation();
