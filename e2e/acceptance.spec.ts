@@ -1,6 +1,5 @@
 import { App } from "./support/App";
 import { expect, test } from "./support/test";
-import { fingerOn } from "./support/touch";
 
 test("1. a fresh install shows the first port, and lists 8 ports with 6 locked", async ({
   app,
@@ -123,10 +122,10 @@ test("9. deleting a custom port takes its 3 notes, and another port becomes acti
   await app.tap("Back");
   await app.tap("Ports");
 
-  const finger = await fingerOn(app.button("Solar Cove"));
-  await finger.press(0.3);
+  await app.button("Solar Cove").hover();
+  await app.page.mouse.down();
   await expect(app.dialog()).toBeVisible();
-  await finger.lift();
+  await app.page.mouse.up();
   await app.answer("Delete");
   await expect(app.dialog()).toContainText("Its 3 notes will be deleted too");
   await app.answer("Delete");

@@ -41,7 +41,9 @@ test("constituents are added and removed, and none may appear twice", async ({ a
   await app.tap("Save");
   await expect(app.text("S2 is listed twice")).toBeInViewport();
 
-  await app.button("Remove S2").first().click();
+  await app.field("Constituent 1").selectOption("K1");
+  await expect(app.text("S2 is listed twice")).toHaveCount(0);
+  await app.tap("Remove K1");
   await expect(app.field("S2 amplitude (m)")).toHaveValue("0.5");
   await app.tap("Save");
   await expect(app.part("port")).toHaveCount(9);
@@ -123,4 +125,11 @@ test("the 51st port is refused, by button and by link", async ({ app, page }) =>
 
   await page.goto("/ports/new");
   await expect(app.heading("No room for another")).toBeVisible();
+});
+
+test("a double tap on a remove button takes one constituent", async ({ app }) => {
+  await app.tap("Edit Boston");
+  await app.button("Remove S2").dblclick({ delay: 40 });
+
+  await expect(app.button(/^Remove /)).toHaveCount(9);
 });

@@ -40,11 +40,11 @@ for (const [name, setup] of Object.entries(SETUPS)) {
         await page.evaluate(() => document.fonts.ready);
 
         expect.soft(await layoutFaults(page), state).toEqual([]);
-        if (scans) expect.soft(await accessFaults(page), state).toEqual([]);
         if (palette === "Red night" && state !== "welcome") {
           expect.soft(await whiteOrBlue(page), state).toEqual([]);
         }
         if (pictures) await page.screenshot({ path: `${pictures}/${name}/${state}.png` });
+        if (scans) expect.soft(await accessFaults(page), state).toEqual([]);
         if (state === "toast") await page.clock.fastForward(5000);
       });
     });

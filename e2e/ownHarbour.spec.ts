@@ -116,7 +116,7 @@ test("Honolulu pasted in feet and local phase becomes metres and Greenwich phase
   await expect(app.text("Choose the time zone of the phases")).toBeVisible();
   await app.choose("ft");
   await app.field("Phases are in").selectOption({ label: "Local, UTC−10" });
-  await app.fill({ "Z0 (ft)": "0.82" });
+  await app.fill({ "Z0 (ft)": "0.82", "Table of constants": `${table}\n` });
   await app.tap("Use these constants");
 
   await expect(app.field("Z0 (m)")).toHaveValue("0.25");

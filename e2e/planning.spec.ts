@@ -107,3 +107,11 @@ test("the week's curve reads out a day and time, and shows that day below", asyn
   await expect(app.text("Sat 23 Jan")).toBeVisible();
   await expect(app.part("tide-chart").last()).toContainText("18:14");
 });
+
+test("a day left open past midnight gives way to the new day", async ({ app, page }) => {
+  await app.start({ at: "2027-01-19T07:58:00Z", link: "/forecast/2027-01-18" });
+  await expect(app.heading("Today 18 Jan")).toBeVisible();
+  await page.clock.fastForward("02:00");
+
+  await expect(app.heading("Today 19 Jan")).toBeVisible();
+});

@@ -1,5 +1,5 @@
-import { readFile } from "node:fs/promises";
-import { expect, type Locator, type Page } from "@playwright/test";
+import { readFile, writeFile } from "node:fs/promises";
+import { expect, test, type Locator, type Page } from "@playwright/test";
 
 /** Monday 18 January 2027, 10:42 in San Francisco. */
 const MONDAY_MORNING = "2027-01-18T18:42:00Z";
@@ -19,7 +19,6 @@ export class App {
   dialog = () => this.page.getByRole("dialog");
 
   tap = (name: Name) => this.button(name).click();
-  choose = (name: string) => this.page.getByRole("radio", { name, exact: true }).click();
   answer = (name: string) => this.dialog().getByRole("button", { name, exact: true }).click();
 
   /** Opens a fresh install, with the clock running from `at`. */
@@ -40,6 +39,12 @@ export class App {
     await this.start({ at, link: "/upgrade" });
     await this.tap("Buy Pro");
     await expect(this.button("Forecast")).toBeVisible();
+  }
+
+  async choose(name: string) {
+    const choice = this.page.getByRole("radio", { name, exact: true });
+    await choice.click();
+    await expect(choice).toBeChecked();
   }
 
   async fill(fields: Record<string, string>) {
@@ -88,11 +93,20 @@ export class App {
 
   /** From Import backup. */
   async chooseBackup(text: string) {
+    await this.chooseBackupAt(await saveScratchFile(text));
+  }
+
+  async chooseBackupAt(path: string) {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap(/^Choose (a backup|another) file$/);
-    const file = { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(text) };
-    await (await chooser).setFiles(file);
+    await (await chooser).setFiles(path);
   }
+}
+
+export async function saveScratchFile(text: string): Promise<string> {
+  const path = test.info().outputPath("backup.json");
+  await writeFile(path, text);
+  return path;
 }
 
 function leadingWith(name: Name): RegExp {

@@ -3,7 +3,12 @@ import axe from "axe-core";
 /** Serious and critical findings of an axe scan. */
 export async function accessFaults(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  // Axe passes over what is scrolled out of sight.
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ ...viewport, height: 2400 });
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
+  await page.setViewportSize(viewport);
+
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`));
