@@ -7,6 +7,6 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ["android", "ios", "web"],
-  web: { favicon: "../assets/favicon.png" },
+  web: { favicon: require.resolve("../assets/favicon.png") },
   extra: { router: { sitemap: false } },
 };

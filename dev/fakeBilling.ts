@@ -35,11 +35,11 @@ export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined)
       return outcome === "owned" || (hasBought && outcome !== "revoked") ? "owned" : "not_owned";
     },
 
-    // Out of reach unless revoked: a "no" would take Pro away at each reload, which forgets the
-    // purchase, and a "yes" would leave Restore nothing to do.
     async isOwned() {
-      if ((await reachStore()) !== "revoked") throw new Error(OUT_OF_REACH);
-      return false;
+      const outcome = await reachStore();
+      // A reload forgets a purchase, so answering "no" here would take Pro away each time.
+      if (outcome !== "owned" && outcome !== "revoked") throw new Error(OUT_OF_REACH);
+      return outcome === "owned";
     },
   };
 }

@@ -190,11 +190,11 @@ test("12. after a reinstall, Restore brings Pro back", async ({ app, browser }) 
   await expect(app.text(/^Pro is unlocked/)).toBeVisible();
 
   const reinstalled = new App(await browser.newPage());
-  await reinstalled.start({ link: "/ports?store=owned" });
-  await reinstalled.tap("Unlock every port");
+  await reinstalled.start({ link: "/upgrade?store=owned" });
   await reinstalled.tap("Restore purchase");
 
   await expect(reinstalled.text("Pro restored")).toBeVisible();
+  await reinstalled.tap("Ports");
   await expect(reinstalled.button("Add custom port")).toBeVisible();
   await reinstalled.page.close();
 });

@@ -18,3 +18,15 @@ test("taps while the store is thinking send it no second request", async () => {
   expect(billing.purchasePro).toHaveBeenCalledTimes(1);
   expect(billing.restore).not.toHaveBeenCalled();
 });
+
+test("Restore unlocks Pro when the launch check couldn't, and goes back", async () => {
+  const billing = {
+    isOwned: () => Promise.reject(new Error("Offline")),
+    restore: async () => "owned",
+  };
+  await renderApp("/ports", { billing });
+  await tap("Unlock every port");
+  await tap("Restore purchase");
+
+  expect(screen.getByRole("button", { name: "Add custom port" })).toBeVisible();
+});

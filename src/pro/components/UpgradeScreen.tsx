@@ -17,9 +17,9 @@ export function UpgradeScreen() {
     disabled: pending !== undefined,
     onPress: () => send(request),
   });
-  const footer = !isPro && (
+  const footer = (
     <>
-      <Button label="Buy Pro" {...sends("buy")} />
+      {!isPro && <Button label="Buy Pro" {...sends("buy")} />}
       <Button kind="secondary" label="Restore purchase" {...sends("restore")} />
     </>
   );
