@@ -33,8 +33,8 @@ for (const [name, setup] of Object.entries(SETUPS)) {
       await tour(app, async (state) => {
         if (state === "home") {
           await app.tap("Settings");
-          await app.choose(palette);
           if (feet) await app.field("Height unit").selectOption("ft");
+          await app.choose(palette);
           await app.tap("Back");
         }
         await page.evaluate(() => document.fonts.ready);

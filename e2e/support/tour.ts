@@ -9,7 +9,7 @@ export async function tour(app: App, look: (state: string) => Promise<void>) {
     await expect(landmark.first()).toBeVisible();
     await look(state);
   };
-  for (const leg of [freeScreens, notes, settings, upgrade, proScreens, editor])
+  for (const leg of [freeScreens, notes, settings, upgrade, proScreens, editor, links])
     await leg(app, see);
 }
 
@@ -90,6 +90,8 @@ async function proScreens(app: App, see) {
   await see("forecast", app.part("forecast-day"));
   await app.part("forecast-day").first().click();
   await see("day", app.part("curve"));
+  await app.part("hour").last().scrollIntoViewIfNeeded();
+  await see("day-hours", app.part("hour"));
   await app.tap("Back");
   await app.choose("Curve");
   await see("week", app.part("curve"));
@@ -126,6 +128,11 @@ async function editor(app: App, see) {
   await app.button("Dover").filter({ hasText: "England" }).click();
   await app.fill({ Name: LONG_NAME });
   await see("editor", app.part("curve"));
+  const phase = await app.field("K1 phase (°)").inputValue();
+  await app.fill({ "K1 phase (°)": "360" });
+  await app.tap("Save");
+  await see("editor-constants", app.text(/^Phase must be/));
+  await app.fill({ "K1 phase (°)": phase });
 
   await app.tap("Match my tide table");
   const [highTime, highHeight, lowTime, lowHeight] = [0, 1, 2, 3].map((index) =>
@@ -150,4 +157,13 @@ async function editor(app: App, see) {
   await app.tap("Back");
   await app.moveToNewPort("Still Water", { "S2 amplitude (m)": "0" });
   await see("home-no-data", app.text("No harmonic data"));
+}
+
+async function links(app: App, see) {
+  await app.page.goto("/forecast/2027-01-22?store=revoked");
+  await expect(app.text(/^Pro is no longer active/)).toBeVisible();
+  await app.page.clock.fastForward(5000);
+  await see("locked", app.heading("Part of Ebbmark Pro"));
+  await app.page.goto("/nowhere");
+  await see("not-found", app.heading("No such screen"));
 }

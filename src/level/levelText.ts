@@ -1,6 +1,7 @@
 import { levelWindows, type Harmonics, type LevelWindow } from "@/tides/engine";
 import type { TideFormat } from "@/tides/tideFormat";
 import { LOOK_AHEAD_MS } from "@/tides/tideNow";
+import { roundToMinute } from "@/time/clockText";
 import { DAY_MS } from "@/time/durations";
 import type { PlainDate } from "@/time/plainDate";
 import { dateAt, portDay } from "@/time/portTime";
@@ -37,7 +38,9 @@ export function describeLevelOn(
   const day = portDay(format.clock, date);
   // On the last day, it looks just far enough to tell whether a stretch runs on.
   const horizonMs = day.toMs + (date < lastDate ? DAY_MS : 1);
-  const windows = levelWindows(tide, level, day.fromMs, horizonMs);
+  const windows = levelWindows(tide, level, day.fromMs, horizonMs).filter(
+    ({ fromMs, toMs }) => fromMs < day.toMs && roundToMinute(format.clock, toMs) > day.fromMs,
+  );
 
   const describe = ({ fromMs, toMs }: Span) => {
     const end = toMs === horizonMs ? "past midnight" : format.timeSeenFrom(date, toMs);
@@ -45,7 +48,7 @@ export function describeLevelOn(
     return toMs < day.toMs ? `Until ${end}` : "All day";
   };
   const onSide = (side: LevelWindow["side"]) => {
-    const stretches = windows.filter((window) => window.side === side && window.fromMs < day.toMs);
+    const stretches = windows.filter((window) => window.side === side);
     return stretches.length > 0 ? stretches.map(describe) : ["At no time"];
   };
   return { above: onSide("above"), below: onSide("below") };

@@ -12,16 +12,14 @@ type Props<Item> = {
 };
 
 /** A screen's body as one virtualised card of rows. */
-export function CardFlatList<Item extends { id: string }>({
-  items,
-  renderRow,
-  empty,
-}: Props<Item>) {
+export function CardFlatList<Item>({ items, renderRow, empty }: Props<Item>) {
   const backgroundColor = usePalette().card;
 
   return (
     <FlatList
       data={items}
+      // By position, so that each keystroke of a search reuses the rows of the last.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
         <View
           style={[

@@ -30,3 +30,7 @@ test.each([
 ])("Home's line for %d m at %s is: %s", (level, time, line) => {
   expect(describeLevelNow(solarCove, level, Date.parse(`2027-01-18T${time}Z`), format)).toBe(line);
 });
+
+test("a stretch that ends seconds after midnight is not listed", () => {
+  expect(onMonday(2.001).below).toEqual(["06:00 to 12:00", "18:00 to Tue 00:00"]);
+});

@@ -36,3 +36,13 @@ test("Credits gives TICON-4's attribution, and names its stations", async () => 
   expect(screen.getByText(/Hart-Davis.*CC BY 4\.0/)).toBeVisible();
   expect(screen.getByText("Tokyo · ticon/tokyo-ma15-jpn-jodc_jma")).toBeVisible();
 });
+
+test("an export that takes a while shows its progress", async () => {
+  const save = () => new Promise(() => {});
+  const { database } = await renderApp("/settings", { files: { save } });
+  // No statement fails, but each takes 150 ms.
+  database.failWhen = () => void jest.setSystemTime(Date.now() + 150);
+  await tap(/^Export backup/);
+
+  expect(screen.getByRole("progressbar", { name: "Exporting" })).toBeVisible();
+});

@@ -3,20 +3,24 @@ import { aboveDatum } from "@/ports/datum";
 import { TIDE_TONES, TREND_NAMES, TURN_NAMES, type TideFormat } from "@/tides/tideFormat";
 import type { TideNow } from "@/tides/tideNow";
 import { Column, onBaseline, Row, shrink, Spread } from "@/ui/Flex";
+import { usePageMetrics } from "@/ui/hooks/usePageMetrics";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 
 type Props = { now: TideNow; datum: string | null; format: TideFormat };
 
 export function CurrentTide({ now: { height, trend, turning }, datum, format }: Props) {
+  // On the smallest phones the figure gives a little, to keep the trend beside it.
+  const figureScale = usePageMetrics().pageWidth < 360 ? 0.76 : 1;
+
   return (
     <Spread accessible testID="current-tide" style={styles.tide}>
       <Column style={shrink}>
         <Row testID="current-height" gap={6} style={onBaseline}>
-          <Text variant="display" tabular style={styles.height}>
+          <Text variant="display" maxScale={figureScale} tabular style={styles.height}>
             {format.heightValue(height)}
           </Text>
-          <Text variant="figure" tone="quiet" maxScale={1}>
+          <Text variant="figure" tone="quiet" maxScale={figureScale}>
             {format.unit}
           </Text>
         </Row>

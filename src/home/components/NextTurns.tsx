@@ -13,6 +13,7 @@ type Props = { nowMs: number; format: TideFormat };
 
 export function NextTurns({ turns, ...props }: Props & { turns: Turn[] }) {
   const sideBySide = useFits(300);
+  const isNarrow = !useFits(360) && sideBySide;
 
   return (
     <View style={[styles.pair, sideBySide && styles.sideBySide]}>
@@ -23,14 +24,14 @@ export function NextTurns({ turns, ...props }: Props & { turns: Turn[] }) {
           testID={`next-${turn.type}`}
           style={[styles.card, sideBySide && fill]}
         >
-          <NextTurn turn={turn} {...props} />
+          <NextTurn turn={turn} isNarrow={isNarrow} {...props} />
         </Card>
       ))}
     </View>
   );
 }
 
-function NextTurn({ turn, nowMs, format }: Props & { turn: Turn }) {
+function NextTurn({ turn, isNarrow, nowMs, format }: Props & { turn: Turn; isNarrow: boolean }) {
   const date = dateAt(format.clock, turn.timeMs);
   const waitMs = roundToMinute(format.clock, turn.timeMs) - nowMs;
   const { digits, period } = format.timeParts(turn.timeMs);
@@ -38,7 +39,7 @@ function NextTurn({ turn, nowMs, format }: Props & { turn: Turn }) {
 
   return (
     <>
-      <Spread style={styles.top}>
+      <Spread style={isNarrow ? styles.stacked : styles.top}>
         <Text variant="label" tone={TIDE_TONES[turn.type]}>{`Next ${turn.type}`}</Text>
         <Text variant="label" tabular>
           {format.height(turn.height)}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
   pair: { gap: 10 },
   sideBySide: { flexDirection: "row" },
   card: { gap: 0, paddingVertical: 10, paddingHorizontal: 12 },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
   top: { columnGap: 4 },
 });

@@ -27,7 +27,7 @@ export function DateField({ value, today, onChange, onClear, ...field }: Props) 
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Pick a date" onClose={close}>
+        <Dialog isWide title="Pick a date" onClose={close}>
           <MonthGrid
             selected={value}
             today={today}

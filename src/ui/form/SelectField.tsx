@@ -25,8 +25,7 @@ export function SelectField<Value extends string>(props: FieldProps & ChoiceProp
       onValueChange={(picked) => onChange(picked)}
       mode="dropdown"
       dropdownIconColor={palette.water}
-      selectionColor={`${palette.water}22`}
-      itemStyle={colours}
+      {...Platform.select({ ios: { itemStyle: colours, selectionColor: `${palette.water}22` } })}
       style={[styles.picker, colours, font]}
     >
       {options.map((option) => (

@@ -4,13 +4,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DoubleTapShield } from "../DoubleTapShield";
 import { usePalette } from "../hooks/usePalette";
 import { Text } from "../Text";
+import { GUTTER } from "../theme";
 
 export const DIALOG_PADDING = 18;
 
-type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+type Props = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  /** Goes out to the edges of a small phone. */
+  isWide?: boolean;
+}>;
 
 /** The system's alert ignores our palettes, so every dialog is this one. */
-export function Dialog({ title, onClose, children }: Props) {
+export function Dialog({ title, onClose, isWide, children }: Props) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
 
@@ -30,6 +36,7 @@ export function Dialog({ title, onClose, children }: Props) {
       <View
         style={[
           styles.scrim,
+          isWide && styles.wide,
           { backgroundColor: palette.scrim, paddingTop: top + 8, paddingBottom: bottom + 8 },
         ]}
       >
@@ -52,7 +59,8 @@ export function Dialog({ title, onClose, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 3 },
+  scrim: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: GUTTER },
+  wide: { paddingHorizontal: 3 },
   dialog: {
     zIndex: 1,
     flexShrink: 1,
@@ -61,6 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     borderWidth: 1,
   },
-  shield: { zIndex: 2 },
   content: { gap: 10, padding: DIALOG_PADDING },
 });

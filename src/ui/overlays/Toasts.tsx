@@ -22,16 +22,12 @@ export function showToast(message: string, type: "success" | "error" = "success"
 
 function ToastCard({ type, text1 }: ToastConfigParams<unknown>) {
   const palette = usePalette();
-  const tone = type === "error" ? "danger" : "water";
+  const backgroundColor = type === "error" ? palette.danger : palette.text;
 
   return (
-    <Row
-      role="alert"
-      gap={10}
-      style={[styles.toast, { backgroundColor: palette.card, borderColor: palette[tone] }]}
-    >
-      <Icon name={type === "error" ? "warning" : "active"} tone={tone} />
-      <Text variant="strong" maxScale={1.5} style={shrink}>
+    <Row role="alert" gap={10} style={[styles.toast, { backgroundColor }]}>
+      <Icon name={type === "error" ? "warning" : "active"} tone="page" />
+      <Text variant="strong" tone="page" maxScale={1.5} style={shrink}>
         {text1}
       </Text>
     </Row>
@@ -57,11 +53,10 @@ export function Toasts() {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: "92%",
+    width: "92%",
     paddingHorizontal: GUTTER,
-    paddingVertical: 12,
+    paddingVertical: 14,
     borderRadius: RADIUS.card,
-    borderWidth: 1.5,
     boxShadow: "0 6px 20px #00000040",
     pointerEvents: "none",
   },
