@@ -1,17 +1,17 @@
-import { memo, useMemo } from "react";
+import { memo, useMemo, type ComponentProps } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { fill, Row } from "@/ui/Flex";
 import { IconButton } from "@/ui/IconButton";
 import type { PortListActions } from "../hooks/usePortListActions";
 import { openPortEditor } from "../links";
-import type { Port } from "../port";
 import { PortSummary } from "./PortSummary";
 
-type Props = { port: Port; isPro: boolean; actions: PortListActions };
+type Props = Omit<ComponentProps<typeof PortSummary>, "onActivate"> & { actions: PortListActions };
 
 /** A port in the list, with Pro's long press and Edit button. */
-export const PortRow = memo(function PortRow({ port, isPro, actions }: Props) {
+export const PortRow = memo(function PortRow({ actions, ...props }: Props) {
+  const { port, isPro } = props;
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
@@ -20,7 +20,7 @@ export const PortRow = memo(function PortRow({ port, isPro, actions }: Props) {
     [actions, port],
   );
 
-  const summary = <PortSummary port={port} onActivate={() => actions.activate(port)} />;
+  const summary = <PortSummary {...props} onActivate={() => actions.activate(port)} />;
   if (!isPro) return summary;
 
   return (

@@ -1,8 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Sparkline } from "@/chart/components/Sparkline";
-import { useSettings } from "@/preferences/hooks/useSettings";
 import { hasTide, heightAt, trendAt } from "@/tides/engine";
-import { formatHeight } from "@/tides/heights";
+import { formatHeight, type HeightUnit } from "@/tides/heights";
 import { TIDE_TONES } from "@/tides/tideFormat";
 import { isPortAvailable } from "@/tier/limits";
 import { openUpgrade } from "@/tier/links";
@@ -16,11 +15,17 @@ import { Text } from "@/ui/Text";
 import type { Port } from "../port";
 import { describePlace } from "../portText";
 
+type Props = {
+  port: Port;
+  isActive: boolean;
+  isPro: boolean;
+  unit: HeightUnit;
+  onActivate: () => void;
+};
+
 /** A port's name and its tide now, or its lock. */
-export function PortSummary({ port, onActivate }: { port: Port; onActivate: () => void }) {
-  const { isPro, unit, activePortId } = useSettings();
+export function PortSummary({ port, isActive, isPro, unit, onActivate }: Props) {
   const nowMs = useNow();
-  const isActive = port.id === activePortId;
   const isLocked = !isPortAvailable(port, isPro);
   const isOneLine = useFits(isPro ? 350 : 310) || isLocked;
 

@@ -14,7 +14,7 @@ import { readPorts } from "../portQueries";
 import { PortRow } from "./PortRow";
 
 export function PortsScreen() {
-  const { isPro } = useSettings();
+  const { isPro, unit, activePortId } = useSettings();
   const ports = useStored(readPorts);
   const actions = usePortListActions();
 
@@ -32,7 +32,9 @@ export function PortsScreen() {
         {(loaded) => (
           <CardFlatList
             items={loaded}
-            renderRow={(port) => <PortRow port={port} isPro={isPro} actions={actions} />}
+            renderRow={(port) => (
+              <PortRow {...{ port, isPro, unit, actions }} isActive={port.id === activePortId} />
+            )}
           />
         )}
       </Loaded>
