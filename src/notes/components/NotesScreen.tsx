@@ -36,6 +36,7 @@ export function NotesScreen() {
             ListEmptyComponent={NoNotes}
             initialNumToRender={8}
             windowSize={7}
+            onEndReachedThreshold={1}
             // Doubling keeps the total read proportional to how far the user scrolls.
             onEndReached={() => setLimit(Math.max(limit, 2 * loaded.length))}
           />
