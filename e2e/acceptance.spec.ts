@@ -201,6 +201,7 @@ test("12. after a reinstall, Restore brings Pro back", async ({ app, browser }) 
 
 /** Reads the drawn curve and its now marker against the height axis, as an eye would. */
 async function measureCurve(app: App) {
+  await app.chartsSettled();
   const path = await app.part("curve").getAttribute("d");
   const chart = await app.part("tide-chart").boundingBox();
   const ticks = app.part("tide-chart").getByText(/^[\d.]+ m$/);

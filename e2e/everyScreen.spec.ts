@@ -38,6 +38,7 @@ for (const [name, setup] of Object.entries(SETUPS)) {
           await app.tap("Back");
         }
         await page.evaluate(() => document.fonts.ready);
+        await app.chartsSettled();
 
         expect.soft(await layoutFaults(page), state).toEqual([]);
         if (palette === "Red night" && state !== "welcome") {

@@ -152,6 +152,7 @@ test.describe("on the smallest phone, in feet and 12-hour times", () => {
 
       await expect(app.part("tide-chart")).toContainText(label);
       await expect(app.text(/· slight$/)).toHaveCount(name === "slight turns" ? 2 : 0);
+      await app.chartsSettled();
       expect(await layoutFaults(page)).toEqual([]);
     });
   }

@@ -47,6 +47,18 @@ export class App {
     await expect(choice).toBeChecked();
   }
 
+  /** A chart is redrawn a frame after its size changes. */
+  async chartsSettled() {
+    const fitTheirBoxes = (charts: Element[]) =>
+      charts.every(
+        (chart) =>
+          Math.abs(
+            Number(chart.querySelector("svg")?.getAttribute("height")) - chart.clientHeight,
+          ) < 2,
+      );
+    await expect.poll(() => this.part("tide-chart").evaluateAll(fitTheirBoxes)).toBe(true);
+  }
+
   async fill(fields: Record<string, string>) {
     for (const [label, text] of Object.entries(fields)) await this.field(label).fill(text);
   }
