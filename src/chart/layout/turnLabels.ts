@@ -27,16 +27,15 @@ export function placeTurnLabels(turns: readonly TideEvent[], plot: Plot, format:
     );
   const fits = (row: Measured[]) =>
     row.reduce((sum, { width }) => sum + width, plot.left + 2 * EDGE_MARGIN) <= plot.width;
+  const ifFitting = (rows: Measured[][]) => (rows.every(fits) ? rows : undefined);
 
   // The hour axis below tells morning from afternoon.
   const withoutPeriod = (timeMs: number) => format.timeParts(timeMs).digits;
-  const attempts = [
-    rowsOf(turns, plot.fontSize * LARGER_THAN_AXES),
-    rowsOf(turns, SMALLEST_FONT),
-    rowsOf(turns, SMALLEST_FONT, withoutPeriod),
-  ];
   const rows =
-    attempts.find((attempt) => attempt.every(fits)) ?? rowsOf(principalTurns(turns), SMALLEST_FONT);
+    ifFitting(rowsOf(turns, plot.fontSize * LARGER_THAN_AXES)) ??
+    ifFitting(rowsOf(turns, SMALLEST_FONT)) ??
+    ifFitting(rowsOf(turns, SMALLEST_FONT, withoutPeriod)) ??
+    rowsOf(principalTurns(turns), SMALLEST_FONT);
   return rows.flatMap((row) => placeRow(row, plot));
 }
 
