@@ -1,8 +1,10 @@
 /** The typographic minus, which is as wide as a digit. */
 export const MINUS = "−";
 
+/** Every other mark that people type or paste for a minus. */
+export const DASHES = /[\u2010-\u2015\u2212]/g;
+
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
-const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACES_BESIDE_MARKS = /\s*([+\-.])\s*/g;
 // String() gives a very small number an exponent, and a form must read back what it shows.
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/;

@@ -8,6 +8,7 @@ import type { Backup } from "../backupFormat";
 import { importBackup, previewImport } from "../importBackup";
 import type { MergeReport } from "../mergeReport";
 import { readBackup } from "../readBackup";
+import { stage } from "../slices";
 import { useBackupFiles } from "./useBackupFiles";
 import { useLongAction } from "./useLongAction";
 
@@ -28,8 +29,8 @@ export function useBackupMerge() {
       const file = await files.pick();
       if (!file) return;
       try {
-        const backup = await readBackup(file, (done) => onProgress(done / 2));
-        const summary = await previewImport(store, backup, (done) => onProgress((1 + done) / 2));
+        const backup = await readBackup(file, stage(onProgress, 0, 0.5));
+        const summary = await previewImport(store, backup, stage(onProgress, 0.5, 1));
         setChosen({ fileName: file.name, backup, summary });
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

@@ -27,7 +27,7 @@ export const ChartDrawing = memo(function ChartDrawing({ layout }: { layout: Cha
             <Stop offset="1" stopColor={palette.water} stopOpacity={0.05} />
           </LinearGradient>
         </Defs>
-        <Path testID="night" d={layout.nightPath} fill={palette.night} />
+        <Path d={layout.nightPath} fill={palette.night} />
         <Path d={layout.waterPath} fill={`url(#${gradientId})`} />
         <Path d={layout.gridPath} stroke={palette.quiet} strokeOpacity={0.25} />
         <Path

@@ -6,7 +6,7 @@ import { tideNow } from "@/tides/tideNow";
 import type { TideSite } from "@/tides/tideSpan";
 import { useNow, useToday } from "@/time/hooks/useClock";
 import { Button } from "@/ui/Button";
-import { Column, Row } from "@/ui/Flex";
+import { Column, fill, Row } from "@/ui/Flex";
 import { useFits } from "@/ui/hooks/usePageMetrics";
 import { Text } from "@/ui/Text";
 import { useEditor } from "../hooks/useEditor";
@@ -22,7 +22,7 @@ export function EditorFooter() {
   return (
     <Row>
       {site && <NextTurnsPreview site={site} />}
-      <View style={site ? styles.beside : styles.alone}>
+      <View style={site ? styles.beside : fill}>
         <Button label="Save" disabled={isBusy} onPress={save} />
       </View>
     </Row>
@@ -49,4 +49,4 @@ function NextTurnsPreview({ site }: { site: TideSite }) {
   );
 }
 
-const styles = StyleSheet.create({ beside: { minWidth: 96 }, alone: { flex: 1 } });
+const styles = StyleSheet.create({ beside: { minWidth: 96 } });

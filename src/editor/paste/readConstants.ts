@@ -1,3 +1,4 @@
+import { DASHES } from "@/text/numbers";
 import { CONSTITUENT_NAMES } from "@/tides/engine";
 import { isRow, mentionsConstituent, type Line } from "./cells";
 import { endsShort, holdsRadians, holdsSpeeds, needsNoHeader } from "./columnChecks";
@@ -39,7 +40,7 @@ function plainText(text: string): string {
     .replace(/m²|㎡/g, "sq m") // Or it would become M2.
     .normalize("NFKC")
     .replace(/\r\n?|[\u2028\u2029]/g, "\n")
-    .replace(/[\u2010-\u2015\u2212]/g, "-")
+    .replace(DASHES, "-")
     .replace(/[*\u200b-\u200f\ufeff]/g, "");
 }
 

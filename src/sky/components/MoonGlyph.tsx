@@ -12,7 +12,7 @@ export function MoonGlyph({ moon, size }: { moon: MoonState; size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
       <Circle r={radius} fill={palette.moonDark} />
-      <Path testID="moon-lit" d={litPath(moon, radius - RIM_POINTS)} fill={palette.moonLit} />
+      <Path d={litPath(moon, radius - RIM_POINTS)} fill={palette.moonLit} />
     </Svg>
   );
 }
