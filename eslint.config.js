@@ -2,30 +2,7 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
 // The folders of src/, lowest first. Each may import only those before it.
-const LAYERS = [
-  "text",
-  "time",
-  "ui",
-  "storage",
-  "sky",
-  "tides",
-  "chart",
-  "preferences",
-  "tier",
-  "ports",
-  "stations",
-  "notes",
-  "level",
-  "forecast",
-  "home",
-  "editor",
-  "pro",
-  "backup",
-  "disclaimer",
-  "settings",
-  "shell",
-  "app",
-];
+const LAYERS = ["core", "services", "ui", "features", "shell", "app"];
 
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   target: `src/${layer}`,
@@ -43,6 +20,8 @@ module.exports = defineConfig([
     files: ["src/**", "index.tsx"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
+      // React Compiler skips, in silence, a component whose syntax it can't handle.
+      "react-hooks/todo": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",

@@ -1,10 +1,10 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { phoneFiles } from "@/backup/phoneFiles";
 import { Ebbmark } from "@/Ebbmark";
-import { openAppDatabase } from "@/storage/openAppDatabase";
+import { phoneFiles } from "@/services/phoneFiles";
+import { connectToFile } from "@/services/phoneServices";
 
 void preventAutoHideAsync();
 
-registerRootComponent(() => <Ebbmark openDatabase={openAppDatabase} files={phoneFiles} />);
+registerRootComponent(() => <Ebbmark connect={connectToFile} files={phoneFiles} />);

@@ -7,6 +7,13 @@ const screensOn = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The app's own code goes through React Compiler, as it does in a release.
+  transform: {
+    "^(?!.*node_modules).*[/\\\\]src[/\\\\].*\\.tsx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ["<rootDir>/test/**/*.test.tsx"],
   setupFilesAfterEnv: [...shared.setupFilesAfterEnv, "<rootDir>/test/support/setupScreens.ts"],
 });

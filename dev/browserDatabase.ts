@@ -1,6 +1,6 @@
-import type { OpenDatabase } from "@/storage/connection";
-import { openAppDatabase } from "@/storage/openAppDatabase";
-import { Refusal } from "@/text/Refusal";
+import { Refusal } from "@/core/failures";
+import type { Connect } from "@/core/storage/connection";
+import { connectToFile } from "@/services/phoneServices";
 
 // Long enough for a page that is being reloaded to let go.
 const CLAIM_TIMEOUT_MS = 1500;
@@ -8,10 +8,10 @@ const CLAIM_TIMEOUT_MS = 1500;
 let hasClaim = false;
 
 /** SQLite in a browser serves one tab, and can't try again once it has lost to another. */
-export const openBrowserDatabase: OpenDatabase = async () => {
+export const connectInBrowser: Connect = async () => {
   hasClaim ||= await claimForThisTab();
   if (!hasClaim) throw new Refusal("Ebbmark is open in another tab. Close that one first.");
-  return openAppDatabase();
+  return connectToFile();
 };
 
 function claimForThisTab(): Promise<boolean> {

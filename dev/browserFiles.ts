@@ -1,4 +1,4 @@
-import type { BackupFiles } from "@/backup/BackupFiles";
+import type { BackupFiles } from "@/services/services";
 
 /** A download and a file input, in place of the phone's pickers. */
 export const browserFiles: BackupFiles = {

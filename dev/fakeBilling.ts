@@ -1,4 +1,5 @@
-import type { BillingService } from "@/pro/BillingService";
+import { Refusal } from "@/core/failures";
+import type { BillingService } from "@/services/services";
 
 export const STORE_OUTCOMES = [
   "purchased",
@@ -19,7 +20,7 @@ export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined)
 
   async function reachStore() {
     await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
-    if (chosenOutcome() === "unavailable") throw new Error(OUT_OF_REACH);
+    if (chosenOutcome() === "unavailable") throw new Refusal(OUT_OF_REACH);
     return chosenOutcome();
   }
 
@@ -38,7 +39,7 @@ export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined)
     async isOwned() {
       const outcome = await reachStore();
       // A reload forgets a purchase, so answering "no" here would take Pro away each time.
-      if (outcome !== "owned" && outcome !== "revoked") throw new Error(OUT_OF_REACH);
+      if (outcome !== "owned" && outcome !== "revoked") throw new Refusal(OUT_OF_REACH);
       return outcome === "owned";
     },
   };

@@ -2,10 +2,10 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Platform } from "react-native";
-import { phoneFiles } from "@/backup/phoneFiles";
 import { Ebbmark } from "@/Ebbmark";
-import { openAppDatabase } from "@/storage/openAppDatabase";
-import { openBrowserDatabase } from "./browserDatabase";
+import { phoneFiles } from "@/services/phoneFiles";
+import { connectToFile } from "@/services/phoneServices";
+import { connectInBrowser } from "./browserDatabase";
 import { browserFiles } from "./browserFiles";
 import { createFakeBilling } from "./fakeBilling";
 import { watchLinkOptions } from "./linkOptions";
@@ -16,7 +16,7 @@ const options = watchLinkOptions();
 const billing = createFakeBilling(() => options.store);
 const host =
   Platform.OS === "web"
-    ? { openDatabase: openBrowserDatabase, files: browserFiles, textScale: options.textScale }
-    : { openDatabase: openAppDatabase, files: phoneFiles };
+    ? { connect: connectInBrowser, files: browserFiles, textScale: options.textScale }
+    : { connect: connectToFile, files: phoneFiles };
 
 registerRootComponent(() => <Ebbmark {...host} billing={billing} />);

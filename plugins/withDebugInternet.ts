@@ -1,5 +1,5 @@
-import { AndroidConfig, type ConfigPlugin, withDangerousMod } from "expo/config-plugins";
 import { join } from "node:path";
+import { AndroidConfig, withDangerousMod, type ConfigPlugin } from "expo/config-plugins";
 
 const DEBUG_BUILD_TYPES = ["debug", "debugOptimized"];
 const INTERNET = "android.permission.INTERNET";

@@ -1,4 +1,4 @@
-import { type ConfigPlugin, withXcodeProject } from "expo/config-plugins";
+import { withXcodeProject, type ConfigPlugin } from "expo/config-plugins";
 
 /** Without a source map to write to, Xcode leaves about 1 MB of debug data in the bytecode. */
 const withIosSourceMap: ConfigPlugin = (config) =>

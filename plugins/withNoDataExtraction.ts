@@ -1,11 +1,11 @@
+import { join } from "node:path";
 import {
   AndroidConfig,
-  type ConfigPlugin,
   withAndroidManifest,
   withDangerousMod,
   XML,
+  type ConfigPlugin,
 } from "expo/config-plugins";
-import { join } from "node:path";
 
 const RULES_NAME = "data_extraction_rules";
 

@@ -1,6 +1,6 @@
 import { ExpoRoot } from "expo-router";
-import { AppShell } from "@/shell/components/AppShell";
-import type { Services } from "@/shell/services";
+import type { Services } from "@/services/services";
+import { AppShell } from "@/shell/AppShell";
 
 const routes = require.context("./app");
 

@@ -1,4 +1,4 @@
-import { test as base, expect } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 import { App } from "./App";
 
 /** Every test also fails on console noise, and on any request beyond the app's own files. */

@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from "node:fs";
 import { z } from "zod";
-import { typed } from "@/text/fieldRules";
+import { fromFieldText } from "@/core/text/fieldRules";
 
-export const numberCell = typed(z.number("must be a number"));
+export const numberCell = fromFieldText(z.number("must be a number"));
 
 export const instantCell = z.iso
   .datetime("must be a UTC time such as 2014-01-01T11:13:00Z")

@@ -1,5 +1,6 @@
-import { matchTurns, type TableEntry } from "@/editor/match/matchTurns";
-import type { Harmonics } from "@/tides/engine";
+import type { Harmonics } from "@/core/tides/engine";
+import type { TableEntry } from "@/features/editor/match/fitToTable";
+import { matchTurns } from "@/features/editor/match/matchTurns";
 import { percentile } from "../support/percentile";
 
 /** How far out the prediction is at each official turn that it can be paired with. */

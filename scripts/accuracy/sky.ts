@@ -1,11 +1,11 @@
 import { join } from "node:path";
 import { z } from "zod";
-import { moonAt } from "@/sky/moon";
-import { sunOver } from "@/sky/sun";
-import { HOUR_MS, MINUTE_MS } from "@/time/durations";
+import { moonAt } from "@/core/sky/moon";
+import { sunOver } from "@/core/sky/sun";
+import { HOUR_MS, MINUTE_MS } from "@/core/time/span";
+import { percentile } from "../support/percentile";
 import { instantCell, numberCell, readCsv } from "./csv";
 import { formatSpread } from "./errors";
-import { percentile } from "../support/percentile";
 import { printTable, printTarget } from "./report";
 
 const SYNODIC_MONTH_DAYS = 29.530589;

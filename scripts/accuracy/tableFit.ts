@@ -1,10 +1,10 @@
 import { join } from "node:path";
-import { fitToTable, type TableEntry } from "@/editor/match/fitToTable";
-import { SEEDS } from "@/ports/seeds";
-import type { Harmonics } from "@/tides/engine";
-import { dateAt } from "@/time/portTime";
-import { turnErrors } from "./errors";
+import type { Harmonics } from "@/core/tides/engine";
+import { dateAt } from "@/core/time/portTime";
+import { fitToTable, type TableEntry } from "@/features/editor/match/fitToTable";
+import { SEEDS } from "@/features/ports/seeds";
 import { percentile } from "../support/percentile";
+import { turnErrors } from "./errors";
 import { printTable, printTarget } from "./report";
 import { readTurns } from "./tideFiles";
 

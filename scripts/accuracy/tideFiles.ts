@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { TableEntry } from "@/editor/match/matchTurns";
+import type { TableEntry } from "@/features/editor/match/fitToTable";
 import { instantCell, numberCell, readCsv } from "./csv";
 
 const heightRow = z.object({ time_utc: instantCell, height_m: numberCell });

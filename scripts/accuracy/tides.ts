@@ -1,9 +1,9 @@
 import { readdirSync } from "node:fs";
 import { basename, join } from "node:path";
-import { mean } from "@/editor/match/statistics";
-import { SEEDS } from "@/ports/seeds";
-import { formatDecimal } from "@/text/numbers";
-import { heightAt } from "@/tides/engine";
+import { formatDecimal } from "@/core/text/numbers";
+import { heightAt } from "@/core/tides/engine";
+import { mean } from "@/features/editor/match/statistics";
+import { SEEDS } from "@/features/ports/seeds";
 import { requirePath } from "./csv";
 import { formatSpread, turnErrors } from "./errors";
 import { printTable } from "./report";

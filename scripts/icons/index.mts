@@ -1,5 +1,4 @@
 import { chromium } from "@playwright/test";
-
 import { chromiumLaunchOptions } from "../support/chromium";
 import { ADAPTIVE_MARGIN, roundel, seaAndMoon, silhouette, sky, toSvg } from "./mark";
 

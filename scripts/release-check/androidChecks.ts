@@ -1,8 +1,7 @@
-import { AndroidConfig, XML } from "expo/config-plugins";
 import { join } from "node:path";
+import { AndroidConfig, XML } from "expo/config-plugins";
 import { z } from "zod";
-
-import { type Check, faultUnless } from "./check";
+import { faultUnless, type Check } from "./check";
 import { findFiles } from "./files";
 import type { NativeProject } from "./nativeProject";
 

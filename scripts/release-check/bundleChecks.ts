@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
-
 import type { Bundle } from "./bundles";
-import { type Check, faultUnless } from "./check";
+import { faultUnless, type Check } from "./check";
 import { findFiles } from "./files";
 
 const RELEASE_ENTRY = "index.tsx";

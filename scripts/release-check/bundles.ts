@@ -1,7 +1,6 @@
 import { readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
-
 import { runExpo } from "./expoTools";
 
 export const PLATFORMS = ["android", "ios"] as const;

@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-
 import { checkAndroid } from "./androidChecks";
 import { checkBundle, describeSize, importedInterWeights } from "./bundleChecks";
 import { exportBundle, PLATFORMS } from "./bundles";

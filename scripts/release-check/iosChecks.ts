@@ -1,10 +1,9 @@
-import plist from "@expo/plist";
-import { IOSConfig } from "expo/config-plugins";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import plist from "@expo/plist";
+import { IOSConfig } from "expo/config-plugins";
 import { z } from "zod";
-
-import { type Check, faultUnless } from "./check";
+import { faultUnless, type Check } from "./check";
 import { findFiles } from "./files";
 import type { NativeProject } from "./nativeProject";
 

@@ -1,7 +1,6 @@
 import { cpSync, symlinkSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
-
 import { askAutolinking, runExpo } from "./expoTools";
 
 export type NativeProject = {

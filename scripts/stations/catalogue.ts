@@ -1,5 +1,5 @@
-import { foldText } from "@/stations/foldText";
-import { writeRow, type Area } from "@/stations/stationRow";
+import { foldText } from "@/features/stations/foldText";
+import { writeRow, type Area } from "@/features/stations/stationRow";
 import { isFromTicon, kilometresBetween, toStation, type Gauge } from "./gauges";
 import { fullName, shorten, siteOf, tellApart } from "./names";
 import { countryOf, joinWords, placeAliases, regionOf, withShoreZone } from "./places";

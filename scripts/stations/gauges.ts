@@ -1,9 +1,9 @@
 import type { Station as Gauge } from "@neaps/tide-database";
-import { markEstimated } from "@/ports/datum";
-import type { Station } from "@/ports/port";
-import { roundTo } from "@/text/numbers";
-import { CONSTITUENT_NAMES, wrapDegrees, type Constituent } from "@/tides/engine";
-import { standardOffset } from "@/time/zones";
+import { roundTo } from "@/core/text/numbers";
+import { CONSTITUENT_NAMES, type Constituent } from "@/core/tides/engine";
+import { roundConstituent } from "@/core/tides/harmonics";
+import { standardOffset } from "@/core/time/zones";
+import { markEstimated, type Station } from "@/features/ports/port";
 
 export type { Gauge };
 
@@ -89,8 +89,6 @@ function meanLevel({ datums, chart_datum = "" }: Gauge): number | null {
 function constituentsOf({ harmonic_constituents: published }: Gauge): Constituent[] {
   return CONSTITUENT_NAMES.map((name) => {
     const { amplitude = 0, phase = 0 } = published.find((row) => row.name === name) ?? {};
-    // Rounding can carry a phase up to 360.
-    const phaseDeg = roundTo(wrapDegrees(phase), 1) % 360;
-    return { name, amplitude: roundTo(amplitude, 3), phaseDeg };
+    return roundConstituent({ name, amplitude, phaseDeg: phase });
   }).filter(({ amplitude }) => amplitude > 0);
 }

@@ -15,9 +15,9 @@ function writeGenerated(path: string, contents: object) {
 
 const gauges = allStations.filter(isUsable);
 
-writeGenerated("src/ports/seeds.generated.json", {
+writeGenerated("src/features/ports/seeds.generated.json", {
   credits: buildCredits(gauges),
   seeds: buildSeeds(gauges),
 });
-writeGenerated("src/stations/catalogue.generated.json", buildCatalogue(gauges));
-writeGenerated("src/stations/zones.generated.json", { zones: buildZones() });
+writeGenerated("src/features/stations/catalogue.generated.json", buildCatalogue(gauges));
+writeGenerated("src/features/stations/zones.generated.json", { zones: buildZones() });

@@ -1,4 +1,4 @@
-import { NAME_LIMIT } from "@/ports/portRules";
+import { NAME_LIMIT } from "@/features/ports/portRules";
 import corrections from "./corrections.json";
 import { isFromTicon, networkOf, type Gauge } from "./gauges";
 

@@ -1,4 +1,4 @@
-import { foldText } from "@/stations/foldText";
+import { foldText } from "@/features/stations/foldText";
 import corrections from "./corrections.json";
 import { isNautical, kilometresBetween, type Gauge } from "./gauges";
 

@@ -1,4 +1,4 @@
-import type { Credit, Seed } from "@/ports/seeds";
+import type { Credit, Seed } from "@/features/ports/seeds";
 import { toStation, type Gauge } from "./gauges";
 
 const BUNDLED = [

@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/shell/components/UnknownLinkScreen";
+export { UnknownLinkScreen as default } from "@/shell/FailureScreens";

@@ -1,6 +1,6 @@
-import { CrashScreen } from "@/shell/components/CrashScreen";
+import { CrashScreen } from "@/shell/FailureScreens";
 
-export { RootLayout as default } from "@/shell/components/RootLayout";
+export { RootLayout as default } from "@/shell/RootLayout";
 
 export const ErrorBoundary = CrashScreen;
 

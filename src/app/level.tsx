@@ -1,1 +1,1 @@
-export { LevelScreen as default } from "@/level/components/LevelScreen";
+export { LevelScreen as default } from "@/features/level/components/LevelScreen";

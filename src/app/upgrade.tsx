@@ -1,1 +1,1 @@
-export { UpgradeScreen as default } from "@/pro/components/UpgradeScreen";
+export { UpgradeScreen as default } from "@/features/pro/components/UpgradeScreen";

@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 import { CARD_PADDING } from "./Card";
 import { fill } from "./Flex";
-import { usePalette } from "./hooks/usePalette";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { RADIUS } from "./theme";
+import { usePalette } from "./Themed";
 
 type Props = { lead: string; message: string; onPress: () => void };
 

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { centredText, shrink } from "./Flex";
-import { usePalette } from "./hooks/usePalette";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { RADIUS, type Tone } from "./theme";
+import { usePalette } from "./Themed";
 
 const KINDS = {
   primary: { face: "water", edge: "water", ink: "onWater" },
@@ -44,6 +44,23 @@ export function Button({ label, onPress, kind = "primary", icon, busy, disabled 
   );
 }
 
+type IconButtonProps = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  size?: number;
+  tone?: Tone;
+  disabled?: boolean;
+};
+
+export function IconButton({ icon, label, onPress, size, tone, disabled }: IconButtonProps) {
+  return (
+    <Tappable label={label} onPress={() => onPress()} disabled={disabled} style={styles.iconOnly}>
+      <Icon name={icon} size={size} tone={disabled ? "fieldLine" : tone} />
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
@@ -55,4 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
+  iconOnly: { alignItems: "center" },
 });

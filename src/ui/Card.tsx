@@ -1,7 +1,7 @@
 import { Children, Fragment, type PropsWithChildren } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { usePalette } from "./hooks/usePalette";
 import { RADIUS } from "./theme";
+import { usePalette } from "./Themed";
 
 export const CARD_PADDING = 14;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Divider } from "./Card";
-import { usePalette } from "./hooks/usePalette";
 import { bodyPadding } from "./ScrollBody";
 import { RADIUS } from "./theme";
+import { usePalette } from "./Themed";
 
 type Props<Item> = {
   items: readonly Item[];

@@ -1,9 +1,8 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from "expo-symbols";
-import { memo } from "react";
 import { PixelRatio, Platform, StyleSheet, View } from "react-native";
-import { usePageMetrics } from "./hooks/usePageMetrics";
-import { usePalette } from "./hooks/usePalette";
+import { usePageMetrics } from "./PageColumn";
 import type { Tone } from "./theme";
+import { usePalette } from "./Themed";
 
 const SYMBOLS = {
   add: ["plus", "add"],
@@ -49,7 +48,7 @@ const MAX_SCALE = 1.35;
 
 type Props = { name: IconName; size?: number; tone?: Tone };
 
-export const Icon = memo(function Icon({ name, size: baseSize = 22, tone = "water" }: Props) {
+export function Icon({ name, size: baseSize = 22, tone = "water" }: Props) {
   const size = baseSize * Math.min(usePageMetrics().textScale, MAX_SCALE);
   const [ios, material] = SYMBOLS[name];
   const side = Platform.OS === "ios" && SLIM_SYMBOLS.includes(name) ? size * 0.65 : size;
@@ -67,7 +66,7 @@ export const Icon = memo(function Icon({ name, size: baseSize = 22, tone = "wate
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },

@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { CARD_PADDING } from "./Card";
 import { Column } from "./Flex";
-import { useFits } from "./hooks/usePageMetrics";
-import { usePalette } from "./hooks/usePalette";
 import { Icon, type IconName } from "./Icon";
+import { useFits } from "./PageColumn";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+import { usePalette } from "./Themed";
 
 type Props = {
   icon?: IconName;

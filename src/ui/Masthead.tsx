@@ -1,7 +1,7 @@
 import { Image, StyleSheet } from "react-native";
 import { centredText, Column } from "./Flex";
-import { usePalette } from "./hooks/usePalette";
 import { Text } from "./Text";
+import { usePalette } from "./Themed";
 
 /** The app's mark over a title. The mark is tinted, so that it suits the red palette too. */
 export function Masthead({ title, message }: { title: string; message: string }) {

@@ -1,7 +1,11 @@
-import type { PropsWithChildren } from "react";
+import type { ComponentProps, PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
+import { Button } from "./Button";
 import { centredText, Column } from "./Flex";
 import { Icon, type IconName } from "./Icon";
+import { goHome } from "./navigation";
+import { Screen } from "./Screen";
+import { ScrollBody } from "./ScrollBody";
 import { Text } from "./Text";
 
 type Props = PropsWithChildren<{ icon: IconName; title: string; message: string }>;
@@ -21,6 +25,27 @@ export function Placard({ icon, title, message, children }: Props) {
       </Column>
       {children}
     </Column>
+  );
+}
+
+type PlacardScreenProps = ComponentProps<typeof Placard> & { screenTitle?: string };
+
+export function PlacardScreen({ screenTitle, ...placard }: PlacardScreenProps) {
+  return (
+    <Screen title={screenTitle}>
+      <ScrollBody>
+        <Placard {...placard} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** Where a link ends when what it names doesn't exist. */
+export function MissingScreen(words: { title: string; message: string }) {
+  return (
+    <PlacardScreen screenTitle="Not found" icon="search" {...words}>
+      <Button label="Go to Home" onPress={goHome} />
+    </PlacardScreen>
   );
 }
 

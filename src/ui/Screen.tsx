@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./Button";
 import { Column, fill, Row } from "./Flex";
 import { goBack } from "./navigation";
-import { usePalette } from "./hooks/usePalette";
-import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { GUTTER } from "./theme";
+import { usePalette } from "./Themed";
 
 type Props = PropsWithChildren<{
   /** With a title comes a header, and its way back. */

@@ -1,8 +1,36 @@
-import { useCallback, useRef, type PropsWithChildren } from "react";
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+} from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { fill } from "./Flex";
-import { KeepInSightContext } from "./hooks/useKeepInSight";
 import { GUTTER } from "./theme";
+
+/** Scrolls to a view, and follows it through changes in the keyboard until called again. */
+const KeepInSightContext = createContext<(view: View | null) => void>(() => {});
+
+/** A ref for a view to keep in sight while `isWanted`. A new `message` in it scrolls again. */
+export function useKeepInSight(isWanted: boolean, message: string | undefined) {
+  const keepInSight = use(KeepInSightContext);
+  const view = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isWanted) return;
+    keepInSight(view.current);
+    return () => keepInSight(null);
+  }, [isWanted, message, keepInSight]);
+
+  return view;
+}
+
+/** Draws its children just after the rest of the screen, so that they never hold up its first frame. */
+export function BelowTheFold({ children }: PropsWithChildren) {
+  return useDeferredValue(true, false) ? children : null;
+}
 
 // Room kept under a field, for an error that its table row may show.
 const ROOM_BELOW = 56;
@@ -14,7 +42,7 @@ export function ScrollBody({ children }: PropsWithChildren) {
   const watched = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
-  const keepInSight = useCallback((view: View | null) => {
+  const keepInSight = (view: View | null) => {
     watched.current = view;
     if (!view || !content.current) return;
     view.measureLayout(content.current, (_left, top, _width, height) => {
@@ -23,7 +51,7 @@ export function ScrollBody({ children }: PropsWithChildren) {
       const y = Math.min(Math.max(viewport.current.top, showsBottom), showsTop);
       if (y !== viewport.current.top) scroller.current?.scrollTo({ y, animated: false });
     });
-  }, []);
+  };
 
   return (
     <ScrollView

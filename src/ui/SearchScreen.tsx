@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardFlatList } from "./CardFlatList";
 import { TextField } from "./form/TextField";
@@ -40,18 +40,16 @@ export function SearchScreen({ title, fieldLabel, ...results }: Props) {
 
 type ResultsProps = Omit<Props, "title" | "fieldLabel"> & { query: string };
 
-const Results = memo(function Results({ query, search, onPick, renderEmpty }: ResultsProps) {
+function Results({ query, search, onPick, renderEmpty }: ResultsProps) {
   const { finish } = useFormExit(false);
 
   return (
     <CardFlatList
       items={search(query)}
-      renderRow={({ id, ...row }) => (
-        <ListRow {...row} onPress={() => finish(async () => onPick(id))} />
-      )}
+      renderRow={({ id, ...row }) => <ListRow {...row} onPress={() => finish(() => onPick(id))} />}
       empty={renderEmpty(query.trim())}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ field: { paddingHorizontal: GUTTER, paddingBottom: 10 } });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { centredText } from "./Flex";
-import { usePalette } from "./hooks/usePalette";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { RADIUS } from "./theme";
+import { usePalette } from "./Themed";
 
 export type ChoiceProps<Value extends string> = {
   label: string;

@@ -1,9 +1,14 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, type PropsWithChildren } from "react";
-import { Platform, Appearance as SystemAppearance, useColorScheme } from "react-native";
-import { PaletteContext } from "./hooks/usePalette";
+import { createContext, use, useEffect, type PropsWithChildren } from "react";
+import { Appearance as SystemAppearance, Platform, useColorScheme } from "react-native";
 import { PALETTES, type Appearance } from "./theme";
+
+const PaletteContext = createContext(PALETTES.light);
+
+export function usePalette() {
+  return use(PaletteContext);
+}
 
 // What the system draws for us: keyboards, menus and Android's navigation bar.
 const SYSTEM_SCHEMES = {

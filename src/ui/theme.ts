@@ -1,5 +1,3 @@
-import type { FONTS } from "./fonts";
-
 const light = {
   page: "#F3F7FA",
   card: "#FFFFFF",
@@ -72,21 +70,6 @@ export const APPEARANCE_NAMES: Record<Appearance, string> = {
   dark: "Dark",
   red: "Red night",
 };
-
-type TypeStyle = { font: keyof typeof FONTS; size: number; leading: number; maxScale: number };
-
-// Type that is already large grows less with the system's text size, so that it still fits.
-export const TYPE = {
-  display: { font: "Inter_700Bold", size: 64, leading: 68, maxScale: 1 },
-  figure: { font: "Inter_700Bold", size: 26, leading: 32, maxScale: 1.6 },
-  title: { font: "Inter_700Bold", size: 23, leading: 29, maxScale: 1.5 },
-  heading: { font: "Inter_700Bold", size: 17, leading: 23, maxScale: 2 },
-  strong: { font: "Inter_600SemiBold", size: 16, leading: 22, maxScale: 2 },
-  body: { font: "Inter_400Regular", size: 16, leading: 23, maxScale: 2 },
-  label: { font: "Inter_600SemiBold", size: 15, leading: 20, maxScale: 2 },
-  detail: { font: "Inter_400Regular", size: 15, leading: 20, maxScale: 2 },
-  caption: { font: "Inter_600SemiBold", size: 13, leading: 17, maxScale: 2 },
-} satisfies Record<string, TypeStyle>;
 
 export const GUTTER = 16;
 export const TOUCH_SIZE = 44;

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { CONSTITUENT_NAMES } from "@/tides/engine";
+import { CONSTITUENT_NAMES } from "@/core/tides/engine";
 
 const thousandths = (min, max) =>
   fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);

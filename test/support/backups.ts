@@ -1,20 +1,20 @@
-import { exportBackup } from "@/backup/exportBackup";
-import { importBackup } from "@/backup/importBackup";
-import { readBackup } from "@/backup/readBackup";
-import { fieldsOf } from "@/ports/port";
-import { SEEDS } from "@/ports/seeds";
+import { exportBackup } from "@/features/backup/exportBackup";
+import { importBackup } from "@/features/backup/importBackup";
+import { readBackup } from "@/features/backup/readBackup";
+import { fieldsOf } from "@/features/ports/port";
+import { SEEDS } from "@/features/ports/seeds";
 
 export const PAST = "2020-01-01T00:00:00.000Z";
 export const FUTURE = "2100-01-01T00:00:00.000Z";
 
 /** The text that an export would save. */
-export async function exportText(store, onProgress?) {
+export async function exportText(database, onProgress?) {
   let text = "";
   async function save(_, json) {
     text = json;
     return "saved";
   }
-  await exportBackup(store, { save }, onProgress);
+  await exportBackup(database, { save }, onProgress);
   return text;
 }
 
@@ -24,8 +24,8 @@ export function fileOf(content) {
   return { name: "backup.json", size: Buffer.byteLength(text), text: async () => text };
 }
 
-export async function restore(store, content) {
-  return importBackup(store, await readBackup(fileOf(content)));
+export async function restore(database, content) {
+  return importBackup(database, await readBackup(fileOf(content)));
 }
 
 // These build the plainest valid file, with none of the optional fields.

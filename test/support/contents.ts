@@ -1,6 +1,6 @@
-import { readNotes } from "@/notes/noteQueries";
-import { readActivePort, readPorts } from "@/ports/portQueries";
-import { readSettings } from "@/preferences/settingsRow";
+import { readNotes } from "@/features/notes/noteQueries";
+import { readActivePort, readPorts } from "@/features/ports/portQueries";
+import { readSettings } from "@/features/settings/settingsRow";
 
 const NO_LIMIT = -1;
 
@@ -15,23 +15,23 @@ export function dump({ raw }) {
   };
 }
 
-export async function portNamed(store, name) {
-  return (await store.read(readPorts)).find((port) => port.name === name);
+export async function portNamed(database, name) {
+  return (await database.read(readPorts)).find((port) => port.name === name);
 }
 
-export function notesOf(store, portId) {
-  return store.read((sql) => readNotes(sql, portId, NO_LIMIT));
+export function notesOf(database, portId) {
+  return database.read((sql) => readNotes(sql, portId, NO_LIMIT));
 }
 
 /** All that a user would miss on a new phone, without the ids and stamps of one install. */
-export async function userData(store) {
+export async function userData(database) {
   const ports = [];
-  for (const port of await store.read(readPorts)) {
+  for (const port of await database.read(readPorts)) {
     const ofInstall = port.isBundled && { id: null, createdAt: null, updatedAt: null };
-    const notes = (await notesOf(store, port.id)).map((note) => ({ ...note, portId: null }));
+    const notes = (await notesOf(database, port.id)).map((note) => ({ ...note, portId: null }));
     ports.push({ ...port, ...ofInstall, sortOrder: ports.length, notes });
   }
-  const { unit, appearance } = await store.read(readSettings);
-  const { seedKey, id } = await store.read(readActivePort);
+  const { unit, appearance } = await database.read(readSettings);
+  const { seedKey, id } = await database.read(readActivePort);
   return { ports, unit, appearance, activePort: seedKey ?? id };
 }

@@ -1,20 +1,20 @@
 import initSqlJs from "sql.js";
-import { seedOnce } from "@/ports/bundledPorts";
-import { readPorts } from "@/ports/portQueries";
-import { writeSettings } from "@/preferences/settingsRow";
-import { openStore } from "@/storage/store";
+import { openDatabase } from "@/core/storage/database";
+import { seedOnce } from "@/features/ports/bundledPorts";
+import { readPorts } from "@/features/ports/portQueries";
+import { writeSettings } from "@/features/settings/settingsRow";
 
-const sqlite = initSqlJs();
+const sqlJs = initSqlJs();
 
 /**
  * Real SQLite in memory, behind the app's interface. It outlives a close, as a file would.
  * Set `failWhen` to a test on each statement's text to make that statement fail.
  */
-export async function createDatabase(fileBytes?) {
-  const raw = new (await sqlite).Database(fileBytes);
+export async function createSqlite(fileBytes?) {
+  const raw = new (await sqlJs).Database(fileBytes);
 
   const guard = (statement) => {
-    if (database.failWhen?.(statement)) throw new Error("disk I/O error");
+    if (sqlite.failWhen?.(statement)) throw new Error("disk I/O error");
     return statement;
   };
 
@@ -28,14 +28,14 @@ export async function createDatabase(fileBytes?) {
     closeAsync: async () => {},
   };
 
-  const database = { raw, failWhen: null, open: async () => connection };
-  return database;
+  const sqlite = { raw, failWhen: null, open: async () => connection };
+  return sqlite;
 }
 
 /** A fresh install, opened and seeded, with its eight ports. */
 export async function install(settings = {}) {
-  const database = await createDatabase();
-  const store = await openStore(database.open, seedOnce);
-  await store.write((sql) => writeSettings(sql, { unit: "m", ...settings }));
-  return { database, store, ports: await store.read(readPorts) };
+  const sqlite = await createSqlite();
+  const database = await openDatabase(sqlite.open, seedOnce);
+  await database.write((sql) => writeSettings(sql, { unit: "m", ...settings }));
+  return { sqlite, database, ports: await database.read(readPorts) };
 }

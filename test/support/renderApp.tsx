@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
-import { AppShell } from "@/shell/components/AppShell";
+import { AppShell } from "@/shell/AppShell";
 import { install } from "./database";
 
 /** Monday 18 January 2027, 10:42 in San Francisco. */
@@ -13,7 +13,7 @@ export async function renderApp(initialUrl, { settings = {}, routes = {}, ...ser
   jest.useFakeTimers({ now: new Date(NOW) });
 
   const wrapper = ({ children }) => (
-    <AppShell openDatabase={installed.database.open} files={{}} {...services}>
+    <AppShell connect={installed.sqlite.open} files={{}} {...services}>
       {children}
     </AppShell>
   );

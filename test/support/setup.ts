@@ -1,4 +1,5 @@
 import { configureGlobal } from "fast-check";
+import "./deviceLog";
 
 configureGlobal({ seed: 20270107 });
 

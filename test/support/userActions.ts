@@ -1,14 +1,20 @@
 import * as fc from "fast-check";
-import { addNote, deleteNote, editNote } from "@/notes/noteActions";
-import { readNoteIds } from "@/notes/noteQueries";
-import { activatePort } from "@/ports/activePort";
-import { fieldsOf } from "@/ports/port";
-import { addPort, deletePort, editPort, resetPort, setWaterLevel } from "@/ports/portActions";
-import { readPorts } from "@/ports/portQueries";
-import { SEEDS } from "@/ports/seeds";
-import { chooseAppearance, chooseUnit } from "@/preferences/settingsRow";
-import { Refusal } from "@/text/Refusal";
-import { toPlainDate } from "@/time/plainDate";
+import { Refusal } from "@/core/failures";
+import { toPlainDate } from "@/core/time/plainDate";
+import { addNote, deleteNote, editNote } from "@/features/notes/noteActions";
+import { readNoteIds } from "@/features/notes/noteQueries";
+import { activatePort } from "@/features/ports/activePort";
+import { fieldsOf } from "@/features/ports/port";
+import {
+  addPort,
+  deletePort,
+  editPort,
+  resetPort,
+  setWaterLevel,
+} from "@/features/ports/portActions";
+import { readPorts } from "@/features/ports/portQueries";
+import { SEEDS } from "@/features/ports/seeds";
+import { chooseAppearance, chooseUnit } from "@/features/settings/settingsRow";
 import { anyHarmonics, anyInstant } from "./arbitraries";
 
 const awkwardWords = fc.constantFrom(
@@ -52,13 +58,13 @@ export function action(name, anyValue, run) {
   return fc.record({ pick: fc.nat(999), value: anyValue }).map(({ pick, value }) => ({
     toString: () => `${name} ${pick} ${fc.stringify(value)}`,
 
-    async perform(store, context = {}) {
-      const ports = await store.read(readPorts);
-      const noteIds = await store.read(readNoteIds);
+    async perform(database, context = {}) {
+      const ports = await database.read(readPorts);
+      const noteIds = await database.read(readNoteIds);
       const port = ports.at(-1 - (pick % ports.length));
       const noteId = noteIds[pick % noteIds.length] ?? "none";
       try {
-        await run(store, { ...context, port, noteId, value });
+        await run(database, { ...context, port, noteId, value });
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
       }
@@ -70,29 +76,31 @@ export const nothing = fc.constant(null);
 
 /** Anything that a user can do to ports, notes and settings. */
 export const anyEdit = fc.oneof(
-  action("add port", anyPortFields, (store, { value }) => addPort(store, { fields: value })),
-  action("add station", fc.constantFrom(...SEEDS), (store, { value }) =>
-    addPort(store, { fields: fieldsOf(value), station: value }),
+  action("add port", anyPortFields, (database, { value }) => addPort(database, { fields: value })),
+  action("add station", fc.constantFrom(...SEEDS), (database, { value }) =>
+    addPort(database, { fields: fieldsOf(value), station: value }),
   ),
-  action("edit port", fc.oneof(anyPlace, anyHarmonics), (store, { port, value }) =>
-    editPort(store, port.id, { fields: { ...fieldsOf(port), ...value } }),
+  action("edit port", fc.oneof(anyPlace, anyHarmonics), (database, { port, value }) =>
+    editPort(database, port.id, { fields: { ...fieldsOf(port), ...value } }),
   ),
-  action("reset port", nothing, (store, { port }) => resetPort(store, port.id)),
-  action("delete port", nothing, (store, { port }) => deletePort(store, port.id)),
-  action("activate port", nothing, (store, { port }) => activatePort(store, port.id)),
-  action("set level", fc.option(anyNumber(100)), (store, { port, value }) =>
-    setWaterLevel(store, port.id, value),
+  action("reset port", nothing, (database, { port }) => resetPort(database, port.id)),
+  action("delete port", nothing, (database, { port }) => deletePort(database, port.id)),
+  action("activate port", nothing, (database, { port }) => activatePort(database, port.id)),
+  action("set level", fc.option(anyNumber(100)), (database, { port, value }) =>
+    setWaterLevel(database, port.id, value),
   ),
   {
     weight: 3,
-    arbitrary: action("add note", anyNoteFields, (store, { port, value }) =>
-      addNote(store, port.id, value),
+    arbitrary: action("add note", anyNoteFields, (database, { port, value }) =>
+      addNote(database, port.id, value),
     ),
   },
-  action("edit note", anyNoteFields, (store, { noteId, value }) => editNote(store, noteId, value)),
-  action("delete note", nothing, (store, { noteId }) => deleteNote(store, noteId)),
-  action("unit", fc.constantFrom("m", "ft"), (store, { value }) => chooseUnit(store, value)),
-  action("appearance", fc.constantFrom("system", "light", "dark", "red"), (store, { value }) =>
-    chooseAppearance(store, value),
+  action("edit note", anyNoteFields, (database, { noteId, value }) =>
+    editNote(database, noteId, value),
+  ),
+  action("delete note", nothing, (database, { noteId }) => deleteNote(database, noteId)),
+  action("unit", fc.constantFrom("m", "ft"), (database, { value }) => chooseUnit(database, value)),
+  action("appearance", fc.constantFrom("system", "light", "dark", "red"), (database, { value }) =>
+    chooseAppearance(database, value),
   ),
 );

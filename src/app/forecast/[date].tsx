@@ -1,1 +1,1 @@
-export { DayScreen as default } from "@/forecast/components/DayScreen";
+export { DayScreen as default } from "@/features/forecast/components/DayScreen";

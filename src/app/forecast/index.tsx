@@ -1,1 +1,1 @@
-export { ForecastScreen as default } from "@/forecast/components/ForecastScreen";
+export { ForecastScreen as default } from "@/features/forecast/components/ForecastScreen";

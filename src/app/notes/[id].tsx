@@ -1,1 +1,1 @@
-export { EditNoteScreen as default } from "@/notes/components/EditNoteScreen";
+export { EditNoteScreen as default } from "@/features/notes/components/NoteScreens";

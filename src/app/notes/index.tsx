@@ -1,1 +1,1 @@
-export { NotesScreen as default } from "@/notes/components/NotesScreen";
+export { NotesScreen as default } from "@/features/notes/components/NotesScreen";

@@ -1,1 +1,1 @@
-export { NewNoteScreen as default } from "@/notes/components/NewNoteScreen";
+export { NewNoteScreen as default } from "@/features/notes/components/NoteScreens";

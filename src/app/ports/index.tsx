@@ -1,1 +1,1 @@
-export { PortsScreen as default } from "@/ports/components/PortsScreen";
+export { PortsScreen as default } from "@/features/ports/components/PortsScreen";

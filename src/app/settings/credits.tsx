@@ -1,1 +1,1 @@
-export { CreditsScreen as default } from "@/settings/components/CreditsScreen";
+export { CreditsScreen as default } from "@/features/settings/components/CreditsScreen";

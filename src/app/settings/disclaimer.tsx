@@ -1,1 +1,1 @@
-export { CautionsScreen as default } from "@/disclaimer/components/CautionsScreen";
+export { CautionsScreen as default } from "@/features/disclaimer/components/CautionsScreen";

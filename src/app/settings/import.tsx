@@ -1,1 +1,1 @@
-export { ImportScreen as default } from "@/backup/components/ImportScreen";
+export { ImportScreen as default } from "@/features/backup/components/ImportScreen";

@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from "@/settings/components/PrivacyScreen";
+export { PrivacyScreen as default } from "@/features/settings/components/PrivacyScreen";

@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { formatDate, type PlainDate } from "@/time/plainDate";
+import { formatDate, type PlainDate } from "@/core/time/plainDate";
 import { Button } from "../Button";
 import { Dialog } from "../overlays/Dialog";
-import { ButtonField } from "./ButtonField";
-import type { FieldProps } from "./Field";
+import { ButtonField, type FieldProps } from "./Field";
 import { MonthGrid } from "./MonthGrid";
 
 type Props = FieldProps & {

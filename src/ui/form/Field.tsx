@@ -1,11 +1,14 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import { useKeepInSight } from "../hooks/useKeepInSight";
-import { usePageMetrics } from "../hooks/usePageMetrics";
-import { usePalette } from "../hooks/usePalette";
+import { useAnnouncement } from "../feedback";
+import { fill, Row } from "../Flex";
+import { Icon, type IconName } from "../Icon";
+import { usePageMetrics } from "../PageColumn";
+import { useKeepInSight } from "../ScrollBody";
+import { Tappable } from "../Tappable";
 import { Text } from "../Text";
 import { RADIUS } from "../theme";
-import { ErrorText } from "./ErrorText";
+import { usePalette } from "../Themed";
 
 export type FieldProps = {
   label: string;
@@ -55,6 +58,48 @@ export function useControlStyle({ hasError = false, isFocused = false } = {}) {
     { backgroundColor: palette.card, borderColor: edge, outlineColor: edge },
     (isFocused || hasError) && styles.stressed,
   ];
+}
+
+type ButtonFieldProps = FieldProps & { text: string; icon: IconName; onPress: () => void };
+
+/** A field whose value is picked elsewhere, and not typed. */
+export function ButtonField({ text, icon, onPress, ...field }: ButtonFieldProps) {
+  const controlStyle = useControlStyle({ hasError: field.error !== undefined });
+
+  return (
+    <Field {...field}>
+      <Tappable
+        label={`${field.spokenLabel ?? field.label}: ${text}`}
+        onPress={onPress}
+        style={controlStyle}
+      >
+        <Row gap={4}>
+          <Text style={fill}>{text}</Text>
+          <Icon name={icon} size={20} />
+        </Row>
+      </Tappable>
+    </Field>
+  );
+}
+
+type ErrorTextProps = {
+  message: string | undefined;
+  /** For an error that belongs to no one field, and so has no focus to bring it into view. */
+  scrollsIntoView?: boolean;
+};
+
+export function ErrorText({ message, scrollsIntoView = false }: ErrorTextProps) {
+  const view = useKeepInSight(scrollsIntoView && message !== undefined, message);
+  useAnnouncement(message);
+  if (message === undefined) return null;
+
+  return (
+    <View ref={view} collapsable={false}>
+      <Text role="alert" variant="label" tone="danger">
+        {message}
+      </Text>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

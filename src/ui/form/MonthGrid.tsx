@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { monthWeeks, shiftMonth } from "@/time/months";
-import { formatDate, type PlainDate } from "@/time/plainDate";
+import { formatDate, monthWeeks, shiftMonth, type PlainDate } from "@/core/time/plainDate";
+import { IconButton } from "../Button";
 import { centredText, fill, Row, Spread } from "../Flex";
-import { usePalette } from "../hooks/usePalette";
-import { IconButton } from "../IconButton";
 import { DIALOG_PADDING } from "../overlays/Dialog";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
+import { usePalette } from "../Themed";
 
 const WEEKDAYS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 const MAX_TEXT_SCALE = 1.4;

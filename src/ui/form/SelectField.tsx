@@ -2,12 +2,11 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "../Button";
-import { usePalette } from "../hooks/usePalette";
 import { Dialog } from "../overlays/Dialog";
 import type { ChoiceProps } from "../Segmented";
 import { useBodyFont } from "../Text";
-import { ButtonField } from "./ButtonField";
-import { Field, useControlStyle, type FieldProps } from "./Field";
+import { usePalette } from "../Themed";
+import { ButtonField, Field, useControlStyle, type FieldProps } from "./Field";
 
 /** The platform's own picker: a menu on Android, and a wheel in a dialog on iOS. */
 export function SelectField<Value extends string>(props: FieldProps & ChoiceProps<Value>) {

@@ -1,7 +1,13 @@
 import { useState, type Ref } from "react";
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from "react-hook-form";
 import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { usePalette } from "../hooks/usePalette";
 import { useBodyFont } from "../Text";
+import { usePalette } from "../Themed";
 import { Field, useControlStyle, type FieldProps } from "./Field";
 
 const VERBATIM = { autoCorrect: false, autoCapitalize: "none", autoComplete: "off" } as const;
@@ -54,6 +60,34 @@ export function TextField(props: Props) {
         style={[controlStyle, { ...font, color: palette.text }, multiline && styles.multiline]}
       />
     </Field>
+  );
+}
+
+type FormTextFieldProps<Values extends FieldValues, Parsed> = TextFieldProps & {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPathByValue<Values, string>;
+  /** Runs after the user changes the text. */
+  onEdit?: (text: string) => void;
+};
+
+export function FormTextField<Values extends FieldValues, Parsed>(
+  props: FormTextFieldProps<Values, Parsed>,
+) {
+  const { control, name, onEdit, ...textField } = props;
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
+
+  return (
+    <TextField
+      {...textField}
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message ?? textField.error}
+      onChange={(text) => {
+        onChange(text);
+        onEdit?.(text);
+      }}
+    />
   );
 }
 

@@ -2,14 +2,14 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { goBack } from "../navigation";
-import { useAction } from "../hooks/useAction";
-import { useConfirm } from "../overlays/questions";
+import { useConfirm } from "../overlays/Questions";
+import { useAction } from "../useAction";
 
 const SAVE_FAILED = "Couldn't save. What you typed is still here, so try again.";
 
 /**
  * The ways out of a form. Leaving with unsaved changes asks first. `finish` runs the form's last
- * step and leaves, unless the step resolves to false; once it has left, more taps do nothing.
+ * step and leaves, unless the step throws; once it has left, more taps do nothing.
  */
 export function useFormExit(hasUnsavedChanges: boolean, leave = goBack) {
   const navigation = useNavigation();
@@ -29,9 +29,10 @@ export function useFormExit(hasUnsavedChanges: boolean, leave = goBack) {
     if (mayLeave) navigation.dispatch(data.action);
   });
 
-  const finish = (lastStep: () => Promise<unknown>, failureMessage = SAVE_FAILED) =>
+  const finish = (lastStep?: () => unknown, failureMessage = SAVE_FAILED) =>
     run(async () => {
-      if (isFinished.current || (await lastStep()) === false) return;
+      if (isFinished.current) return;
+      await lastStep?.();
       isFinished.current = true;
       leave();
     }, failureMessage);

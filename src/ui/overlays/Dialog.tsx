@@ -2,9 +2,9 @@ import { useEffect, type PropsWithChildren } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DoubleTapShield } from "../DoubleTapShield";
-import { usePalette } from "../hooks/usePalette";
 import { Text } from "../Text";
 import { GUTTER } from "../theme";
+import { usePalette } from "../Themed";
 
 export const DIALOG_PADDING = 18;
 

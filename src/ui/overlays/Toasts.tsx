@@ -1,11 +1,12 @@
 import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { explain, logFailure } from "@/core/failures";
 import { Row, shrink } from "../Flex";
-import { usePalette } from "../hooks/usePalette";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { GUTTER, RADIUS } from "../theme";
+import { usePalette } from "../Themed";
 
 const SHOWN_MS = 4500;
 const SLIDE = { type: "timing", duration: 160 } as const;
@@ -18,6 +19,12 @@ export function showToast(message: string, type: "success" | "error" = "success"
   Keyboard.dismiss();
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Toasts a refusal in its own words. A failure is logged, and toasted as `failureMessage`. */
+export function showFailure(failureMessage: string, error: unknown) {
+  logFailure(failureMessage, error);
+  showToast(explain(error, failureMessage), "error");
 }
 
 function ToastCard({ type, text1 }: ToastConfigParams<unknown>) {

@@ -1,3 +1,3 @@
-export { EditorLayout as default } from "@/editor/components/EditorLayout";
+export { EditorLayout as default } from "@/features/editor/components/EditorLayout";
 
 export const unstable_settings = { anchor: "index" };

@@ -1,1 +1,1 @@
-export { PortEditorScreen as default } from "@/editor/components/PortEditorScreen";
+export { PortEditorScreen as default } from "@/features/editor/components/PortEditorScreen";

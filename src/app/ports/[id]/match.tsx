@@ -1,1 +1,1 @@
-export { MatchScreen as default } from "@/editor/match/components/MatchScreen";
+export { MatchScreen as default } from "@/features/editor/match/components/MatchScreen";

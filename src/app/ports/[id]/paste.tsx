@@ -1,1 +1,1 @@
-export { PasteScreen as default } from "@/editor/paste/components/PasteScreen";
+export { PasteScreen as default } from "@/features/editor/paste/components/PasteScreen";

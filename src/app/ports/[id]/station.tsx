@@ -1,1 +1,1 @@
-export { StationScreen as default } from "@/editor/components/StationScreen";
+export { StationScreen as default } from "@/features/editor/components/StationScreen";

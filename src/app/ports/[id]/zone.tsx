@@ -1,1 +1,1 @@
-export { ZoneScreen as default } from "@/editor/components/ZoneScreen";
+export { ZoneScreen as default } from "@/features/editor/components/ZoneScreen";

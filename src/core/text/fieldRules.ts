@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { formatDecimal, formatWhole, parseDecimal } from "./numbers";
+
+// SQLite ends a string at a NUL, and cannot store half of a surrogate pair, such as "\ud83c".
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+
+/** A name or a note as it is stored and measured. */
+export function cleanText(text: string): string {
+  return text.replace(UNSTORABLE, "").trim();
+}
+
+/** Length in code points, so that an emoji counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
+
+/** Required text of at most `limit` characters, cleaned for storage. */
+export function textRule(label: string, limit: number) {
+  return (
+    z
+      .string(`${label} must be text`)
+      .overwrite(cleanText)
+      .min(1, `${label} can't be empty`)
+      // Code points never outnumber UTF-16 units, so most text needs no count.
+      .refine(
+        (text) => text.length <= limit || countCharacters(text) <= limit,
+        `${label} must be ${formatWhole(limit)} characters or fewer`,
+      )
+  );
+}
+
+export function numberRule(label: string) {
+  return z.number(`${label} must be a number`);
+}
+
+export function rangeRule(label: string, min: number, max: number, unit = "") {
+  const range = `${formatDecimal(min, 0)} to ${formatDecimal(max, 0)} ${unit}`.trim();
+  const message = `${label} must be from ${range}`;
+  return numberRule(label).min(min, message).max(max, message);
+}
+
+/** Applies a number's rule to the text of a form field. */
+export function fromFieldText(rule: z.ZodType<number, number>) {
+  return z
+    .string()
+    .transform((text) => parseDecimal(text) ?? NaN)
+    .pipe(rule);
+}

@@ -1,0 +1,36 @@
+import { formatHour, formatTime, timeParts, type HourStyle } from "@/core/time/clockText";
+import { formatDate, type PlainDate } from "@/core/time/plainDate";
+import { dateAt, type PortClock } from "@/core/time/portTime";
+import type { TideEvent, Trend } from "./engine";
+import { formatHeight, formatHeightValue, type HeightUnit } from "./heights";
+
+export const TURN_NAMES = { high: "High", low: "Low" };
+export const TREND_NAMES: Record<Trend, string> = { rising: "Rising", falling: "Falling" };
+
+/** The palette colour that goes with each turn and trend. */
+export const TIDE_TONES = { high: "water", rising: "water", low: "low", falling: "low" } as const;
+
+export type TideFormat = ReturnType<typeof createTideFormat>;
+
+export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: HourStyle) {
+  const time = (timeMs: number) => formatTime(clock, timeMs, hourStyle);
+  const dayAndTime = (timeMs: number) =>
+    `${formatDate(dateAt(clock, timeMs), "shortWeekday")} ${time(timeMs)}`;
+  const height = (metres: number) => formatHeight(metres, unit);
+
+  return {
+    clock,
+    unit,
+    time,
+    dayAndTime,
+    height,
+    hour: (timeMs: number) => formatHour(clock, timeMs, hourStyle),
+    heightValue: (metres: number) => formatHeightValue(metres, unit),
+    timeParts: (timeMs: number) => timeParts(clock, timeMs, hourStyle),
+    /** "High 1.89 m". */
+    turnHeight: (turn: TideEvent) => `${TURN_NAMES[turn.type]} ${height(turn.height)}`,
+    /** "09:53", or "Tue 09:53" when that is not on the date in view. */
+    timeSeenFrom: (date: PlainDate, timeMs: number) =>
+      dateAt(clock, timeMs) === date ? time(timeMs) : dayAndTime(timeMs),
+  };
+}

@@ -1,0 +1,84 @@
+import type { z } from "zod";
+import { Refusal } from "@/core/failures";
+import { formatWhole } from "@/core/text/numbers";
+import type { Note } from "@/features/notes/note";
+import {
+  backupNoteSchema,
+  backupPortSchema,
+  envelopeSchema,
+  type BackupPort,
+} from "./backupFormat";
+import { firstWords } from "./firstWords";
+import { mapSlices, type OnProgress } from "./slices";
+
+type Path = readonly PropertyKey[];
+
+/** Says where in the file a fault is. It is only called for a fault. */
+type Place = (path: Path) => string;
+
+export function checkEnvelope(json: unknown) {
+  return check(envelopeSchema, json, () => "Backup");
+}
+
+export function checkPorts(records: readonly unknown[]): BackupPort[] {
+  const claimId = uniqueValues('Another port has the same "id"');
+  const claimSeedKey = uniqueValues('Another port has the same "seedKey"');
+
+  return records.map((record, index) => {
+    const place: Place = (path) => placeInPort(record, index, path);
+    const port = check(backupPortSchema, record, place);
+    claimId(port.id, place);
+    if (port.seedKey !== null) claimSeedKey(port.seedKey, place);
+    return port;
+  });
+}
+
+export function checkNotes(records: readonly unknown[], onProgress: OnProgress): Promise<Note[]> {
+  const claimId = uniqueValues('Another note has the same "id"');
+
+  function checkNote(record: unknown, index: number) {
+    const place = () => `Note ${identify(record, "text", index)}`;
+    const note = check(backupNoteSchema, record, place);
+    claimId(note.id, place);
+    return note;
+  }
+
+  return mapSlices(
+    records,
+    (slice, start) => slice.map((record, offset) => checkNote(record, start + offset)),
+    onProgress,
+  );
+}
+
+function check<Checked>(schema: z.ZodType<Checked>, record: unknown, place: Place): Checked {
+  const result = schema.safeParse(record);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw issue ? new Refusal(`${place(issue.path)}: ${issue.message}`) : result.error;
+}
+
+/** Gives a function that refuses any value that it has seen before. */
+function uniqueValues(message: string) {
+  const seen = new Set<string>();
+  return (value: string, place: Place) => {
+    if (seen.has(value)) throw new Refusal(`${place([])}: ${message}`);
+    seen.add(value);
+  };
+}
+
+function placeInPort(record: unknown, index: number, [field, row]: Path): string {
+  const port = `Port ${identify(record, "name", index)}`;
+  if (field !== "constituents" || typeof row !== "number") return port;
+  return `${port}, constituent ${wordsAt(record, [field, row, "name"]) || row + 1}`;
+}
+
+/** A record's own words, or its number in the list if it has none. */
+function identify(record: unknown, key: string, index: number): string {
+  const words = wordsAt(record, [key]);
+  return words ? `"${words}"` : formatWhole(index + 1);
+}
+
+function wordsAt(record: unknown, path: Path): string {
+  const value = path.reduce<unknown>((parent, key) => Object(parent)[key], record);
+  return typeof value === "string" ? firstWords(value) : "";
+}

@@ -1,0 +1,27 @@
+import { heightOnCurve } from "@/core/tides/engine";
+import type { TideFormat } from "@/core/tides/tideFormat";
+import type { TideDay } from "@/core/tides/tideSpan";
+import { HOUR_MS } from "@/core/time/span";
+import { Card } from "@/ui/Card";
+import { Text } from "@/ui/Text";
+import { useTimeColumns } from "./TurnColumns";
+
+/** The curve as figures, for reading it without a gesture. */
+export function HourlyHeights({ day, format }: { day: TideDay; format: TideFormat }) {
+  const { grid, column } = useTimeColumns();
+  const hourCount = Math.ceil((day.toMs - day.fromMs) / HOUR_MS);
+  const hours = Array.from({ length: hourCount }, (_, hour) => day.fromMs + hour * HOUR_MS);
+
+  return (
+    <Card style={grid}>
+      {hours.map((timeMs) => (
+        <Text key={timeMs} testID="hour" variant="detail" tone="quiet" tabular style={column}>
+          {`${format.time(timeMs)}\n`}
+          <Text variant="label" tabular>
+            {format.heightValue(heightOnCurve(day.curve, timeMs))}
+          </Text>
+        </Text>
+      ))}
+    </Card>
+  );
+}

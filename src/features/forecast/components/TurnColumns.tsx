@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+import { TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
+import type { Turn } from "@/core/tides/tideSpan";
+import { useHourStyle } from "@/ui/Clock";
+import { Row } from "@/ui/Flex";
+import { Icon } from "@/ui/Icon";
+import { useFits } from "@/ui/PageColumn";
+import { Text } from "@/ui/Text";
+
+export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideFormat }) {
+  const { grid, column } = useTimeColumns();
+
+  return (
+    <View style={grid}>
+      {turns.map(({ type, timeMs, height, isDark }) => {
+        const { digits, period } = format.timeParts(timeMs);
+        return (
+          <View key={timeMs} style={column}>
+            <Row gap={3}>
+              <Text variant="label" tone={TIDE_TONES[type]}>
+                {TURN_NAMES[type]}
+              </Text>
+              {isDark && <Icon name="dark" size={15} tone="quiet" />}
+            </Row>
+            <Text variant="heading" tabular>
+              {digits}
+              {period !== undefined && <Text inline variant="caption">{` ${period}`}</Text>}
+            </Text>
+            <Text variant="detail" tone="quiet" tabular>
+              {format.heightValue(height)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const WIDTH_FOR_FOUR = { "24h": 300, "12h": 360 };
+
+/** Styles for a grid of times in a card: four across where they fit, and otherwise two or one. */
+export function useTimeColumns() {
+  const widthForFour = WIDTH_FOR_FOUR[useHourStyle()];
+  const twoOrOne = useFits(widthForFour * 0.55) ? styles.half : styles.whole;
+  return { grid: styles.grid, column: useFits(widthForFour) ? styles.quarter : twoOrOne };
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 8, columnGap: 0 },
+  quarter: { width: "25%" },
+  half: { width: "50%" },
+  whole: { width: "100%" },
+});

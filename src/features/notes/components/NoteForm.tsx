@@ -1,0 +1,84 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm, useWatch } from "react-hook-form";
+import { countCharacters } from "@/core/text/fieldRules";
+import { formatWhole } from "@/core/text/numbers";
+import type { Port } from "@/features/ports/port";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { useToday } from "@/ui/Clock";
+import { DateField } from "@/ui/form/DateField";
+import { FormTextField } from "@/ui/form/TextField";
+import { useFormExit } from "@/ui/form/useFormExit";
+import { useConfirm } from "@/ui/overlays/Questions";
+import { Screen } from "@/ui/Screen";
+import { ScrollBody } from "@/ui/ScrollBody";
+import { NOTE_LIMIT, noteFieldsSchema, type NoteFields } from "../note";
+
+const COUNT_SHOWN_FROM = 0.9 * NOTE_LIMIT;
+
+type Props = {
+  title: string;
+  port: Port;
+  initial: NoteFields;
+  save: (fields: NoteFields) => Promise<unknown>;
+  remove?: () => Promise<void>;
+};
+
+export function NoteForm({ title, port, initial, save, remove }: Props) {
+  const confirm = useConfirm();
+  const today = useToday(port);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(noteFieldsSchema),
+    defaultValues: initial,
+  });
+  const { field: date } = useController({ control, name: "forDate" });
+  const length = countCharacters(useWatch({ control, name: "text" }));
+  const count = `${formatWhole(length)} of ${formatWhole(NOTE_LIMIT)} characters`;
+
+  const { finish, isBusy } = useFormExit(formState.isDirty);
+  const submit = handleSubmit((fields) => finish(() => save(fields)));
+  const question = {
+    title: "Delete this note?",
+    message: "This can't be undone.",
+    confirmLabel: "Delete",
+  };
+
+  return (
+    <Screen
+      title={title}
+      subtitle={port.name}
+      footer={<Button label="Save" disabled={isBusy} onPress={submit} />}
+    >
+      <ScrollBody>
+        <Card>
+          <FormTextField
+            control={control}
+            name="text"
+            label="Note"
+            help={length >= COUNT_SHOWN_FROM ? count : undefined}
+            multiline
+            autoFocus={initial.text === ""}
+          />
+          <DateField
+            label="Date (optional)"
+            help="A dated note also shows on that day in the forecast."
+            value={date.value}
+            today={today}
+            onChange={date.onChange}
+            onClear={() => date.onChange(null)}
+          />
+        </Card>
+        {remove && (
+          <Button
+            kind="danger"
+            icon="delete"
+            label="Delete note"
+            onPress={async () => {
+              if (await confirm(question)) await finish(remove, "Couldn't delete the note");
+            }}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { Refusal } from "@/core/failures";
+import type { Sql } from "@/core/storage/connection";
+import { shiftDate, type PlainDate } from "@/core/time/plainDate";
+import { readSettings } from "@/features/settings/settingsRow";
+
+/** Bundled and custom ports together. */
+export const MAX_PORTS = 50;
+
+const FREE_PORTS = 2;
+const FREE_DAYS = 2;
+export const WEEK_DAYS = 7;
+
+export function isPortAvailable(port: { isBundled: boolean; sortOrder: number }, isPro: boolean) {
+  return isPro || (port.isBundled && port.sortOrder < FREE_PORTS);
+}
+
+/** The week from today, split into the dates that the tier shows and those that it locks. */
+export function forecastDates(today: PlainDate, isPro: boolean) {
+  const week = Array.from({ length: WEEK_DAYS }, (_, index) => shiftDate(today, index));
+  const openDays = isPro ? WEEK_DAYS : FREE_DAYS;
+  const lastDate = shiftDate(today, openDays - 1);
+  return { open: week.slice(0, openDays), locked: week.slice(openDays), lastDate };
+}
+
+/** Called inside a write, so that no link or editor left open can get past the tier. */
+export async function requirePro(sql: Sql) {
+  const { isPro } = await readSettings(sql);
+  if (!isPro) throw new Refusal("Changing ports needs Ebbmark Pro");
+}

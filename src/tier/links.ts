@@ -1,5 +1,0 @@
-import { router } from "expo-router";
-
-export function openUpgrade() {
-  router.navigate("/upgrade");
-}

@@ -1,0 +1,62 @@
+import { readFileSync } from "node:fs";
+import { Refusal } from "@/core/failures";
+import { openDatabase } from "@/core/storage/database";
+import { addNote } from "@/features/notes/noteActions";
+import { seedOnce } from "@/features/ports/bundledPorts";
+import { readSettings } from "@/features/settings/settingsRow";
+import { exportText, restore } from "../../support/backups";
+import { dump, notesOf, portNamed, userData } from "../../support/contents";
+import { createSqlite, install } from "../../support/database";
+
+const backupText = readFileSync("test/fixtures/version-1/backup.json", "utf8");
+
+async function openVersion1() {
+  const sqlite = await createSqlite(readFileSync("test/fixtures/version-1/ebbmark.sqlite"));
+  return { sqlite, database: await openDatabase(sqlite.open, seedOnce) };
+}
+
+describe("a version-1 database", () => {
+  test("opens with every port, note and setting", async () => {
+    const { database } = await openVersion1();
+    const { ports, notes, settings } = JSON.parse(backupText);
+
+    expect([ports.length, notes.length]).toEqual([9, 3]);
+    expect(JSON.parse(await exportText(database))).toMatchObject({ ports, notes, settings });
+    expect(await database.read(readSettings)).toMatchObject({
+      isPro: true,
+      disclaimerAcceptedAt: "2027-01-07T12:00:00.000Z",
+    });
+  });
+
+  test("ends up with a fresh install's schema, and takes new data", async () => {
+    const { sqlite, database } = await openVersion1();
+    const { version, schema } = dump((await install()).sqlite);
+    expect(dump(sqlite)).toMatchObject({ version, schema });
+
+    const cove = await portNamed(database, "Solar Cove");
+    await addNote(database, cove.id, { text: "Still here", forDate: null });
+    expect(await notesOf(database, cove.id)).toHaveLength(3);
+  });
+});
+
+test("a version-1 backup restores all that its database held", async () => {
+  const { database } = await install({ isPro: true });
+  await restore(database, backupText);
+
+  expect(await userData(database)).toEqual(await userData((await openVersion1()).database));
+  expect(await portNamed(database, "Boston")).toMatchObject({ z0: 1.75, isCalibrated: true });
+});
+
+test("a database from a later version is refused, closed and left untouched", async () => {
+  const { sqlite } = await install();
+  sqlite.raw.exec(`PRAGMA user_version = ${dump(sqlite).version + 1}`);
+  const bytes = Buffer.from(sqlite.raw.export());
+  const close = jest.spyOn(await sqlite.open(), "closeAsync");
+
+  const opening = openDatabase(sqlite.open, seedOnce);
+
+  await expect(opening).rejects.toThrow(Refusal);
+  await expect(opening).rejects.toThrow("newer version of Ebbmark");
+  expect(close).toHaveBeenCalledTimes(1);
+  expect(bytes.equals(sqlite.raw.export())).toBe(true);
+});

@@ -1,0 +1,46 @@
+import { activatePort } from "@/features/ports/activePort";
+import { addPort, deletePort } from "@/features/ports/portActions";
+import { readPorts } from "@/features/ports/portQueries";
+import { forecastDates } from "@/features/pro/limits";
+import { manyOf } from "../../support/backups";
+import { install } from "../../support/database";
+import { solarCove } from "../../support/samples";
+
+test.each([
+  ["the free tier can activate the first two ports", false, 2],
+  ["Pro can activate all eight", true, 8],
+])("%s", async (_, isPro, openCount) => {
+  const { database, ports } = await install({ isPro });
+
+  const results = await Promise.allSettled(ports.map(({ id }) => activatePort(database, id)));
+
+  expect(results.map(({ status }) => status)).toEqual(
+    manyOf(8, (index) => (index < openCount ? "fulfilled" : "rejected")),
+  );
+});
+
+test("42 custom ports append, and the 51st port is refused until one is deleted", async () => {
+  const { database } = await install({ isPro: true });
+  const add = () => addPort(database, { fields: solarCove });
+  const customIds = async () => (await database.read(readPorts)).slice(8).map(({ id }) => id);
+
+  const adding = manyOf(42, add);
+  await expect(add()).rejects.toThrow("You have 50 ports, the most allowed");
+  const [firstId, ...otherIds] = await Promise.all(adding);
+  expect(await customIds()).toEqual([firstId, ...otherIds]);
+
+  await deletePort(database, firstId);
+  const lastId = await add();
+  expect(await customIds()).toEqual([...otherIds, lastId]);
+});
+
+test("the forecast opens two days, or seven for Pro, and a locked day is only its date", () => {
+  const open = ["2027-12-30", "2027-12-31"];
+  const locked = ["2028-01-01", "2028-01-02", "2028-01-03", "2028-01-04", "2028-01-05"];
+
+  expect(forecastDates("2027-12-30", false)).toMatchObject({ open, locked });
+  expect(forecastDates("2027-12-30", true)).toMatchObject({
+    open: [...open, ...locked],
+    locked: [],
+  });
+});
