@@ -1,4 +1,4 @@
-import { foldText } from "@/features/stations/foldText";
+import { foldText } from "@/core/text/foldText";
 import { writeRow, type Area } from "@/features/stations/stationRow";
 import { isFromTicon, kilometresBetween, toStation, type Gauge } from "./gauges";
 import { fullName, shorten, siteOf, tellApart } from "./names";

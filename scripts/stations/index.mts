@@ -20,4 +20,4 @@ writeGenerated("src/features/ports/seeds.generated.json", {
   seeds: buildSeeds(gauges),
 });
 writeGenerated("src/features/stations/catalogue.generated.json", buildCatalogue(gauges));
-writeGenerated("src/features/stations/zones.generated.json", { zones: buildZones() });
+writeGenerated("src/features/search/zones.generated.json", { zones: buildZones() });

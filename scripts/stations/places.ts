@@ -1,4 +1,4 @@
-import { foldText } from "@/features/stations/foldText";
+import { foldText } from "@/core/text/foldText";
 import corrections from "./corrections.json";
 import { isNautical, kilometresBetween, type Gauge } from "./gauges";
 

@@ -1,4 +1,4 @@
-import type { ZoneMatch } from "@/features/stations/zoneSearch";
+import type { ZoneMatch } from "@/features/search/zoneSearch";
 import { countryAliases, joinWords } from "./places";
 
 // Intl still lists these zones under names that IANA has replaced.

@@ -13,7 +13,7 @@ import { useAttempt, useStored } from "@/services/useStored";
 import { Clock } from "@/ui/Clock";
 import { QuestionHost } from "@/ui/overlays/Questions";
 import { Toasts } from "@/ui/overlays/Toasts";
-import { PageColumn } from "@/ui/PageColumn";
+import { PageColumn } from "@/ui/Page";
 import { FONTS } from "@/ui/Text";
 import { Themed } from "@/ui/Themed";
 import { CannotOpenScreen } from "./FailureScreens";

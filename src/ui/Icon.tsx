@@ -1,6 +1,6 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from "expo-symbols";
 import { PixelRatio, Platform, StyleSheet, View } from "react-native";
-import { usePageMetrics } from "./PageColumn";
+import { usePageMetrics } from "./Page";
 import type { Tone } from "./theme";
 import { usePalette } from "./Themed";
 

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { CARD_PADDING } from "./Card";
 import { Column } from "./Flex";
 import { Icon, type IconName } from "./Icon";
-import { useFits } from "./PageColumn";
+import { useFits } from "./Page";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { usePalette } from "./Themed";

@@ -2,7 +2,7 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
-import { usePageMetrics } from "./PageColumn";
+import { usePageMetrics } from "./Page";
 import type { Tone } from "./theme";
 import { usePalette } from "./Themed";
 

@@ -27,7 +27,12 @@ export function notesOf(database, portId) {
 export async function userData(database) {
   const ports = [];
   for (const port of await database.read(readPorts)) {
-    const ofInstall = port.isBundled && { id: null, createdAt: null, updatedAt: null };
+    const ofInstall = port.isBundled && {
+      id: null,
+      createdAt: null,
+      updatedAt: null,
+      levelUpdatedAt: null,
+    };
     const notes = (await notesOf(database, port.id)).map((note) => ({ ...note, portId: null }));
     ports.push({ ...port, ...ofInstall, sortOrder: ports.length, notes });
   }

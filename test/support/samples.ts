@@ -8,3 +8,5 @@ export const solarCove = {
   z0: 2,
   constituents: [{ name: "S2", amplitude: 1, phaseDeg: 90 }],
 };
+
+export const above = (height) => (height === null ? null : { height, side: "above" });

@@ -38,6 +38,8 @@ const anyText = (padding) => {
 
 const anyNumber = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
 
+const anyLevel = fc.record({ height: anyNumber(100), side: fc.constantFrom("above", "below") });
+
 const anyPlace = fc.record({
   name: anyText(8),
   lat: anyNumber(90),
@@ -86,7 +88,7 @@ export const anyEdit = fc.oneof(
   action("reset port", nothing, (database, { port }) => resetPort(database, port.id)),
   action("delete port", nothing, (database, { port }) => deletePort(database, port.id)),
   action("activate port", nothing, (database, { port }) => activatePort(database, port.id)),
-  action("set level", fc.option(anyNumber(100)), (database, { port, value }) =>
+  action("set level", fc.option(anyLevel), (database, { port, value }) =>
     setWaterLevel(database, port.id, value),
   ),
   {

@@ -9,7 +9,7 @@ import { acceptDisclaimer } from "@/features/settings/settingsRow";
 import { exportText } from "./backups";
 import { dump } from "./contents";
 import { install } from "./database";
-import { solarCove } from "./samples";
+import { above, solarCove } from "./samples";
 
 test("writes a used database and its backup", async () => {
   jest.useFakeTimers({ now: Date.UTC(2027, 0, 7, 12) });
@@ -21,7 +21,7 @@ test("writes a used database and its backup", async () => {
   await editPort(database, boston.id, { fields: { ...fieldsOf(boston), z0: 1.75 } });
   await addNote(database, boston.id, { text: "Ramp dries 🦀\nat springs", forDate: "2027-01-22" });
   const coveId = await addPort(database, { fields: { ...solarCove, timeZone: "Europe/London" } });
-  await setWaterLevel(database, coveId, 2.5);
+  await setWaterLevel(database, coveId, above(2.5));
   await addNote(database, coveId, { text: "مرسى هادئ", forDate: null });
   await addNote(database, coveId, { text: `Key's under the "pot"`, forDate: null });
   await activatePort(database, coveId);

@@ -56,6 +56,11 @@ const MIGRATIONS = [
   ) STRICT;
   INSERT INTO settings (id) VALUES (1);
   `,
+  `
+  ALTER TABLE ports ADD COLUMN markSide TEXT NOT NULL DEFAULT 'above';
+  ALTER TABLE ports ADD COLUMN markUpdatedAt TEXT;
+  UPDATE ports SET markUpdatedAt = updatedAt WHERE markHeight IS NOT NULL;
+  `,
 ];
 
 export async function migrate(sql: Sql) {

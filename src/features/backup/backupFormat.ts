@@ -2,7 +2,7 @@ import { z } from "zod";
 import { numberRule, textRule } from "@/core/text/fieldRules";
 import { HEIGHT_UNITS } from "@/core/tides/heights";
 import { noteFieldsSchema, type Note } from "@/features/notes/note";
-import type { StoredPort } from "@/features/ports/portQueries";
+import { fromStored, type StoredPort } from "@/features/ports/portQueries";
 import {
   constituentListRule,
   constituentRules,
@@ -51,17 +51,27 @@ export const backupPortSchema = recordRule({
   timeZone: portRules.timeZone.optional(),
   datum: keyRule("datum").nullish(),
   stationId: keyRule("stationId").nullish(),
-  markHeight: portRules.level.nullable().default(null),
+  markHeight: portRules.level.shape.height.nullable().default(null),
+  markSide: portRules.level.shape.side.default("above"),
+  markUpdatedAt: instantRule("markUpdatedAt").nullable().default(null),
   isBundled: flagRule("isBundled"),
   isCalibrated: flagRule("isCalibrated"),
   seedKey: keyRule("seedKey").toLowerCase().nullable().default(null),
   sortOrder: numberRule('"sortOrder"').int('"sortOrder" must be a whole number'),
   createdAt: instantRule("createdAt"),
   updatedAt: instantRule("updatedAt"),
-} satisfies Record<keyof StoredPort, z.ZodType>).refine(
-  ({ isBundled, seedKey }) => isBundled === (seedKey !== null),
-  'A bundled port must have a "seedKey", and a custom port must have none',
-);
+} satisfies Record<keyof StoredPort, z.ZodType>)
+  .refine(
+    ({ isBundled, seedKey }) => isBundled === (seedKey !== null),
+    'A bundled port must have a "seedKey", and a custom port must have none',
+  )
+  // A level with no stamp of its own is as old as its port.
+  .transform(({ markUpdatedAt, ...port }) =>
+    fromStored({
+      ...port,
+      markUpdatedAt: markUpdatedAt ?? (port.markHeight === null ? null : port.updatedAt),
+    }),
+  );
 
 export const backupNoteSchema = recordRule({
   id: keyRule("id"),

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import { sameHarmonics } from "@/core/tides/harmonics";
 import { asSeeded, seedOf } from "@/features/ports/bundledPorts";
 import { fieldsOf, type Port } from "@/features/ports/port";
@@ -16,10 +17,10 @@ export type Merge<Item> = {
 
 /** A port that the app lacks is always custom, so no edit to a file can unlock it. */
 export function appendPort(incoming: BackupPort, sortOrder: number): Merge<Port> {
-  const { id, markHeight: level, createdAt, updatedAt } = incoming;
+  const { id, level, levelUpdatedAt, createdAt, updatedAt } = incoming;
   const after = {
     ...contentOf(incoming),
-    ...{ id, level, createdAt, updatedAt },
+    ...{ id, level, levelUpdatedAt, createdAt, updatedAt },
     isBundled: false,
     seedKey: null,
     sortOrder,
@@ -33,10 +34,12 @@ export function mergePort(local: Port, incoming: BackupPort): Merge<Port> {
   const lead = rankOf(contentOf(incoming), seed) - rankOf(local, seed);
   const backupWins = lead === 0 ? incoming.updatedAt > local.updatedAt : lead > 0;
 
-  const { markHeight: level, updatedAt } = incoming;
-  const restored = { ...local, ...contentOf(incoming, local), level, updatedAt };
+  const { level, levelUpdatedAt, updatedAt } = incoming;
+  const restored = { ...local, ...contentOf(incoming, local), level, levelUpdatedAt, updatedAt };
   const [winner, loser] = backupWins ? [restored, local] : [local, restored];
-  const merged = { ...winner, level: winner.level ?? loser.level };
+  const merged = winner.level
+    ? winner
+    : { ...winner, level: loser.level, levelUpdatedAt: loser.levelUpdatedAt };
 
   return {
     before: local,
@@ -53,7 +56,7 @@ function rankOf(port: PortContent, seed: Seed | undefined): number {
 
 /** Whether a port already has everything that another copy of it says. */
 function hasEverythingIn(port: Port, copy: Port): boolean {
-  const hasLevel = copy.level === null || copy.level === port.level;
+  const hasLevel = copy.level === null || isEqual(copy.level, port.level);
   return hasLevel && portDifferences(port, copy).length === 0;
 }
 

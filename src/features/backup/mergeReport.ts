@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import { countOf } from "@/core/text/numbers";
 import { formatHeight, UNIT_NAMES } from "@/core/tides/heights";
 import type { Port } from "@/features/ports/port";
@@ -64,11 +65,11 @@ function describeMatchedPorts({ settings }: LocalData, plan: MergePlan): MergeRe
     if (parts.length > 0) summary.overwrites.push(`Port ${before.name}: ${parts.join(", ")}`);
     if (isOverruled) summary.notices.push(keptNotice(before.name));
 
-    if (after.level === null || after.level === before.level) continue;
+    if (after.level === null || isEqual(after.level, before.level)) continue;
     const label = `Water level for ${before.name}`;
-    const level = height(after.level);
+    const level = height(after.level.height);
     if (before.level === null) summary.additions.push(`${label}: ${level}`);
-    else summary.overwrites.push(`${label}: from ${height(before.level)} to ${level}`);
+    else summary.overwrites.push(`${label}: from ${height(before.level.height)} to ${level}`);
   }
   return summary;
 }

@@ -4,7 +4,14 @@ import type { Port } from "@/features/ports/port";
 /** What the winner of a merge decides: all but a port's identity, order and water level. */
 export type PortContent = Omit<
   Port,
-  "id" | "isBundled" | "seedKey" | "sortOrder" | "level" | "createdAt" | "updatedAt"
+  | "id"
+  | "isBundled"
+  | "seedKey"
+  | "sortOrder"
+  | "level"
+  | "levelUpdatedAt"
+  | "createdAt"
+  | "updatedAt"
 >;
 
 const PART_NAMES: Record<keyof PortContent, string> = {

@@ -25,8 +25,13 @@ export function dayFacts(day: TideDay, { port, highlights, lastDate, format }: C
     facts.push({ icon: "narrow", tone: "water", text: "Smallest range" });
 
   if (port.level !== null) {
-    const { above } = describeLevelOn(port, port.level, { date: day.date, lastDate }, format);
-    const text = `Above ${format.height(port.level)}:\n${above.join(", ")}`;
+    const { above } = describeLevelOn(
+      port,
+      port.level.height,
+      { date: day.date, lastDate },
+      format,
+    );
+    const text = `Above ${format.height(port.level.height)}:\n${above.join(", ")}`;
     facts.push({ icon: "level", text });
   }
 

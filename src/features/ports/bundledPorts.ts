@@ -27,6 +27,7 @@ export async function seedOnce(sql: Sql) {
     seedKey: seed.seedKey,
     sortOrder,
     level: null,
+    levelUpdatedAt: null,
     createdAt: now,
     updatedAt: now,
   }));

@@ -4,6 +4,11 @@ import type { PortClock } from "@/core/time/portTime";
 /** What the editor sets. */
 export type PortFields = Harmonics & PortClock & { name: string; lat: number; lon: number };
 
+export const LEVEL_SIDES = ["above", "below"] as const;
+
+/** A height that the user plans around, in metres above the datum, and the side of it they want. */
+export type WaterLevel = { height: number; side: (typeof LEVEL_SIDES)[number] };
+
 export type Port = PortFields & {
   id: string;
   isBundled: boolean;
@@ -16,9 +21,11 @@ export type Port = PortFields & {
   datum: string | null;
   /** The station that the constants came from, for its credit. */
   stationId: string | null;
-  /** The water level that the user plans around, in metres above the datum. */
-  level: number | null;
+  level: WaterLevel | null;
+  /** When the level was last set or removed. */
+  levelUpdatedAt: string | null;
   createdAt: string;
+  /** When anything but the level or the order last changed. */
   updatedAt: string;
 };
 

@@ -7,7 +7,7 @@ import { timestamp } from "@/core/storage/records";
 import { MAX_PORTS, requirePro } from "@/features/pro/limits";
 import { replaceLostActivePort, requireAvailablePort } from "./activePort";
 import { asSeeded, seedOf } from "./bundledPorts";
-import type { Port, PortFields, Station } from "./port";
+import type { Port, PortFields, Station, WaterLevel } from "./port";
 import { erasePort, readPorts, writePorts } from "./portQueries";
 import { portFieldsSchema, portRules } from "./portRules";
 import { provenanceOf } from "./provenance";
@@ -38,6 +38,7 @@ export function addPort(database: Database, edit: PortEdit): Promise<string> {
       seedKey: null,
       sortOrder: nextSortOrder(ports),
       level: null,
+      levelUpdatedAt: null,
       createdAt: now,
       updatedAt: now,
     };
@@ -79,8 +80,8 @@ export function deletePort(database: Database, id: string) {
   });
 }
 
-/** Sets or clears the water level, in metres. Both tiers may. */
-export function setWaterLevel(database: Database, id: string, level: number | null) {
+/** Sets or clears the water level. Both tiers may. */
+export function setWaterLevel(database: Database, id: string, level: WaterLevel | null) {
   return database.write(async (sql) => {
     const changes = { level: parseOrRefuse(portRules.level.nullable(), level) };
     await revise(sql, await requireAvailablePort(sql, id), changes);
@@ -98,9 +99,13 @@ function changeAsPro(
   });
 }
 
-// Saving without a change keeps updatedAt, which decides who wins when a backup is merged.
-async function revise(sql: Sql, port: Port, changes: Partial<Port>) {
+// A stamp moves only when what it dates has changed, since an import goes by the stamps.
+async function revise(sql: Sql, port: Port, { level = port.level, ...changes }: Partial<Port>) {
   const revised = { ...port, ...changes };
-  if (isEqual(revised, port)) return;
-  await writePorts(sql, [{ ...revised, updatedAt: timestamp(port.updatedAt) }]);
+  if (!isEqual(revised, port)) revised.updatedAt = timestamp(port.updatedAt);
+  if (!isEqual(level, port.level)) {
+    revised.level = level;
+    revised.levelUpdatedAt = timestamp(port.levelUpdatedAt ?? undefined);
+  }
+  if (!isEqual(revised, port)) await writePorts(sql, [revised]);
 }

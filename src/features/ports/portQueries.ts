@@ -4,10 +4,12 @@ import type { Constituent } from "@/core/tides/engine";
 import type { Port } from "./port";
 
 /** A port under the names that the database and a backup give its fields. */
-export function toStored({ level, constituents, ...port }: Port) {
+export function toStored({ level, levelUpdatedAt, constituents, ...port }: Port) {
   return {
     ...port,
-    markHeight: level,
+    markHeight: level?.height ?? null,
+    markSide: level?.side ?? "above",
+    markUpdatedAt: levelUpdatedAt,
     // A name appears once in a port, so it makes the id.
     constituents: constituents.map((each) => ({
       id: `${port.id}:${each.name}`,
@@ -19,6 +21,14 @@ export function toStored({ level, constituents, ...port }: Port) {
 
 export type StoredPort = ReturnType<typeof toStored>;
 type PortColumns = Omit<StoredPort, "constituents">;
+
+type StoredLevel = Pick<StoredPort, "markHeight" | "markSide" | "markUpdatedAt">;
+
+/** A stored record, with its level as a port holds it. */
+export function fromStored<Stored extends StoredLevel>(stored: Stored) {
+  const { markHeight: height, markSide: side, markUpdatedAt: levelUpdatedAt, ...rest } = stored;
+  return { ...rest, level: height === null ? null : { height, side }, levelUpdatedAt };
+}
 
 const PORTS: Table<PortColumns> = {
   name: "ports",
@@ -33,6 +43,8 @@ const PORTS: Table<PortColumns> = {
     datum: true,
     stationId: true,
     markHeight: true,
+    markSide: true,
+    markUpdatedAt: true,
     isBundled: true,
     isCalibrated: true,
     seedKey: true,
@@ -77,9 +89,8 @@ async function readPortsWhere(sql: Sql, condition: string, values: SqlValue[]): 
   const byPort = new Map<string, Constituent[]>(ports.map(({ id }) => [id, []]));
   for (const { portId, ...constituent } of constituents) byPort.get(portId)?.push(constituent);
 
-  return ports.map(({ markHeight, ...port }) => ({
-    ...port,
-    level: markHeight,
+  return ports.map((port) => ({
+    ...fromStored(port),
     isBundled: port.isBundled === 1,
     isCalibrated: port.isCalibrated === 1,
     constituents: byPort.get(port.id) ?? [],

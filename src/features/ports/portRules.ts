@@ -2,6 +2,7 @@ import { z } from "zod";
 import { fromFieldText, numberRule, rangeRule, textRule } from "@/core/text/fieldRules";
 import { CONSTITUENT_NAMES, type Constituent } from "@/core/tides/engine";
 import { toMetres, type LengthUnit } from "@/core/tides/heights";
+import { LEVEL_SIDES } from "./port";
 
 export const NAME_LIMIT = 40;
 
@@ -35,7 +36,10 @@ export const portRules = {
     .regex(ZONE_NAME, "Time zone must be a name such as Europe/London")
     .nullable(),
   z0: heightRule("Z0"),
-  level: heightRule("Water level"),
+  level: z.object({
+    height: heightRule("Water level"),
+    side: z.enum(LEVEL_SIDES, `The water level's side must be ${LEVEL_SIDES.join(" or ")}`),
+  }),
 };
 
 export const constituentRules = {

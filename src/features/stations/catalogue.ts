@@ -1,6 +1,6 @@
 import type { Station } from "@/features/ports/port";
+import { createSearch } from "@/features/search/placeSearch";
 import generated from "./catalogue.generated.json";
-import { createSearch } from "./placeSearch";
 import { findRow, readHarmonics, readHeading, readPosition, type Area } from "./stationRow";
 
 /** No two stations have both the same name and the same place. */

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import type { Span } from "@/core/time/span";
-import { usePageMetrics } from "../PageColumn";
+import { usePageMetrics } from "../Page";
 import { GUTTER, MAX_PAGE_WIDTH, RADIUS } from "../theme";
 import { usePalette } from "../Themed";
 import { ChartDrawing } from "./ChartDrawing";

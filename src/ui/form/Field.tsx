@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../feedback";
 import { fill, Row } from "../Flex";
 import { Icon, type IconName } from "../Icon";
-import { usePageMetrics } from "../PageColumn";
+import { usePageMetrics } from "../Page";
 import { useKeepInSight } from "../ScrollBody";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";

@@ -15,7 +15,7 @@ import { acceptDisclaimer, chooseAppearance, chooseUnit } from "@/features/setti
 import { backupOf, bundledPort, customPort, manyOf, noteFor, restore } from "../../support/backups";
 import { dump, userData } from "../../support/contents";
 import { createSqlite, install } from "../../support/database";
-import { solarCove } from "../../support/samples";
+import { above, solarCove } from "../../support/samples";
 
 async function statementsOf(sqlite, work) {
   const statements = [];
@@ -87,7 +87,8 @@ describe("a phone in use", () => {
     "resetting a port": ({ database, bundledId }) => resetPort(database, bundledId),
     "deleting the active port": ({ database, customId }) => deletePort(database, customId),
     "activating a port": ({ database, bundledId }) => activatePort(database, bundledId),
-    "setting a water level": ({ database, customId }) => setWaterLevel(database, customId, 1.5),
+    "setting a water level": ({ database, customId }) =>
+      setWaterLevel(database, customId, above(1.5)),
     "adding a note": ({ database, customId }) => addNote(database, customId, note),
     "editing a note": ({ database, noteId }) => editNote(database, noteId, note),
     "deleting a note": ({ database, noteId }) => deleteNote(database, noteId),

@@ -7,6 +7,7 @@ import { readSettings } from "@/features/settings/settingsRow";
 import { exportText, restore } from "../../support/backups";
 import { dump, notesOf, portNamed, userData } from "../../support/contents";
 import { createSqlite, install } from "../../support/database";
+import { above } from "../../support/samples";
 
 const backupText = readFileSync("test/fixtures/version-1/backup.json", "utf8");
 
@@ -34,6 +35,7 @@ describe("a version-1 database", () => {
     expect(dump(sqlite)).toMatchObject({ version, schema });
 
     const cove = await portNamed(database, "Solar Cove");
+    expect(cove).toMatchObject({ level: above(2.5), levelUpdatedAt: cove.updatedAt });
     await addNote(database, cove.id, { text: "Still here", forDate: null });
     expect(await notesOf(database, cove.id)).toHaveLength(3);
   });

@@ -31,6 +31,8 @@ test("the file holds every port and note, and nothing about Pro", async () => {
         datum: null,
         stationId: null,
         markHeight: null,
+        markSide: "above",
+        markUpdatedAt: null,
         constituents: [{ id: expect.any(String), portId, name: "S2", amplitude: 1, phaseDeg: 90 }],
       },
     ],

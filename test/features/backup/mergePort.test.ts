@@ -4,12 +4,13 @@ import { readPorts } from "@/features/ports/portQueries";
 import { backupOf, bundledPort, customPort, FUTURE, restore } from "../../support/backups";
 import { portNamed } from "../../support/contents";
 import { install } from "../../support/database";
+import { above } from "../../support/samples";
 
 /** Edits Boston in the app, imports another copy of it, and gives the result. */
 async function mergeBoston({ markHeight = null, ...edits }, inBackup) {
   const { database, ports } = await install({ isPro: true });
   await editPort(database, ports[1].id, { fields: { ...fieldsOf(ports[1]), ...edits } });
-  await setWaterLevel(database, ports[1].id, markHeight);
+  await setWaterLevel(database, ports[1].id, above(markHeight));
   await restore(database, backupOf({ ports: [bundledPort("boston", inBackup)] }));
   return (await database.read(readPorts))[1];
 }
@@ -107,7 +108,7 @@ describe("the water level", () => {
     ["is the app's newer one when both equal the seed", { markHeight: 1 }, { markHeight: 2 }, 1],
     ["is the backup's newer one likewise", { markHeight: 1 }, { ...newer, markHeight: 2 }, 2],
   ])("%s", async (_, inApp, inBackup, expected) => {
-    expect((await mergeBoston(inApp, inBackup)).level).toBe(expected);
+    expect((await mergeBoston(inApp, inBackup)).level.height).toBe(expected);
   });
 });
 

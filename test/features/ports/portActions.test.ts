@@ -15,7 +15,7 @@ import { SEEDS } from "@/features/ports/seeds";
 import { readSettings } from "@/features/settings/settingsRow";
 import { dump, notesOf, portNamed } from "../../support/contents";
 import { install } from "../../support/database";
-import { solarCove } from "../../support/samples";
+import { above, solarCove } from "../../support/samples";
 
 const note = { text: "Mooring 12", forDate: null };
 
@@ -63,27 +63,50 @@ describe("saving", () => {
 
     await expect(addPort(database, { fields })).rejects.toThrow("Amplitude must be 0 or more");
     await expect(editPort(database, ports[0].id, { fields })).rejects.toThrow("Amplitude must be");
-    await expect(setWaterLevel(database, ports[0].id, NaN)).rejects.toThrow("must be a number");
+    await expect(setWaterLevel(database, ports[0].id, above(NaN))).rejects.toThrow(
+      "must be a number",
+    );
     expect(dump(sqlite)).toEqual(before);
   });
 
   test.each([
-    ["keeps", false, 1.5],
+    ["keeps", false, above(1.5)],
     ["clears", true, null],
   ])("a new Z0 %s the water level, as the user chose", async (_, clearsLevel, level) => {
     const { database } = await install({ isPro: true });
     const id = await addPort(database, { fields: solarCove });
-    await setWaterLevel(database, id, 1.5);
+    await setWaterLevel(database, id, above(1.5));
 
     await editPort(database, id, { fields: { ...solarCove, z0: 3 }, clearsLevel });
 
     expect(await portNamed(database, "Solar Cove")).toMatchObject({ z0: 3, level });
   });
 
+  test("a level and the rest of its port are stamped apart", async () => {
+    const { database, ports } = await install({ isPro: true });
+    await setWaterLevel(database, ports[0].id, { height: 1, side: "below" });
+    const levelled = await database.read(readActivePort);
+    await editPort(database, ports[0].id, { fields: solarCove });
+    const edited = await database.read(readActivePort);
+
+    expect(levelled).toMatchObject({
+      updatedAt: ports[0].updatedAt,
+      levelUpdatedAt: expect.any(String),
+    });
+    expect(edited).toMatchObject({
+      level: { height: 1, side: "below" },
+      levelUpdatedAt: levelled.levelUpdatedAt,
+    });
+    expect(edited.updatedAt > levelled.updatedAt).toBe(true);
+  });
+
   test("a water level needs no Pro, and calibrates nothing", async () => {
     const { database, ports } = await install();
-    await setWaterLevel(database, ports[0].id, 0);
-    expect(await database.read(readActivePort)).toMatchObject({ level: 0, isCalibrated: false });
+    await setWaterLevel(database, ports[0].id, above(0));
+    expect(await database.read(readActivePort)).toMatchObject({
+      level: above(0),
+      isCalibrated: false,
+    });
   });
 });
 
@@ -91,12 +114,16 @@ test("a reset restores every seed field, and keeps the id, order, notes and wate
   const { database, ports } = await install({ isPro: true });
   const [, boston] = ports;
   await addNote(database, boston.id, note);
-  await setWaterLevel(database, boston.id, 1.5);
+  await setWaterLevel(database, boston.id, above(1.5));
   await editPort(database, boston.id, { fields: solarCove, station: SEEDS[6] });
 
   await resetPort(database, boston.id);
 
-  const kept = { level: 1.5, updatedAt: expect.any(String) };
+  const kept = {
+    level: above(1.5),
+    levelUpdatedAt: expect.any(String),
+    updatedAt: expect.any(String),
+  };
   expect(await portNamed(database, "Boston")).toEqual({ ...boston, ...kept });
   expect(await notesOf(database, boston.id)).toMatchObject([note]);
 });

@@ -14,7 +14,7 @@ import { chooseUnit, readSettings } from "@/features/settings/settingsRow";
 import { exportText, PAST } from "../../support/backups";
 import { dump } from "../../support/contents";
 import { install } from "../../support/database";
-import { solarCove } from "../../support/samples";
+import { above, solarCove } from "../../support/samples";
 
 const selling = { purchasePro: async () => "purchased" };
 const owning = { restore: async () => "owned", isOwned: async () => true };
@@ -149,7 +149,7 @@ describe("revocation", () => {
       () => resetPort(database, ports[0].id),
       () => deletePort(database, customId),
       () => activatePort(database, customId),
-      () => setWaterLevel(database, customId, 1),
+      () => setWaterLevel(database, customId, above(1)),
       () => addNote(database, customId, note),
       () => editNote(database, noteId, note),
       () => deleteNote(database, noteId),

@@ -4,10 +4,10 @@ import { standardOffset } from "@/core/time/zones";
 import { isEstimated } from "@/features/ports/port";
 import { portFieldsSchema } from "@/features/ports/portRules";
 import { creditFor, SEEDS } from "@/features/ports/seeds";
+import { searchZones } from "@/features/search/zoneSearch";
 import { searchStations, STATION_COUNT, stationById } from "@/features/stations/catalogue";
 import generated from "@/features/stations/catalogue.generated.json";
 import { readHeading } from "@/features/stations/stationRow";
-import { searchZones } from "@/features/stations/zoneSearch";
 import * as fc from "fast-check";
 
 const stations = generated.rows.map((row) => stationById(readHeading(row).stationId));

@@ -3,7 +3,7 @@ import { CONSTITUENT_NAMES } from "@/core/tides/engine";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { DoubleTapShield } from "@/ui/DoubleTapShield";
-import { useFits } from "@/ui/PageColumn";
+import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 import { ConstituentHeadings, ConstituentRow, TABLE_WIDTH } from "./ConstituentRow";
 import { useEditor } from "./EditorStack";

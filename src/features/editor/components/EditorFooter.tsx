@@ -12,7 +12,7 @@ import { Sparkline } from "@/ui/chart/Sparkline";
 import { useNow, useToday } from "@/ui/Clock";
 import { Column, fill, Row } from "@/ui/Flex";
 import { useAsk } from "@/ui/overlays/Questions";
-import { useFits } from "@/ui/PageColumn";
+import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 import { useEditor } from "./EditorStack";
 import { usePreview } from "./Preview";
@@ -63,7 +63,7 @@ function useSavePort() {
     if (level === null || newZ0 === z0) return "keep";
     return ask<"keep" | "remove">({
       title: "Keep your water level?",
-      message: `A new Z0 moves every height, so ${formatHeight(level, unit)} may no longer mean the same water.`,
+      message: `A new Z0 moves every height, so ${formatHeight(level.height, unit)} may no longer mean the same water.`,
       answers: [
         { label: "Keep the level", value: "keep" },
         { label: "Remove the level", value: "remove", kind: "danger" },

@@ -1,5 +1,5 @@
 import { Refusal } from "@/core/failures";
-import { searchZones } from "@/features/stations/zoneSearch";
+import { searchZones } from "@/features/search/zoneSearch";
 import { Placard } from "@/ui/Placard";
 import { SearchScreen } from "@/ui/SearchScreen";
 import { draftZone, FIXED_OFFSET } from "../draft";

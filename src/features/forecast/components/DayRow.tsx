@@ -9,7 +9,7 @@ import { formatDate, nameDay, nameDayAndDate, type PlainDate } from "@/core/time
 import { CARD_PADDING, useCardStyle } from "@/ui/Card";
 import { Row, shrink, Spread } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
-import { useFits } from "@/ui/PageColumn";
+import { useFits } from "@/ui/Page";
 import { MoonGlyph } from "@/ui/sky/MoonGlyph";
 import { Tag, type TagProps } from "@/ui/Tag";
 import { Tappable } from "@/ui/Tappable";

@@ -62,7 +62,12 @@ function DayInFull({ date, title }: { date: PlainDate; title: string }) {
       <ScrollBody>
         {hasTide(port) ? (
           <>
-            <TideChart extent="day" tides={day} format={format} level={port.level} />
+            <TideChart
+              extent="day"
+              tides={day}
+              format={format}
+              level={port.level?.height ?? null}
+            />
             <TurnList turns={day.turns} format={format} />
             <SkyCard moon={moonOn(day)} sun={day.sun} formatTime={format.time} />
             <BelowTheFold>

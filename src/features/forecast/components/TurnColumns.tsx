@@ -4,7 +4,7 @@ import type { Turn } from "@/core/tides/tideSpan";
 import { useHourStyle } from "@/ui/Clock";
 import { Row } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
-import { useFits } from "@/ui/PageColumn";
+import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 
 export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideFormat }) {

@@ -3,7 +3,7 @@ import { TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat
 import type { Turn } from "@/core/tides/tideSpan";
 import { CARD_PADDING, CardList } from "@/ui/Card";
 import { Row, wrap } from "@/ui/Flex";
-import { usePageMetrics } from "@/ui/PageColumn";
+import { usePageMetrics } from "@/ui/Page";
 import { Tag } from "@/ui/Tag";
 import { Text } from "@/ui/Text";
 

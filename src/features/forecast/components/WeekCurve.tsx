@@ -18,7 +18,7 @@ export function WeekCurve() {
   const week = tidesOver(port, span);
   const day = tidesOn(port, date);
   const showDayAt = (timeMs: number) => setTouchedDate(dateAt(port, timeMs));
-  const shared = { format, level: port.level };
+  const shared = { format, level: port.level?.height ?? null };
 
   return (
     <>

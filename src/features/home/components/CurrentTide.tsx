@@ -4,7 +4,7 @@ import type { TideNow } from "@/core/tides/tideNow";
 import { aboveDatum } from "@/features/ports/port";
 import { Column, onBaseline, Row, shrink, Spread } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
-import { usePageMetrics } from "@/ui/PageColumn";
+import { usePageMetrics } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 
 type Props = { now: TideNow; datum: string | null; format: TideFormat };

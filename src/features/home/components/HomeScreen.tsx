@@ -40,7 +40,13 @@ export function HomeScreen() {
           )}
         </Column>
         {hasTide(port) ? (
-          <TideChart grows extent="day" tides={day} format={format} level={port.level} />
+          <TideChart
+            grows
+            extent="day"
+            tides={day}
+            format={format}
+            level={port.level?.height ?? null}
+          />
         ) : (
           <NoHarmonics />
         )}

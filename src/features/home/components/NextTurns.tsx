@@ -6,7 +6,7 @@ import { formatDate } from "@/core/time/plainDate";
 import { dateAt } from "@/core/time/portTime";
 import { Card } from "@/ui/Card";
 import { fill, onBaseline, Row, Spread, wrap } from "@/ui/Flex";
-import { useFits } from "@/ui/PageColumn";
+import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 
 type Props = { nowMs: number; format: TideFormat };

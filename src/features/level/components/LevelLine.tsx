@@ -15,7 +15,8 @@ export function LevelLine() {
   const format = useTideFormat(port);
   const nowMs = useNow();
   const { level } = port;
-  const text = level === null ? "Set a water level" : describeLevelNow(port, level, nowMs, format);
+  const text =
+    level === null ? "Set a water level" : describeLevelNow(port, level.height, nowMs, format);
 
   return (
     <Tappable label={text} onPress={() => router.navigate("/level")} style={styles.line}>

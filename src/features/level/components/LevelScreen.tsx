@@ -5,7 +5,7 @@ import { z } from "zod";
 import { formatHeightValue, UNIT_NAMES } from "@/core/tides/heights";
 import { nameDayAndDate } from "@/core/time/plainDate";
 import { useActivePort } from "@/features/ports/activePort";
-import { aboveDatum, type Port } from "@/features/ports/port";
+import { aboveDatum, type Port, type WaterLevel } from "@/features/ports/port";
 import { setWaterLevel } from "@/features/ports/portActions";
 import { heightField } from "@/features/ports/portRules";
 import { describeFrame } from "@/features/ports/portText";
@@ -38,16 +38,18 @@ function LevelForm({ port }: { port: Port }) {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      level: port.level === null ? "" : formatHeightValue(port.level, unit),
+      level: port.level === null ? "" : formatHeightValue(port.level.height, unit),
     },
   });
   const typedText = useDeferredValue(useWatch({ control, name: "level" }));
   const typedLevel = schema.shape.level.safeParse(typedText).data;
 
   const { finish, isBusy } = useFormExit(formState.isDirty);
-  const keep = (level: number | null) => finish(() => setWaterLevel(database, port.id, level));
+  const keep = (level: WaterLevel | null) => finish(() => setWaterLevel(database, port.id, level));
   // Untouched text is a rounded copy of the level, so saving it would nudge the level.
-  const save = handleSubmit(({ level }) => keep(formState.isDirty ? level : port.level));
+  const save = handleSubmit(({ level }) =>
+    keep(formState.isDirty ? { height: level, side: "above" } : port.level),
+  );
 
   return (
     <Screen

@@ -38,7 +38,7 @@ export function DayLevel({ date }: { date: PlainDate }) {
 
   return (
     <>
-      {level !== null && <LevelWindows date={date} level={level} />}
+      {level !== null && <LevelWindows date={date} level={level.height} />}
       <Button
         kind="secondary"
         icon="level"

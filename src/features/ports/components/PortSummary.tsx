@@ -9,7 +9,7 @@ import { Sparkline } from "@/ui/chart/Sparkline";
 import { useNow } from "@/ui/Clock";
 import { Column, Row, shrink } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
-import { useFits } from "@/ui/PageColumn";
+import { useFits } from "@/ui/Page";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import type { Port } from "../port";

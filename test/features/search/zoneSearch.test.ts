@@ -1,5 +1,5 @@
 import { portRules } from "@/features/ports/portRules";
-import { searchZones } from "@/features/stations/zoneSearch";
+import { searchZones } from "@/features/search/zoneSearch";
 
 jest.mock("@/features/stations/catalogue.generated.json", () => {
   throw new Error("The zone search must not load the catalogue");

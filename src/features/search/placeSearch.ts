@@ -1,4 +1,4 @@
-import { foldText } from "./foldText";
+import { foldText } from "@/core/text/foldText";
 import { createWordIndex, GRADE } from "./wordIndex";
 
 type Searchable = {

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { foldText } from "@/features/stations/foldText";
+import { foldText } from "@/core/text/foldText";
 
 test.each([
   ["Ny-Ålesund", "ny alesund"],
