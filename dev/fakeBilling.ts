@@ -6,6 +6,7 @@ export const STORE_OUTCOMES = [
   "cancelled",
   "unavailable",
   "owned",
+  "restorable",
   "revoked",
 ] as const;
 
@@ -14,10 +15,8 @@ type StoreOutcome = (typeof STORE_OUTCOMES)[number];
 const DELAY_MS = 400;
 const OUT_OF_REACH = "The store can't be reached.";
 
-/** An app store kept in memory. CONTRIBUTING.md lists what each outcome does. */
+/** An app store that gives the chosen outcome. CONTRIBUTING.md lists what each outcome does. */
 export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined): BillingService {
-  let hasBought = false;
-
   async function reachStore() {
     await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
     if (chosenOutcome() === "unavailable") throw new Refusal(OUT_OF_REACH);
@@ -26,21 +25,20 @@ export function createFakeBilling(chosenOutcome: () => StoreOutcome | undefined)
 
   return {
     async purchasePro() {
-      if ((await reachStore()) === "cancelled") return "cancelled";
-      hasBought = true;
-      return "purchased";
+      return (await reachStore()) === "cancelled" ? "cancelled" : "purchased";
     },
 
+    // A reload forgets a purchase, so "not owned" is only ever given on request.
     async restore() {
       const outcome = await reachStore();
-      return outcome === "owned" || (hasBought && outcome !== "revoked") ? "owned" : "not_owned";
+      return outcome === "cancelled" || outcome === "revoked" ? "not_owned" : "owned";
     },
 
     async isOwned() {
       const outcome = await reachStore();
-      // A reload forgets a purchase, so answering "no" here would take Pro away each time.
-      if (outcome !== "owned" && outcome !== "revoked") throw new Refusal(OUT_OF_REACH);
-      return outcome === "owned";
+      if (outcome === "owned") return true;
+      if (outcome === "restorable" || outcome === "revoked") return false;
+      throw new Refusal(OUT_OF_REACH);
     },
   };
 }

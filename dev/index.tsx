@@ -3,8 +3,7 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Platform } from "react-native";
 import { Ebbmark } from "@/Ebbmark";
-import { phoneFiles } from "@/services/phoneFiles";
-import { connectToFile } from "@/services/phoneServices";
+import { phoneServices } from "@/services/phoneServices";
 import { connectInBrowser } from "./browserDatabase";
 import { browserFiles } from "./browserFiles";
 import { createFakeBilling } from "./fakeBilling";
@@ -17,6 +16,6 @@ const billing = createFakeBilling(() => options.store);
 const host =
   Platform.OS === "web"
     ? { connect: connectInBrowser, files: browserFiles, textScale: options.textScale }
-    : { connect: connectToFile, files: phoneFiles };
+    : phoneServices;
 
 registerRootComponent(() => <Ebbmark {...host} billing={billing} />);

@@ -190,7 +190,10 @@ test("12. after a reinstall, Restore brings Pro back", async ({ app, browser }) 
   await expect(app.text(/^Pro is unlocked/)).toBeVisible();
 
   const reinstalled = new App(await browser.newPage());
-  await reinstalled.start({ link: "/upgrade?store=owned" });
+  await reinstalled.start({ link: "/upgrade?store=restorable" });
+  // Long enough for the launch check, which must leave Pro locked.
+  await reinstalled.page.clock.runFor(2000);
+  await expect(reinstalled.button("Buy Pro")).toBeVisible();
   await reinstalled.tap("Restore purchase");
 
   await expect(reinstalled.text("Pro restored")).toBeVisible();

@@ -19,7 +19,7 @@ for (const [outcome, button, message] of [
   ["cancelled", "Buy Pro", "Purchase cancelled"],
   ["unavailable", "Buy Pro", "Purchase unavailable, try later"],
   ["unavailable", "Restore purchase", "Purchase unavailable, try later"],
-  ["purchased", "Restore purchase", "No Pro purchase found"],
+  ["revoked", "Restore purchase", "No Pro purchase found"],
 ]) {
   test(`${button} stays on Upgrade and says "${message}"`, async ({ app }) => {
     await app.start({ link: `/upgrade?store=${outcome}` });

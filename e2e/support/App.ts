@@ -41,6 +41,12 @@ export class App {
     await expect(this.button("Forecast")).toBeVisible();
   }
 
+  /** The room that a phone keeps for its status bar and home bar. Set it before launch. */
+  async setInsets(insets: { top: number; bottom: number }) {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  }
+
   async choose(name: string) {
     const choice = this.page.getByRole("radio", { name, exact: true });
     await choice.click();

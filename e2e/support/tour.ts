@@ -1,169 +1,71 @@
-import { expect } from "@playwright/test";
-import type { App } from "./App";
+import type { Locator } from "@playwright/test";
+import { App } from "./App";
+import { accessFaults, layoutFaults, whiteOrBlue } from "./inspect";
+import { expect, test } from "./test";
 
-const LONG_NAME = "Llanfairpwllgwyngyll Outer Harbour Moles";
+export const LONG_NAME = "Llanfairpwllgwyngyll Outer Harbour Moles";
 
-/** Walks from a fresh install through every screen and state, calling `look` at each. */
-export async function tour(app: App, look: (state: string) => Promise<void>) {
-  const see = async (state, landmark) => {
-    await expect(landmark.first()).toBeVisible();
-    await look(state);
-  };
-  for (const leg of [freeScreens, notes, settings, upgrade, proScreens, editor, links])
-    await leg(app, see);
-}
+const SMALL = { width: 320, height: 568 };
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 820, height: 1180 };
 
-async function freeScreens(app: App, see) {
-  await see("welcome", app.button("I understand"));
-  await app.tap("I understand");
-  await see("home", app.part("curve"));
-  await app.tap("Ports");
-  await see("ports-free", app.button("Boston"));
-  await app.tap("Back");
-  await app.tap("Forecast");
-  await see("forecast-free", app.part("locked-day"));
-  await app.tap("Back");
-  await app.tap("Set a water level");
-  await see("level-empty", app.heading("Water level"));
-  await app.page.getByRole("textbox").fill("1.2");
-  await see("level", app.part("above-level"));
-  await app.tap("Save");
-  await see("home-level", app.part("curve"));
-}
+const SETUPS = {
+  "phone-light": { viewport: PHONE, palette: "Light", insets: { top: 47, bottom: 34 } },
+  "small-dark-feet-12h": { viewport: SMALL, palette: "Dark", feet: true, locale: "en-US" },
+  "tablet-red": { viewport: TABLET, palette: "Red night" },
+  "small-doubled-text": { viewport: SMALL, palette: "Light", locale: "en-US", textScale: 2 },
+};
 
-async function notes(app: App, see) {
-  await app.tap("Notes");
-  await see("notes-empty", app.text("No notes yet"));
-  await app.addNote("The slip dries below 0.4 m. Launch from the beach instead.");
-  await app.tap("Add a note");
-  await app.tap("Save");
-  await see("note-error", app.text("Note can't be empty"));
-  await app.fill({ Note: "Rock pools at the point" });
-  await app.tap(/^Date/);
-  await see("date-picker", app.dialog());
-  await app.tap("Monday 18 January 2027");
-  await app.tap("Save");
-  await see("notes", app.part("note"));
-  await app.part("note").first().click();
-  await see("note-edit", app.button("Delete note"));
-  await app.tap("Delete note");
-  await see("confirm", app.dialog());
-  await app.answer("Cancel");
-  await app.tap("Back");
-  await app.tap("Back");
-}
+type Options = {
+  /** A fresh install, or Home on either tier. */
+  start: "fresh" | "free" | "pro";
+  /** A link to open first. */
+  path?: string;
+};
 
-async function settings(app: App, see) {
-  await app.tap("Settings");
-  await see("settings", app.button("Export backup"));
-  for (const page of ["Disclaimer", "Privacy", "Credits"]) {
-    await app.tap(page);
-    await see(page.toLowerCase(), app.heading(page));
-    await app.tap("Back");
+/** Waits for a landmark, then inspects the screen and names its picture. */
+type See = (state: string, landmark: Locator) => Promise<void>;
+
+/** Walks through some screens in every setup, checking each for clipping, overlap and access. */
+export function tour(
+  subject: string,
+  { start, path }: Options,
+  walk: (app: App, see: See) => Promise<void>,
+) {
+  for (const [name, setup] of Object.entries(SETUPS)) {
+    const { viewport, palette, feet, insets, locale = "en-GB", textScale = 1 } = setup;
+
+    test.describe(() => {
+      test.use({ viewport, locale, colorScheme: palette === "Light" ? "light" : "dark" });
+
+      test(`${subject}, whole and accessible: ${name}`, async ({ app, page }) => {
+        test.setTimeout(400_000);
+        const isRed = palette === "Red night" && start !== "fresh";
+        if (insets) await app.setInsets(insets);
+
+        const link = `/?textScale=${textScale}${start === "pro" ? "&store=owned" : ""}`;
+        await (start === "fresh" ? app.launch({ link }) : app.start({ link }));
+        if (start !== "fresh") {
+          await app.tap("Settings");
+          if (feet) await app.field("Height unit").selectOption("ft");
+          if (isRed) await app.choose(palette);
+          if (start === "pro") await expect(app.text("Unlocked")).toBeVisible();
+          await app.tap("Back");
+        }
+        if (path) await page.goto(`${path}?textScale=${textScale}`);
+
+        await walk(app, async (state, landmark) => {
+          await expect(landmark.first()).toBeVisible();
+          await page.evaluate(() => document.fonts.ready);
+          await app.chartsSettled();
+
+          const pictures = process.env.PICTURES;
+          if (pictures) await page.screenshot({ path: `${pictures}/${name}/${state}.png` });
+          expect.soft(await layoutFaults(page), state).toEqual([]);
+          if (isRed) expect.soft(await whiteOrBlue(page), state).toEqual([]);
+          if (textScale === 1) expect.soft(await accessFaults(page), state).toEqual([]);
+        });
+      });
+    });
   }
-  const backup = JSON.parse(await app.exportBackup());
-  await expect(app.part("toastAnimatedContainer")).toHaveCSS("opacity", "1");
-  await see("toast", app.text("Backup exported"));
-
-  await app.tap("Import backup");
-  await see("import", app.button("Choose a backup file"));
-  await app.chooseBackup("{");
-  await see("import-refused", app.text("Nothing was imported"));
-  backup.notes[0] = { ...backup.notes[0], text: "Newer", updatedAt: "2028-01-01T00:00:00Z" };
-  backup.notes[1].id = "another";
-  await app.chooseBackup(JSON.stringify(backup));
-  await see("import-preview", app.text("Will be added"));
-  await app.tap("Back");
-}
-
-async function upgrade(app: App, see) {
-  await app.tap("Ebbmark Pro");
-  await see("upgrade", app.button("Buy Pro"));
-  await app.tap("Buy Pro");
-  await expect(app.text("Unlocked")).toBeVisible();
-  await app.page.clock.fastForward(5000);
-  await app.tap("Back");
-}
-
-async function proScreens(app: App, see) {
-  await app.tap("Forecast");
-  await see("forecast", app.part("forecast-day"));
-  await app.part("forecast-day").first().click();
-  await see("day", app.part("curve"));
-  await app.part("hour").last().scrollIntoViewIfNeeded();
-  await see("day-hours", app.part("hour"));
-  await app.tap("Back");
-  await app.choose("Curve");
-  await see("week", app.part("curve"));
-  await app.tap("Back");
-  await app.tap("Ports");
-}
-
-async function editor(app: App, see) {
-  await app.tap("Add custom port");
-  await see("editor-blank", app.field("Name"));
-  await app.tap("Save");
-  await see("editor-errors", app.text("Name can't be empty"));
-  await app.tap("Match my tide table");
-  await see("match-unready", app.button("Back to the editor"));
-  await app.tap("Back to the editor");
-  await app.tap(/^Time zone/);
-  await see("zones", app.button("Fixed offset"));
-  await app.tap("Back");
-
-  await app.tap("Paste constants");
-  await see("paste-empty", app.field("Table of constants"));
-  await app.fill({
-    "Table of constants": "Name Amplitude Phase\nM2 0.576 208.2\nM6 0.010 116.2\n",
-  });
-  await app.tap("Use these constants");
-  await see("paste", app.text("Choose the table's unit"));
-  await app.tap("Back");
-  await app.answer("Discard");
-
-  await app.tap("Find a station");
-  await see("stations-empty", app.text(/ stations$/));
-  await app.fill({ "Name, region or country": "dover" });
-  await see("stations", app.button("Dover"));
-  await app.button("Dover").filter({ hasText: "England" }).click();
-  await app.fill({ Name: LONG_NAME });
-  await see("editor", app.part("curve"));
-  const phase = await app.field("K1 phase (°)").inputValue();
-  await app.fill({ "K1 phase (°)": "360" });
-  await app.tap("Save");
-  await see("editor-constants", app.text(/^Phase must be/));
-  await app.fill({ "K1 phase (°)": phase });
-
-  await app.tap("Match my tide table");
-  const [highTime, highHeight, lowTime, lowHeight] = [0, 1, 2, 3].map((index) =>
-    app.page.getByRole("textbox").nth(index),
-  );
-  await highTime.fill("07:50");
-  await highHeight.fill("5.6");
-  await lowTime.fill("15:00");
-  await lowHeight.fill("1.8");
-  await see("match", app.button("Match"));
-  await app.tap("Match");
-  await see("match-fit", app.button("Use this fit"));
-  await app.tap("Back");
-  await app.answer("Discard");
-
-  await app.tap("Save");
-  await see("ports", app.button("Boston"));
-  await app.tap(LONG_NAME);
-  await see("home-long-name", app.button("Forecast"));
-  await app.tap("Forecast");
-  await see("forecast-long-name", app.part("forecast-day"));
-  await app.tap("Back");
-  await app.moveToNewPort("Still Water", { "S2 amplitude (m)": "0" });
-  await see("home-no-data", app.text("No harmonic data"));
-}
-
-async function links(app: App, see) {
-  await app.page.goto("/forecast/2027-01-22?store=revoked");
-  await expect(app.text(/^Pro is no longer active/)).toBeVisible();
-  await app.page.clock.fastForward(5000);
-  await see("locked", app.heading("Part of Ebbmark Pro"));
-  await app.page.goto("/nowhere");
-  await see("not-found", app.heading("No such screen"));
 }

@@ -1,9 +1,11 @@
-import type { ErrorBoundaryProps } from "expo-router";
+import { router, usePathname, type ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { explain } from "@/core/failures";
+import { useActivePort } from "@/features/ports/activePort";
 import { Button } from "@/ui/Button";
 import { Failure } from "@/ui/Failure";
+import { Column } from "@/ui/Flex";
 import { goHome } from "@/ui/navigation";
 import { MissingScreen } from "@/ui/Placard";
 import { Screen } from "@/ui/Screen";
@@ -31,7 +33,16 @@ export function CannotOpenScreen({ error, retry }: { error: unknown; retry: () =
   );
 }
 
+/** Stands in for a screen that threw. Home may be that screen, so this leads past it too. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const [isHome] = useState(usePathname() === "/");
+  const port = useActivePort();
+  const [portAtFault] = useState(port);
+
+  useEffect(() => {
+    if (port !== portAtFault) void retry();
+  }, [port, portAtFault, retry]);
+
   const recover = () => {
     goHome();
     void retry();
@@ -41,11 +52,23 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     <Screen>
       <ScrollBody>
         <Failure
-          error={error}
           title="Something went wrong"
           message="This screen couldn't be shown. Your saved ports and notes are safe."
+          error={error}
         >
-          <Button label="Back to Home" onPress={recover} />
+          <Column gap={8}>
+            <Button label={isHome ? "Try again" : "Back to Home"} onPress={recover} />
+            <Button
+              kind="secondary"
+              label="Choose another port"
+              onPress={() => router.navigate("/ports")}
+            />
+            <Button
+              kind="secondary"
+              label="Export from Settings"
+              onPress={() => router.navigate("/settings")}
+            />
+          </Column>
         </Failure>
       </ScrollBody>
     </Screen>

@@ -2,6 +2,7 @@ import { DefaultTheme, ThemeProvider } from "expo-router";
 import { WelcomeScreen } from "@/features/disclaimer/components/WelcomeScreen";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { ScreenStack } from "@/ui/navigation";
+import { AboveKeyboard } from "@/ui/Page";
 import { usePalette } from "@/ui/Themed";
 
 export function RootLayout() {
@@ -16,7 +17,9 @@ export function RootLayout() {
   if (disclaimerAcceptedAt === null) return <WelcomeScreen />;
   return (
     <ThemeProvider value={theme}>
-      <ScreenStack />
+      <AboveKeyboard>
+        <ScreenStack />
+      </AboveKeyboard>
     </ThemeProvider>
   );
 }

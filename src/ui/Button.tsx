@@ -9,6 +9,7 @@ import { usePalette } from "./Themed";
 const KINDS = {
   primary: { face: "water", edge: "water", ink: "onWater" },
   secondary: { face: "card", edge: "line", ink: "water" },
+  plain: { face: "page", edge: "page", ink: "water" },
   danger: { face: "card", edge: "danger", ink: "danger" },
 } satisfies Record<string, Record<string, Tone>>;
 
@@ -50,12 +51,27 @@ type IconButtonProps = {
   onPress: () => void;
   size?: number;
   tone?: Tone;
+  repeats?: boolean;
   disabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, size, tone, disabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  size,
+  tone,
+  repeats,
+  disabled,
+}: IconButtonProps) {
   return (
-    <Tappable label={label} onPress={() => onPress()} disabled={disabled} style={styles.iconOnly}>
+    <Tappable
+      label={label}
+      onPress={() => onPress()}
+      repeats={repeats}
+      disabled={disabled}
+      style={styles.iconOnly}
+    >
       <Icon name={icon} size={size} tone={disabled ? "fieldLine" : tone} />
     </Tappable>
   );

@@ -1,73 +1,64 @@
-import { SymbolView, type AndroidSymbol, type SFSymbol } from "expo-symbols";
-import { PixelRatio, Platform, StyleSheet, View } from "react-native";
+import type { SFSymbol } from "expo-symbols";
+import { Glyph } from "./Glyph";
 import { usePageMetrics } from "./Page";
 import type { Tone } from "./theme";
 import { usePalette } from "./Themed";
 
+// Each icon's name in SF Symbols, and its code point in Material Symbols.
 const SYMBOLS = {
-  add: ["plus", "add"],
-  active: ["checkmark.circle", "check_circle"],
-  back: ["chevron.left", "chevron_left"],
-  calendar: ["calendar", "calendar_month"],
-  close: ["xmark", "close"],
-  credits: ["books.vertical", "menu_book"],
-  dark: ["moon.fill", "dark_mode"],
-  daylight: ["sun.max", "light_mode"],
-  delete: ["trash", "delete"],
-  edit: ["pencil", "edit"],
-  expand: ["chevron.down", "keyboard_arrow_down"],
-  export: ["square.and.arrow.up", "upload"],
-  falling: ["arrow.down", "arrow_downward"],
-  forward: ["chevron.right", "chevron_right"],
-  import: ["square.and.arrow.down", "download"],
-  level: ["water.waves", "waves"],
-  lock: ["lock", "lock"],
-  match: ["slider.horizontal.3", "tune"],
-  narrow: ["arrow.down.and.line.horizontal.and.arrow.up", "compress"],
-  notes: ["square.and.pencil", "edit_note"],
-  paste: ["doc.on.clipboard", "content_paste"],
-  ports: ["sailboat", "anchor"],
-  privacy: ["hand.raised", "shield"],
-  pro: ["star", "star"],
-  rising: ["arrow.up", "arrow_upward"],
-  search: ["magnifyingglass", "search"],
-  settings: ["gearshape", "settings"],
-  sunrise: ["sunrise", "light_mode"],
-  sunset: ["sunset", "wb_twilight"],
-  warning: ["exclamationmark.triangle", "warning"],
-  weather: ["wind", "air"],
-  wide: ["arrow.up.and.line.horizontal.and.arrow.down", "expand"],
-} satisfies Record<string, [SFSymbol, AndroidSymbol]>;
+  active: ["checkmark.circle", "\ue86c"],
+  add: ["plus", "\ue145"],
+  back: ["chevron.left", "\ue5cb"],
+  calendar: ["calendar", "\uebcc"],
+  clock: ["clock", "\ue8b5"],
+  close: ["xmark", "\ue5cd"],
+  credits: ["books.vertical", "\uea19"],
+  dark: ["moon.fill", "\ue51c"],
+  daylight: ["sun.max", "\ue518"],
+  delete: ["trash", "\ue872"],
+  edit: ["pencil", "\ue3c9"],
+  expand: ["chevron.down", "\ue313"],
+  export: ["square.and.arrow.up", "\uf09b"],
+  falling: ["arrow.down", "\ue5db"],
+  forward: ["chevron.right", "\ue5cc"],
+  globe: ["globe", "\ue80b"],
+  import: ["square.and.arrow.down", "\uf090"],
+  info: ["info.circle", "\ue88e"],
+  level: ["water.waves", "\ue176"],
+  lock: ["lock", "\ue897"],
+  match: ["slider.horizontal.3", "\ue429"],
+  more: ["ellipsis", "\ue5d4"],
+  narrow: ["arrow.down.and.line.horizontal.and.arrow.up", "\ue94d"],
+  notes: ["square.and.pencil", "\ue745"],
+  paste: ["doc.on.clipboard", "\ue14f"],
+  place: ["mappin.and.ellipse", "\ue0c8"],
+  ports: ["sailboat", "\uf1cd"],
+  print: ["printer", "\ue8ad"],
+  privacy: ["hand.raised", "\ue9e0"],
+  pro: ["star", "\ue838"],
+  range: ["arrow.up.and.down", "\uea16"],
+  rising: ["arrow.up", "\ue5d8"],
+  ruler: ["ruler", "\ue41c"],
+  search: ["magnifyingglass", "\ue8b6"],
+  settings: ["gearshape", "\ue8b8"],
+  share: ["square.and.arrow.up", "\ue80d"],
+  sunrise: ["sunrise", "\ue518"],
+  sunset: ["sunset", "\ue1c6"],
+  target: ["scope", "\ue55c"],
+  undo: ["arrow.uturn.backward", "\ue166"],
+  update: ["arrow.triangle.2.circlepath", "\ue627"],
+  warning: ["exclamationmark.triangle", "\ue002"],
+  weather: ["wind", "\uefd8"],
+  wide: ["arrow.up.and.line.horizontal.and.arrow.down", "\ue94f"],
+} satisfies Record<string, [SFSymbol, string]>;
 
 export type IconName = keyof typeof SYMBOLS;
-
-// iOS stretches a symbol to fill its box, where Material leaves these a wide margin.
-const SLIM_SYMBOLS: IconName[] = ["back", "forward", "expand", "close", "add"];
 
 const MAX_SCALE = 1.35;
 
 type Props = { name: IconName; size?: number; tone?: Tone };
 
-export function Icon({ name, size: baseSize = 22, tone = "water" }: Props) {
-  const size = baseSize * Math.min(usePageMetrics().textScale, MAX_SCALE);
-  const [ios, material] = SYMBOLS[name];
-  const side = Platform.OS === "ios" && SLIM_SYMBOLS.includes(name) ? size * 0.65 : size;
-  // Android draws a symbol as text, which the system's text size would push out of its box.
-  const glyphSize = Platform.OS === "android" ? side / PixelRatio.getFontScale() : side;
-
-  return (
-    <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
-      <SymbolView
-        name={{ ios, android: material, web: material }}
-        size={glyphSize}
-        resizeMode="scaleAspectFit"
-        tintColor={usePalette()[tone]}
-        style={[styles.centred, { width: side, height: side }]}
-      />
-    </View>
-  );
+export function Icon({ name, size = 22, tone = "water" }: Props) {
+  const scale = Math.min(usePageMetrics().textScale, MAX_SCALE);
+  return <Glyph symbol={SYMBOLS[name]} size={size * scale} color={usePalette()[tone]} />;
 }
-
-const styles = StyleSheet.create({
-  centred: { alignItems: "center", justifyContent: "center" },
-});

@@ -1,17 +1,28 @@
 import { createContext, use, type PropsWithChildren } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { DoubleTapGuard } from "./DoubleTapGuard";
+import { fill } from "./Flex";
 import { MAX_PAGE_WIDTH } from "./theme";
 
 type PageMetrics = {
-  /** The width of the app's column, in points. */
+  /** The width of a screen's column, in points. */
   pageWidth: number;
+  windowWidth: number;
   /** The system's text size, where 1 is the default. */
   textScale: number;
 };
 
-const PageMetricsContext = createContext<PageMetrics>({ pageWidth: 0, textScale: 1 });
+const PageMetricsContext = createContext<PageMetrics>({
+  pageWidth: 0,
+  windowWidth: 0,
+  textScale: 1,
+});
 
 export function usePageMetrics() {
   return use(PageMetricsContext);
@@ -23,20 +34,38 @@ export function useFits(width: number): boolean {
   return pageWidth >= width * textScale;
 }
 
-/** The app's root view: one column, centred when the window is wider than reads well. */
-export function PageColumn({ textScale, children }: PropsWithChildren<{ textScale?: number }>) {
-  const { width, fontScale } = useWindowDimensions();
-  const metrics = { pageWidth: Math.min(width, MAX_PAGE_WIDTH), textScale: textScale ?? fontScale };
+/** The app's root view. */
+export function Page({ textScale, children }: PropsWithChildren<{ textScale?: number }>) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const pageWidth = Math.min(windowWidth, MAX_PAGE_WIDTH);
 
   return (
-    <GestureHandlerRootView style={styles.column}>
+    <GestureHandlerRootView style={fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PageMetricsContext value={metrics}>{children}</PageMetricsContext>
+        <PageMetricsContext value={{ pageWidth, windowWidth, textScale: textScale ?? fontScale }}>
+          <DoubleTapGuard>{children}</DoubleTapGuard>
+        </PageMetricsContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: MAX_PAGE_WIDTH, marginHorizontal: "auto" },
-});
+/** Lays its children out for another width than the usual column's: part of a tablet, or all of it. */
+export function Pane({ width, children }: PropsWithChildren<{ width: number }>) {
+  const metrics = usePageMetrics();
+  return (
+    <PageMetricsContext value={{ ...metrics, pageWidth: width }}>{children}</PageMetricsContext>
+  );
+}
+
+/** Goes around the whole stack, since a screen that opens with the keyboard up never hears of it. */
+export function AboveKeyboard({ children }: PropsWithChildren) {
+  // The keyboard covers the room that a screen keeps for the home bar.
+  const { bottom } = useSafeAreaInsets();
+  // Android draws edge to edge, so its window doesn't shrink for the keyboard either.
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}

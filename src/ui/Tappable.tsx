@@ -6,22 +6,31 @@ import {
   type View,
   type ViewProps,
 } from "react-native";
+import { useCoverTap } from "./DoubleTapGuard";
 import { TOUCH_SIZE } from "./theme";
 
 type Props = Omit<PressableProps, "style"> & {
   /** What a screen reader says. No control can be written without it. */
   label: string;
+  /** For a stepper, where fast taps each count. Any other control takes a double tap as one. */
+  repeats?: boolean;
   style?: ViewProps["style"];
   ref?: Ref<View>;
 };
 
 /** The base of every control: labelled, thumb-sized, and dimmed while pressed. */
-export function Tappable({ label, style, role = "button", ...props }: Props) {
+export function Tappable({ label, style, role = "button", repeats, onPress, ...props }: Props) {
+  const coverTap = useCoverTap();
+
   return (
     <Pressable
       {...props}
       role={role}
       aria-label={label}
+      onPress={(tap) => {
+        if (!repeats) coverTap(tap);
+        onPress?.(tap);
+      }}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );

@@ -15,6 +15,17 @@ const light = {
   moonLit: "#FFEFC2",
   moonDark: "#22384A",
   scrim: "#07141F99",
+  level: "#17663F",
+  skyNight: "#B9C6E0",
+  skyTwilight: "#F7E0C8",
+  skyDay: "#DDF0FC",
+  crest: "#7CCBF5",
+  seaTop: "#0F72AE",
+  seaDeep: "#07395C",
+  seaCard: "#12496F",
+  textOnSea: "#FFFFFF",
+  quietOnSea: "#CFE6F5",
+  warningOnSea: "#FFE2A8",
 };
 
 type Palette = typeof light;
@@ -37,6 +48,17 @@ const dark: Palette = {
   moonLit: "#F5EDD6",
   moonDark: "#2C4557",
   scrim: "#000000B3",
+  level: "#7FDDAA",
+  skyNight: "#050C16",
+  skyTwilight: "#2C2836",
+  skyDay: "#12304A",
+  crest: "#58BDF2",
+  seaTop: "#0E5A8A",
+  seaDeep: "#061F33",
+  seaCard: "#0E304A",
+  textOnSea: "#FFFFFF",
+  quietOnSea: "#B5D3E6",
+  warningOnSea: "#F4CF86",
 };
 
 const red: Palette = {
@@ -56,9 +78,38 @@ const red: Palette = {
   moonLit: "#E0482A",
   moonDark: "#3A0E07",
   scrim: "#000000CC",
+  level: "#E8781A",
+  skyNight: "#000000",
+  skyTwilight: "#0C0100",
+  skyDay: "#220502",
+  crest: "#FF4A24",
+  seaTop: "#480E05",
+  seaDeep: "#0A0100",
+  seaCard: "#1C0402",
+  textOnSea: "#FF5A36",
+  quietOnSea: "#E8502E",
+  warningOnSea: "#E8781A",
 };
 
 export const PALETTES = { light, dark, red };
+
+/** The same roles, for what is drawn on deep water. */
+export function seaPalette(palette: Palette): Palette {
+  const { seaDeep, seaCard, seaTop, textOnSea, quietOnSea, warningOnSea } = palette;
+  return {
+    ...palette,
+    page: seaDeep,
+    card: seaCard,
+    line: seaTop,
+    text: textOnSea,
+    quiet: quietOnSea,
+    water: textOnSea,
+    onWater: seaDeep,
+    low: warningOnSea,
+    warning: warningOnSea,
+    warningFill: seaCard,
+  };
+}
 
 export const APPEARANCES = ["system", "light", "dark", "red"] as const;
 

@@ -2,12 +2,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppShell } from "@/shell/AppShell";
 import { install } from "./database";
+import { forgetModals } from "./NativeModal";
 
 /** Monday 18 January 2027, 10:42 in San Francisco. */
 const NOW = "2027-01-18T18:42:00.000Z";
 
 /** The real routes on real SQLite, past the disclaimer. */
 export async function renderApp(initialUrl, { settings = {}, routes = {}, ...services } = {}) {
+  forgetModals();
   jest.useRealTimers();
   const installed = await install({ disclaimerAcceptedAt: NOW, ...settings });
   jest.useFakeTimers({ now: new Date(NOW) });

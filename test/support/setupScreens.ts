@@ -5,3 +5,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native/Libraries/Modal/Modal", () =>
+  jest.requireActual("react-native/Libraries/Modal/Modal"),
+);
+jest.mock(
+  "react-native/Libraries/Modal/RCTModalHostViewNativeComponent",
+  () => jest.requireActual("./NativeModal").NativeModal,
+);

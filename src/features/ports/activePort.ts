@@ -33,10 +33,10 @@ export function activatePort(database: Database, id: string) {
 /** Replaces a deleted or locked active port with the first available one, which it returns. */
 export async function replaceLostActivePort(sql: Sql): Promise<Port | undefined> {
   const { activePortId, isPro } = await readSettings(sql);
-  const available = (await readPorts(sql)).filter((port) => isPortAvailable(port, isPro));
-  const [first] = available;
-  if (!first || available.some(({ id }) => id === activePortId)) return undefined;
+  const active = activePortId === null ? undefined : await readPort(sql, activePortId);
+  if (active && isPortAvailable(active, isPro)) return undefined;
 
-  await writeSettings(sql, { activePortId: first.id });
+  const first = (await readPorts(sql)).find((port) => isPortAvailable(port, isPro));
+  if (first) await writeSettings(sql, { activePortId: first.id });
   return first;
 }

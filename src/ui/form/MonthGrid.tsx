@@ -20,6 +20,7 @@ export function MonthGrid({ selected, today, onPick }: Props) {
   const stepper = (unit: "month" | "year", months: number) => (
     <Row gap={0}>
       <IconButton
+        repeats
         icon="back"
         label={`Previous ${unit}`}
         onPress={() => setShown(shiftMonth(shown, -months))}
@@ -28,6 +29,7 @@ export function MonthGrid({ selected, today, onPick }: Props) {
         {formatDate(shown, unit)}
       </Text>
       <IconButton
+        repeats
         icon="forward"
         label={`Next ${unit}`}
         onPress={() => setShown(shiftMonth(shown, months))}

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren } from "react";
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { DoubleTapShield } from "../DoubleTapShield";
+import { TapCover, useCoverTap } from "../DoubleTapGuard";
 import { Text } from "../Text";
 import { GUTTER } from "../theme";
 import { usePalette } from "../Themed";
@@ -13,19 +13,31 @@ type Props = PropsWithChildren<{
   onClose: () => void;
   /** Goes out to the edges of a small phone. */
   isWide?: boolean;
+  /** For a dialog that stays mounted while it is closed. */
+  isOpen?: boolean;
+  /** Called once that dialog has gone, when iOS is able to present something else. */
+  onGone?: () => void;
 }>;
 
 /** The system's alert ignores our palettes, so every dialog is this one. */
-export function Dialog({ title, onClose, isWide, children }: Props) {
+export function Dialog({ title, onClose, isWide, isOpen = true, onGone, children }: Props) {
   const palette = usePalette();
+  const coverTap = useCoverTap();
   const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  // Only iOS takes time over closing, and says when it is done.
+  useEffect(() => {
+    if (!isOpen && Platform.OS !== "ios") onGone?.();
+  }, [isOpen, onGone]);
 
   return (
     <Modal
+      visible={isOpen}
+      onDismiss={onGone}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -51,8 +63,16 @@ export function Dialog({ title, onClose, isWide, children }: Props) {
             {children}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <DoubleTapShield key={title} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(tap) => {
+            coverTap(tap);
+            onClose();
+          }}
+          style={StyleSheet.absoluteFill}
+        />
+        <TapCover />
       </View>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { createContext, useState, type PropsWithChildren } from "react";
+import { createContext, useRef, useState, type PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 import { useProvided } from "@/services/services";
 import { Button, type ButtonKind } from "../Button";
@@ -30,36 +30,47 @@ export function useConfirm() {
     (await ask({ ...question, answers: [{ label, value: true, kind: "danger" }] })) ?? false;
 }
 
-type OpenQuestion = Question<unknown> & { settle: (answerIndex?: number) => void };
-
-/** Shows the questions that screens ask, one at a time. */
+/**
+ * Shows the question that was last asked, in one dialog. The asker gets the answer once the dialog
+ * has gone, because iOS drops a dialog or a sheet that is presented while another is closing.
+ */
 export function QuestionHost({ children }: PropsWithChildren) {
-  const [waiting, setWaiting] = useState<OpenQuestion[]>([]);
-  const [shown] = waiting;
+  const [shown, setShown] = useState<Question<unknown> & { choose: (index?: number) => void }>();
+  const [isOpen, setOpen] = useState(false);
+  const sendAnswer = useRef(() => {});
 
   const ask: Ask = (question) =>
     new Promise((resolve) => {
-      const settle = (answerIndex = -1) => {
-        setWaiting((open) => open.filter((other) => other.settle !== settle));
-        resolve(question.answers[answerIndex]?.value ?? null);
-      };
-      setWaiting((open) => [...open, { ...question, settle }]);
+      function choose(index = -1) {
+        sendAnswer.current = () => resolve(question.answers[index]?.value ?? null);
+        setOpen(false);
+      }
+      // No asker is left waiting: a question that is still open counts as cancelled.
+      sendAnswer.current();
+      sendAnswer.current = () => resolve(null);
+      setShown({ ...question, choose });
+      setOpen(true);
     });
 
   return (
     <AskContext value={ask}>
       {children}
       {shown && (
-        <Dialog title={shown.title} onClose={() => shown.settle()}>
+        <Dialog
+          title={shown.title}
+          isOpen={isOpen}
+          onClose={() => shown.choose()}
+          onGone={isOpen ? undefined : () => sendAnswer.current()}
+        >
           {shown.message !== undefined && (
             <Text tone="quiet" style={styles.message}>
               {shown.message}
             </Text>
           )}
           {shown.answers.map(({ label, kind }, index) => (
-            <Button key={label} label={label} kind={kind} onPress={() => shown.settle(index)} />
+            <Button key={index} label={label} kind={kind} onPress={() => shown.choose(index)} />
           ))}
-          <Button kind="secondary" label={shown.cancelLabel ?? "Cancel"} onPress={shown.settle} />
+          <Button kind="secondary" label={shown.cancelLabel ?? "Cancel"} onPress={shown.choose} />
         </Dialog>
       )}
     </AskContext>

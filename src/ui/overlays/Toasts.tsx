@@ -5,7 +5,7 @@ import { explain, logFailure } from "@/core/failures";
 import { Row, shrink } from "../Flex";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
-import { GUTTER, RADIUS } from "../theme";
+import { GUTTER, MAX_PAGE_WIDTH, RADIUS } from "../theme";
 import { usePalette } from "../Themed";
 
 const SHOWN_MS = 4500;
@@ -61,6 +61,7 @@ export function Toasts() {
 const styles = StyleSheet.create({
   toast: {
     width: "92%",
+    maxWidth: MAX_PAGE_WIDTH - 2 * GUTTER,
     paddingHorizontal: GUTTER,
     paddingVertical: 14,
     borderRadius: RADIUS.card,

@@ -2,7 +2,6 @@ import { useFieldArray } from "react-hook-form";
 import { CONSTITUENT_NAMES } from "@/core/tides/engine";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { DoubleTapShield } from "@/ui/DoubleTapShield";
 import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 import { ConstituentHeadings, ConstituentRow, TABLE_WIDTH } from "./ConstituentRow";
@@ -32,7 +31,6 @@ export function ConstituentTable() {
       {fields.length < CONSTITUENT_NAMES.length && (
         <Button kind="secondary" icon="add" label="Add a constituent" onPress={addUnused} />
       )}
-      <DoubleTapShield key={fields.length} />
     </Card>
   );
 }

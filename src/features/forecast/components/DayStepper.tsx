@@ -17,6 +17,7 @@ export function DayStepper({ date, onChange }: Props) {
   const [before, after] = [shiftDate(date, -1), shiftDate(date, 1)];
   const stepTo = (target: PlainDate) => ({
     size: 28,
+    repeats: true,
     disabled: !open.includes(target),
     onPress: () => onChange(target),
   });

@@ -8,7 +8,6 @@ import { draftHarmonics, siteOf } from "@/features/editor/draft";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { Button } from "@/ui/Button";
 import { useHourStyle, useToday } from "@/ui/Clock";
-import { DoubleTapShield } from "@/ui/DoubleTapShield";
 import { useFormExit } from "@/ui/form/useFormExit";
 import { goBack } from "@/ui/navigation";
 import { useConfirm } from "@/ui/overlays/Questions";
@@ -91,7 +90,6 @@ function MatchForm({ title, site }: { title: string; site: TideSite }) {
     <>
       <Button label="Use this fit" onPress={() => apply(result.fit)} />
       <Button kind="secondary" label="Change the tides" onPress={() => setResult(undefined)} />
-      <DoubleTapShield />
     </>
   );
   return (

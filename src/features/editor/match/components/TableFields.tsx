@@ -5,7 +5,6 @@ import type { PlainDate } from "@/core/time/plainDate";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { useToday } from "@/ui/Clock";
-import { DoubleTapShield } from "@/ui/DoubleTapShield";
 import { ErrorText, Field } from "@/ui/form/Field";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Segmented } from "@/ui/Segmented";
@@ -83,7 +82,6 @@ export function TableFields({ form, site, refusal }: Props) {
         <Button kind="secondary" icon="add" label="Add a tide" onPress={addNext} />
       )}
       <ErrorText message={refusalAt(null)} scrollsIntoView />
-      <DoubleTapShield key={fields.length} />
     </ScrollBody>
   );
 }
