@@ -14,6 +14,21 @@ export function isPortAvailable(port: { isBundled: boolean; sortOrder: number },
   return isPro || (port.isBundled && port.sortOrder < FREE_PORTS);
 }
 
+export const FIRST_DATE = "2000-01-01";
+export const LAST_DATE = "2099-12-31";
+
+/** The first and the last date whose tides the tier shows. */
+export function openDates(today: PlainDate, isPro: boolean) {
+  return isPro
+    ? { firstDate: FIRST_DATE, lastDate: LAST_DATE }
+    : { firstDate: today, lastDate: shiftDate(today, FREE_DAYS - 1) };
+}
+
+export function isDateOpen(date: PlainDate, today: PlainDate, isPro: boolean): boolean {
+  const { firstDate, lastDate } = openDates(today, isPro);
+  return date >= firstDate && date <= lastDate;
+}
+
 /** The week from today, split into the dates that the tier shows and those that it locks. */
 export function forecastDates(today: PlainDate, isPro: boolean) {
   const week = Array.from({ length: WEEK_DAYS }, (_, index) => shiftDate(today, index));

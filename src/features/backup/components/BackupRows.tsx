@@ -3,9 +3,9 @@ import { useServices } from "@/services/services";
 import { CardList } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { showToast } from "@/ui/overlays/Toasts";
-import { ProgressBar } from "@/ui/ProgressBar";
 import { exportBackup } from "../exportBackup";
 import { useLongAction } from "../hooks/useLongAction";
+import { ProgressBar } from "./ProgressBar";
 
 export function BackupRows() {
   const { database, files } = useServices();

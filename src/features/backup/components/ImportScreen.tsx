@@ -1,10 +1,10 @@
 import { Button } from "@/ui/Button";
 import { Placard } from "@/ui/Placard";
-import { ProgressBar } from "@/ui/ProgressBar";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { useBackupMerge } from "../hooks/useBackupMerge";
 import { ImportPreview } from "./ImportPreview";
+import { ProgressBar } from "./ProgressBar";
 
 export function ImportScreen() {
   const { chosen, choose, merge, isBusy, progress } = useBackupMerge();

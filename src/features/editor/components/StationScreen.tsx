@@ -1,9 +1,9 @@
 import { formatWhole } from "@/core/text/numbers";
 import { formatPosition } from "@/features/ports/portText";
+import { SearchScreen } from "@/features/search/SearchScreen";
 import { useAttempt } from "@/services/useStored";
 import { Loaded } from "@/ui/Loaded";
 import { Placard } from "@/ui/Placard";
-import { SearchScreen } from "@/ui/SearchScreen";
 import { draftOf } from "../draft";
 import { useEditor } from "./EditorStack";
 

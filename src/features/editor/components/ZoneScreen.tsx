@@ -1,7 +1,7 @@
 import { Refusal } from "@/core/failures";
+import { SearchScreen } from "@/features/search/SearchScreen";
 import { searchZones } from "@/features/search/zoneSearch";
 import { Placard } from "@/ui/Placard";
-import { SearchScreen } from "@/ui/SearchScreen";
 import { draftZone, FIXED_OFFSET } from "../draft";
 import { useEditor } from "./EditorStack";
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "./Themed";
+import { usePalette } from "@/ui/Themed";
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
   const palette = usePalette();

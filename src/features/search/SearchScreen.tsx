@@ -1,11 +1,11 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { CardFlatList } from "./CardFlatList";
-import { TextField } from "./form/TextField";
-import { useFormExit } from "./form/useFormExit";
-import { ListRow } from "./ListRow";
-import { Screen } from "./Screen";
-import { GUTTER } from "./theme";
+import { CardFlatList } from "@/ui/CardFlatList";
+import { TextField } from "@/ui/form/TextField";
+import { useFormExit } from "@/ui/form/useFormExit";
+import { ListRow } from "@/ui/ListRow";
+import { Screen } from "@/ui/Screen";
+import { GUTTER } from "@/ui/theme";
 
 type SearchResult = { id: string; title: string; detail: string };
 
