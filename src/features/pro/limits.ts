@@ -1,6 +1,7 @@
 import { Refusal } from "@/core/failures";
 import type { Sql } from "@/core/storage/connection";
 import { shiftDate, type PlainDate } from "@/core/time/plainDate";
+import { SEEDS } from "@/features/ports/seeds";
 import { readSettings } from "@/features/settings/settingsRow";
 
 /** Bundled and custom ports together. */
@@ -10,8 +11,9 @@ const FREE_PORTS = 2;
 const FREE_DAYS = 2;
 export const WEEK_DAYS = 7;
 
-export function isPortAvailable(port: { isBundled: boolean; sortOrder: number }, isPro: boolean) {
-  return isPro || (port.isBundled && port.sortOrder < FREE_PORTS);
+/** The free ports are the first bundled ones, wherever they now stand in the list. */
+export function isPortAvailable({ seedKey }: { seedKey: string | null }, isPro: boolean) {
+  return isPro || SEEDS.slice(0, FREE_PORTS).some((seed) => seed.seedKey === seedKey);
 }
 
 export const FIRST_DATE = "2000-01-01";
