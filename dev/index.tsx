@@ -6,6 +6,7 @@ import { Ebbmark } from "@/Ebbmark";
 import { phoneServices } from "@/services/phoneServices";
 import { connectInBrowser } from "./browserDatabase";
 import { browserFiles } from "./browserFiles";
+import { browserSharing } from "./browserSharing";
 import { createFakeBilling } from "./fakeBilling";
 import { watchLinkOptions } from "./linkOptions";
 
@@ -15,7 +16,12 @@ const options = watchLinkOptions();
 const billing = createFakeBilling(() => options.store);
 const host =
   Platform.OS === "web"
-    ? { connect: connectInBrowser, files: browserFiles, textScale: options.textScale }
+    ? {
+        connect: connectInBrowser,
+        files: browserFiles,
+        sharing: browserSharing,
+        textScale: options.textScale,
+      }
     : phoneServices;
 
 registerRootComponent(() => <Ebbmark {...host} billing={billing} />);

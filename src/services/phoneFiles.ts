@@ -9,7 +9,7 @@ export const phoneFiles: BackupFiles = {
 };
 
 async function saveInPickedFolder(fileName: string, json: string): Promise<SaveOutcome> {
-  const folder = await pickFolder();
+  const folder = await unlessCancelled(Directory.pickDirectoryAsync());
   if (!folder) return "cancelled";
 
   // Always a new file: Android numbers a name that is taken, and overwriting may not truncate.
@@ -22,17 +22,6 @@ async function saveInPickedFolder(fileName: string, json: string): Promise<SaveO
     throw error;
   }
   return "saved";
-}
-
-async function pickFolder(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    const isCancel =
-      error instanceof Error && "code" in error && error.code === "ERR_PICKER_CANCELLED";
-    if (isCancel) return null;
-    throw error;
-  }
 }
 
 async function saveThroughSheet(fileName: string, json: string): Promise<SaveOutcome> {
@@ -56,4 +45,17 @@ async function pickFile(): Promise<PickedFile | null> {
 function readableName({ uri, name }: File): string {
   if (!uri.startsWith("content:")) return name;
   return /[^:]+\.\w+$/.exec(name)?.[0] ?? "Chosen file";
+}
+
+// What Expo's modules reject with when the user backs out of a picker or the print dialog.
+const CANCEL_CODES = ["ERR_PICKER_CANCELLED", "ERR_PRINT_INCOMPLETE"];
+
+/** The result of a system dialog, or null if the user backed out of it. */
+export async function unlessCancelled<Result>(dialog: Promise<Result>): Promise<Result | null> {
+  try {
+    return await dialog;
+  } catch (error) {
+    if (CANCEL_CODES.includes(Object(error).code)) return null;
+    throw error;
+  }
 }

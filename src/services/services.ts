@@ -28,10 +28,18 @@ export type BackupFiles = {
   pick(): Promise<PickedFile | null>;
 };
 
+/** The system's share sheet and print dialog. Backing out of either is not a failure. */
+export type Sharing = {
+  /** May never settle: iOS doesn't report a sheet that closes with a cancelled message. */
+  sendText(subject: string, text: string): Promise<void>;
+  print(html: string): Promise<void>;
+};
+
 /** What an entry point hands to the app. */
 export type Services = {
   connect: Connect;
   files: BackupFiles;
+  sharing: Sharing;
   /** Without one, Buy and Restore say that the purchase is unavailable. */
   billing?: BillingService;
   /** Takes the place of the system's text size, for a host that has no such setting. */
