@@ -5,6 +5,9 @@ import { isFromTicon, networkOf, type Gauge } from "./gauges";
 // Mostly German names, which reach the database without their spaces and umlauts.
 const SPELLINGS = new Map(Object.entries(corrections.names));
 
+// The database gives these gauges one another's names.
+const TRUE_NAMES = new Map(Object.entries(corrections.namesById));
+
 const TRAILING_PLACE_OR_AGENCY =
   / (Ontario|Maine|North Carolina|Antarctica|Jersey|Fla|Ala|Miss|Wash|Wa|Nj|Sc|Ga|Pq|S Aus|USCGS|Nivel CBS|SSN)$/;
 const ACRONYM = /\b(Usgs|Usace|Giww|Nwr|Csx|Mlk|Us|Nw|Sw)\b/g;
@@ -30,7 +33,7 @@ export function fullName(gauge: Gauge): string {
   if (networkOf(gauge) === "crms") return `Marsh gauge ${/\d+/.exec(gauge.id)} near ${gauge.name}`;
 
   const regionCode = gauge.region_code?.split("-")[1] ?? "";
-  const name = (SPELLINGS.get(gauge.name) ?? gauge.name)
+  const name = (TRUE_NAMES.get(gauge.id) ?? SPELLINGS.get(gauge.name) ?? gauge.name)
     .replace(new RegExp(` ${regionCode}$`, "i"), "")
     .replace(TRAILING_PLACE_OR_AGENCY, "")
     .replace(ACRONYM, (acronym) => acronym.toUpperCase());
