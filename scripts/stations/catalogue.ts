@@ -1,13 +1,15 @@
 import { foldText } from "@/core/text/foldText";
-import { writeRow, type Area } from "@/features/stations/stationRow";
+import type { Area } from "@/features/stations/stationRow";
+import corrections from "./corrections.json";
 import { isFromTicon, kilometresBetween, toStation, type Gauge } from "./gauges";
 import { fullName, shorten, siteOf, tellApart } from "./names";
-import { countryOf, joinWords, placeAliases, regionOf, withShoreZone } from "./places";
+import { countryOf, placeAliases, regionOf, withShoreZone } from "./places";
+import { writeRow } from "./rows";
 
 // Namesakes this close are one harbour, recorded by two networks.
 const SAME_HARBOUR_KM = 7;
 
-export function buildCatalogue(gauges: readonly Gauge[]): { areas: Area[]; rows: string[] } {
+export function buildCatalogue(gauges: readonly Gauge[]) {
   const named = groupNamesakes(gauges.map((gauge) => withShoreZone(gauge, gauges)))
     .map(dropRepeats)
     .flatMap((group) =>
@@ -34,11 +36,26 @@ export function buildCatalogue(gauges: readonly Gauge[]): { areas: Area[]; rows:
     const place = { region: regionOf(gauge), country: countryOf(gauge) };
     const station = toStation(gauge, { name, ...place });
     const { timeZone, tzOffsetMin, datum } = station;
-    const area = { ...place, timeZone, tzOffsetMin, datum, aliases: placeAliases(gauge) };
-    const aliases = unshownWords(gauge, joinWords([name, place.region, place.country]));
-    return writeRow({ ...station, aliases, areaIndex: indexOf(area) });
+    const area = {
+      ...place,
+      timeZone,
+      tzOffsetMin,
+      datum,
+      countryCode: gauge.country_code,
+      codes: placeAliases(gauge),
+    };
+    const aliases = [fullName(gauge), siteOf(gauge) ?? ""].filter((alias) => !name.includes(alias));
+    return writeRow({ ...station, ...area, aliases }, indexOf(area));
   });
-  return { areas, rows };
+  const trueNames = Object.entries(corrections.namesById);
+  const misnamed = trueNames.map(([id]) => {
+    const releasedName = gauges.find((gauge) => gauge.id === id)!.name;
+    return [
+      id,
+      { releasedName, namedStationId: trueNames.find(([, name]) => name === releasedName)![0] },
+    ];
+  });
+  return { areas, rows, merged: {}, withdrawn: {}, misnamed: Object.fromEntries(misnamed) };
 }
 
 function groupNamesakes(gauges: readonly Gauge[]): Gauge[][] {
@@ -61,11 +78,4 @@ function dropRepeats(namesakes: readonly Gauge[]): Gauge[] {
     if (kept.every((other) => kilometresBetween(gauge, other) > SAME_HARBOUR_KM)) kept.push(gauge);
   }
   return kept;
-}
-
-/** The words of a gauge's whole name and site that a search would otherwise miss. */
-function unshownWords(gauge: Gauge, shown: string): string {
-  const shownWords = foldText(shown).split(" ");
-  const allWords = new Set(foldText(joinWords([fullName(gauge), siteOf(gauge)])).split(" "));
-  return joinWords([...allWords].filter((word) => !shownWords.includes(word)));
 }

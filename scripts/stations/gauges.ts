@@ -4,6 +4,7 @@ import { CONSTITUENT_NAMES, type Constituent } from "@/core/tides/engine";
 import { roundConstituent } from "@/core/tides/harmonics";
 import { standardOffset } from "@/core/time/zones";
 import { markEstimated, type Station } from "@/features/ports/port";
+import type { StationQuality } from "@/features/stations/station";
 
 export type { Gauge };
 
@@ -41,7 +42,7 @@ export function isUsable(gauge: Gauge): boolean {
 }
 
 /** A gauge's record in the app's terms, rounded to the millimetre and a tenth of a degree. */
-export function toStation(gauge: Gauge, naming: Naming): Station {
+export function toStation(gauge: Gauge, naming: Naming): Station & { quality: StationQuality } {
   const z0 = meanLevel(gauge);
   const tzOffsetMin = standardOffset(gauge.timezone, OFFSET_YEAR);
   if (z0 === null || !gauge.chart_datum) throw new Error(`${gauge.id} has no known datum`);
@@ -57,6 +58,7 @@ export function toStation(gauge: Gauge, naming: Naming): Station {
     datum: isFromTicon(gauge) ? markEstimated(gauge.chart_datum) : gauge.chart_datum,
     z0: roundTo(z0, 3),
     constituents: constituentsOf(gauge),
+    quality: estimateQuality(gauge),
   };
 }
 
@@ -84,6 +86,19 @@ export function kilometresBetween(first: Gauge, second: Gauge): number {
 function meanLevel({ datums, chart_datum = "" }: Gauge): number | null {
   const { MSL: seaLevel, [chart_datum]: chartDatum } = datums;
   return seaLevel === undefined || chartDatum === undefined ? null : seaLevel - chartDatum;
+}
+
+/** From the size of the constituents that the ten leave out, beside the size of the ten. */
+function estimateQuality(gauge: Gauge): StationQuality {
+  const sizeOf = (waves: { amplitude: number }[]) =>
+    Math.hypot(...waves.map((wave) => wave.amplitude));
+  const kept = sizeOf(constituentsOf(gauge));
+  const leftOut = Math.sqrt(Math.max(0, sizeOf(gauge.harmonic_constituents) ** 2 - kept ** 2));
+  const error = {
+    minutes: Math.round(40 * Math.atan2(leftOut, kept)),
+    metres: roundTo(leftOut / 2, 3),
+  };
+  return { method: "published", error, monthlyRange: roundTo(3 * kept, 3) };
 }
 
 function constituentsOf({ harmonic_constituents: published }: Gauge): Constituent[] {

@@ -23,7 +23,11 @@ export function buildSeeds(gauges: readonly Gauge[]): Seed[] {
   return BUNDLED.map(([seedKey, name, region, stationId]) => {
     const gauge = gauges.find(({ id }) => id === stationId);
     if (!gauge) throw new Error(`The database has no usable station ${stationId} for ${name}`);
-    return { seedKey, ...toStation(gauge, { name, region, country: gauge.country }) };
+    return {
+      seedKey,
+      gaugeName: gauge.name,
+      ...toStation(gauge, { name, region, country: gauge.country }),
+    };
   });
 }
 

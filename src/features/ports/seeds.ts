@@ -1,7 +1,13 @@
+import type { StationQuality } from "@/features/stations/station";
 import type { Station } from "./port";
 import generated from "./seeds.generated.json";
 
-export type Seed = Station & { seedKey: string };
+export type Seed = Station & {
+  seedKey: string;
+  /** The station's name in the catalogue. */
+  gaugeName: string;
+  quality: StationQuality;
+};
 
 export type Credit = {
   /** A short name, such as "NOAA". */

@@ -1,40 +1,59 @@
-import type { Station } from "@/features/ports/port";
 import { createSearch } from "@/features/search/placeSearch";
 import generated from "./catalogue.generated.json";
-import { findRow, readHarmonics, readHeading, readPosition, type Area } from "./stationRow";
-
-/** No two stations have both the same name and the same place. */
-export type StationMatch = Pick<Station, "stationId" | "name" | "lat" | "lon" | "datum"> & {
-  /** "England, United Kingdom". */
-  place: string;
-};
-
-const MATCH_LIMIT = 50;
+import type { CatalogueStation, ListedStation, Misnaming, Retirement } from "./station";
+import { readArea, readListing, readStation, SEPARATOR, type Area } from "./stationRow";
 
 const { rows, areas }: { rows: string[]; areas: Area[] } = generated;
-const places = areas.map(({ region, country }) => (region ? `${region}, ${country}` : country));
-
-const searchRows = createSearch(rows, (row) => {
-  const { name, aliases, areaIndex } = readHeading(row);
-  return { name, place: places[areaIndex]!, aliases: [aliases, areas[areaIndex]!.aliases] };
-});
+const merged = new Map<string, string>(Object.entries(generated.merged));
+const withdrawn = new Map<string, string>(Object.entries(generated.withdrawn));
+const misnamed = new Map<string, Misnaming>(Object.entries(generated.misnamed));
 
 export const STATION_COUNT = rows.length;
 
+/** Every station, by name. Each call reads the whole catalogue, so keep the result. */
+export function listStations(): ListedStation[] {
+  return rows.map((row) => readListing(row, areas));
+}
+
+export function findStation(stationId: string): CatalogueStation | undefined {
+  const start = stationId + SEPARATOR;
+  const row = rows.find((candidate) => candidate.startsWith(start));
+  return row ? readStation(row, areas) : undefined;
+}
+
+/** Every id that a release has had is either a station or retired. */
+export function findRetirement(stationId: string): Retirement | undefined {
+  const survivorId = merged.get(stationId);
+  if (survivorId) return { kind: "merged", stationId: survivorId };
+
+  const reason = withdrawn.get(stationId);
+  return reason ? { kind: "withdrawn", reason } : undefined;
+}
+
+export function findMisnaming(stationId: string): Misnaming | undefined {
+  return misnamed.get(stationId);
+}
+
+const placeOf = ({ region, country }: ListedStation) =>
+  region ? `${region}, ${country}` : country;
+let searchRows: ReturnType<typeof createSearch<string>> | undefined;
+
 /** The best matches by name, region or country, best first. A blank query has none. */
-export function searchStations(query: string): StationMatch[] {
-  return (searchRows(query, MATCH_LIMIT) ?? []).map((row) => {
-    const { stationId, name, areaIndex } = readHeading(row);
-    const { datum } = areas[areaIndex]!;
-    return { stationId, name, place: places[areaIndex]!, datum, ...readPosition(row) };
+export function searchStations(query: string) {
+  searchRows ??= createSearch(rows, (row) => {
+    const listed = readListing(row, areas);
+    const aliases = [...listed.aliases, readArea(row, areas).codes];
+    return { name: listed.name, place: placeOf(listed), aliases };
+  });
+  return (searchRows(query, 50) ?? []).map((row) => {
+    const station = readStation(row, areas);
+    const { stationId, name, datum, lat, lon } = station;
+    return { stationId, name, place: placeOf(station), datum, lat, lon };
   });
 }
 
-export function stationById(stationId: string): Station {
-  const row = findRow(rows, stationId);
-  if (!row) throw new Error(`The catalogue has no station ${stationId}`);
-
-  const { name, areaIndex } = readHeading(row);
-  const { aliases, ...area } = areas[areaIndex]!;
-  return { stationId, name, ...area, ...readPosition(row), ...readHarmonics(row) };
+export function stationById(stationId: string): CatalogueStation {
+  const station = findStation(stationId);
+  if (!station) throw new Error(`The catalogue has no station ${stationId}`);
+  return station;
 }

@@ -5,12 +5,15 @@ import { isEstimated } from "@/features/ports/port";
 import { portFieldsSchema } from "@/features/ports/portRules";
 import { creditFor, SEEDS } from "@/features/ports/seeds";
 import { searchZones } from "@/features/search/zoneSearch";
-import { searchStations, STATION_COUNT, stationById } from "@/features/stations/catalogue";
-import generated from "@/features/stations/catalogue.generated.json";
-import { readHeading } from "@/features/stations/stationRow";
+import {
+  listStations,
+  searchStations,
+  STATION_COUNT,
+  stationById,
+} from "@/features/stations/catalogue";
 import * as fc from "fast-check";
 
-const stations = generated.rows.map((row) => stationById(readHeading(row).stationId));
+const stations = listStations().map(({ stationId }) => stationById(stationId));
 const anyStation = fc.nat(stations.length - 1).map((index) => stations[index]);
 const failing = (passes) => stations.filter((station) => !passes(station));
 const found = (query) => searchStations(query).map(({ name, place }) => `${name}, ${place}`);
@@ -64,7 +67,7 @@ test("gauges whose phases follow a local clock are left out", () => {
 });
 
 test.each(SEEDS)("$name is in the catalogue with the bundled port's values", (seed) => {
-  const { seedKey, name, region, ...values } = seed;
+  const { seedKey, gaugeName, name, region, ...values } = seed;
 
   expect(stationById(seed.stationId)).toMatchObject(values);
 });
