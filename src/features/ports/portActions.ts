@@ -21,34 +21,48 @@ type PortEdit = {
   clearsLevel?: boolean;
 };
 
-/** Resolves to the new port's id. */
+/** Adds a custom port at the top of the list, and resolves to its id. */
 export function addPort(database: Database, edit: PortEdit): Promise<string> {
-  return database.write(async (sql) => {
-    await requirePro(sql);
-    const fields = parseOrRefuse(portFieldsSchema, edit.fields);
-    const ports = await readPorts(sql);
-    if (ports.length >= MAX_PORTS) throw new Refusal(PORTS_FULL);
+  return database.write((sql) => insertPort(sql, edit));
+}
 
-    const now = timestamp();
-    const port: Port = {
-      ...fields,
-      ...provenanceOf(fields, undefined, edit.station),
-      id: randomUUID(),
-      isBundled: false,
-      seedKey: null,
-      sortOrder: nextSortOrder(ports),
-      level: null,
-      levelUpdatedAt: null,
-      createdAt: now,
-      updatedAt: now,
-    };
-    await writePorts(sql, [port]);
-    return port.id;
-  });
+/** `addPort`, as one step of a larger write. */
+export async function insertPort(sql: Sql, edit: PortEdit): Promise<string> {
+  await requirePro(sql);
+  const fields = parseOrRefuse(portFieldsSchema, edit.fields);
+  const ports = await readPorts(sql);
+  if (ports.length >= MAX_PORTS) throw new Refusal(PORTS_FULL);
+
+  const now = timestamp();
+  const port: Port = {
+    ...fields,
+    ...provenanceOf(fields, undefined, edit.station),
+    id: randomUUID(),
+    isBundled: false,
+    seedKey: null,
+    sortOrder: topSortOrder(ports),
+    level: null,
+    levelUpdatedAt: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await writePorts(sql, [port]);
+  return port.id;
+}
+
+/** The place before every port. It may be negative, so that no other port has to be rewritten. */
+export function topSortOrder(ports: readonly Port[]): number {
+  return Math.min(...ports.map(({ sortOrder }) => sortOrder)) - 1;
 }
 
 export function nextSortOrder(ports: readonly Port[]): number {
   return Math.max(...ports.map(({ sortOrder }) => sortOrder)) + 1;
+}
+
+export function movePortToTop(database: Database, id: string) {
+  return changeAsPro(database, id, async (sql, port) => {
+    await writePorts(sql, [{ ...port, sortOrder: topSortOrder(await readPorts(sql)) }]);
+  });
 }
 
 export function editPort(database: Database, id: string, edit: PortEdit) {

@@ -7,10 +7,11 @@ import {
   addPort,
   deletePort,
   editPort,
+  movePortToTop,
   resetPort,
   setWaterLevel,
 } from "@/features/ports/portActions";
-import { countPortNotes, readActivePort } from "@/features/ports/portQueries";
+import { countPortNotes, readActivePort, readPorts } from "@/features/ports/portQueries";
 import { SEEDS } from "@/features/ports/seeds";
 import { readSettings } from "@/features/settings/settingsRow";
 import { dump, notesOf, portNamed } from "../../support/contents";
@@ -107,6 +108,35 @@ describe("saving", () => {
       level: above(0),
       isCalibrated: false,
     });
+  });
+});
+
+describe("the list's order", () => {
+  const namesIn = async (database) => (await database.read(readPorts)).map(({ name }) => name);
+  const bundled = SEEDS.map(({ name }) => name);
+
+  test("starts with the newest custom port", async () => {
+    const { database } = await install({ isPro: true });
+    await addPort(database, { fields: solarCove });
+    await addPort(database, { fields: { ...solarCove, name: "Newer Cove" } });
+
+    expect(await namesIn(database)).toEqual(["Newer Cove", "Solar Cove", ...bundled]);
+  });
+
+  test("lets any port move to the top, and changes nothing else about it", async () => {
+    const { database, ports } = await install({ isPro: true });
+    const last = ports.at(-1);
+    await addPort(database, { fields: solarCove });
+
+    await movePortToTop(database, last.id);
+
+    expect(await namesIn(database)).toEqual([last.name, "Solar Cove", ...bundled.slice(0, -1)]);
+    expect(await portNamed(database, last.name)).toEqual({ ...last, sortOrder: -2 });
+  });
+
+  test("can't be changed without Pro", async () => {
+    const { database, ports } = await install();
+    await expect(movePortToTop(database, ports[1].id)).rejects.toThrow("needs Ebbmark Pro");
   });
 });
 

@@ -19,10 +19,14 @@ test.each([
   );
 });
 
-test("42 custom ports append, and the 51st port is refused until one is deleted", async () => {
+test("42 custom ports fit, and the 51st port is refused until one is deleted", async () => {
   const { database } = await install({ isPro: true });
   const add = () => addPort(database, { fields: solarCove });
-  const customIds = async () => (await database.read(readPorts)).slice(8).map(({ id }) => id);
+  const customIds = async () =>
+    (await database.read(readPorts))
+      .reverse()
+      .slice(8)
+      .map(({ id }) => id);
 
   const adding = manyOf(42, add);
   await expect(add()).rejects.toThrow("You have 50 ports, the most allowed");
