@@ -1,4 +1,4 @@
-import { DAY_MS, type Span } from "@/core/time/span";
+import { DAY_MS, isWithin, type Span } from "@/core/time/span";
 
 const SYNODIC_MONTH_DAYS = 29.530589;
 const WAXING_DAYS = 14.765;
@@ -6,11 +6,11 @@ const NEW_MOON_JULIAN_DATE = 2451550.1;
 const UNIX_EPOCH_JULIAN_DATE = 2440587.5;
 
 const PHASE_NAMES = [
-  "New",
+  "New moon",
   "Waxing crescent",
   "First quarter",
   "Waxing gibbous",
-  "Full",
+  "Full moon",
   "Waning gibbous",
   "Last quarter",
   "Waning crescent",
@@ -49,15 +49,24 @@ export function moonOn({ fromMs, toMs }: Span): MoonState {
   return moonAt((fromMs + toMs) / 2);
 }
 
+/** A day's moon, the same on every screen: as it is now for today, and at midday for any other. */
+export function moonOfDay(day: Span, nowMs: number): MoonState {
+  return moonAt(isWithin(day, nowMs) ? nowMs : (day.fromMs + day.toMs) / 2);
+}
+
 /**
- * The lit part of a disc about the origin: half of the limb, closed by the terminator. That is
- * half an ellipse of semi-axis r·|2k − 1|, which makes the lit area exactly k of the disc.
+ * The lit part of a disc: half of the limb, closed by the terminator. That is half an ellipse of
+ * semi-axis r·|2k − 1|, which makes the lit area exactly k of the disc.
  */
-export function litPath({ illumination, waxing }: MoonState, radius: number): string {
+export function litPath(
+  { illumination, waxing }: Pick<MoonState, "illumination" | "waxing">,
+  radius: number,
+  { x, y } = { x: 0, y: 0 },
+): string {
   const semiAxis = (radius * Math.abs(2 * illumination - 1)).toFixed(2);
   const limbSweep = waxing ? 1 : 0;
   const terminatorSweep = illumination > 0.5 ? limbSweep : 1 - limbSweep;
-  const limb = `A${radius} ${radius} 0 0 ${limbSweep} 0 ${radius}`;
-  const terminator = `A${semiAxis} ${radius} 0 0 ${terminatorSweep} 0 ${-radius}`;
-  return `M0 ${-radius}${limb}${terminator}Z`;
+  const limb = `A${radius} ${radius} 0 0 ${limbSweep} ${x} ${y + radius}`;
+  const terminator = `A${semiAxis} ${radius} 0 0 ${terminatorSweep} ${x} ${y - radius}`;
+  return `M${x} ${y - radius}${limb}${terminator}Z`;
 }

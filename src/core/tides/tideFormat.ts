@@ -1,11 +1,17 @@
 import { formatHour, formatTime, timeParts, type HourStyle } from "@/core/time/clockText";
 import { formatDate, type PlainDate } from "@/core/time/plainDate";
 import { dateAt, type PortClock } from "@/core/time/portTime";
+import type { Span } from "@/core/time/span";
 import type { TideEvent, Trend } from "./engine";
 import { formatHeight, formatHeightValue, type HeightUnit } from "./heights";
+import type { Level } from "./tideSpan";
 
 export const TURN_NAMES = { high: "High", low: "Low" };
+export const SIDE_NAMES = { above: "Above", below: "Below" };
 export const TREND_NAMES: Record<Trend, string> = { rising: "Rising", falling: "Falling" };
+
+/** Said of a turn that is within 3 cm of the one before or after it. */
+export const SLIGHT_TURN = "barely changes";
 
 /** The palette colour that goes with each turn and trend. */
 export const TIDE_TONES = { high: "water", rising: "water", low: "low", falling: "low" } as const;
@@ -27,6 +33,10 @@ export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: 
     hour: (timeMs: number) => formatHour(clock, timeMs, hourStyle),
     heightValue: (metres: number) => formatHeightValue(metres, unit),
     timeParts: (timeMs: number) => timeParts(clock, timeMs, hourStyle),
+    /** "10:40 to 13:25". */
+    times: ({ fromMs, toMs }: Span) => `${time(fromMs)} to ${time(toMs)}`,
+    /** "Below 0.50 m". */
+    level: (level: Level) => `${SIDE_NAMES[level.side]} ${height(level.height)}`,
     /** "High 1.89 m". */
     turnHeight: (turn: TideEvent) => `${TURN_NAMES[turn.type]} ${height(turn.height)}`,
     /** "09:53", or "Tue 09:53" when that is not on the date in view. */

@@ -8,3 +8,14 @@ export type Span = { fromMs: number; toMs: number };
 export function isWithin({ fromMs, toMs }: Span, timeMs: number): boolean {
   return timeMs >= fromMs && timeMs < toMs;
 }
+
+/** The stretches that reach into a span, each cut to it. */
+export function clipTo<Stretch extends Span>(span: Span, stretches: readonly Stretch[]): Stretch[] {
+  return stretches
+    .filter(({ fromMs, toMs }) => fromMs < span.toMs && toMs > span.fromMs)
+    .map((stretch) => ({
+      ...stretch,
+      fromMs: Math.max(stretch.fromMs, span.fromMs),
+      toMs: Math.min(stretch.toMs, span.toMs),
+    }));
+}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import type { Level, Turn } from "@/core/tides/tideSpan";
 import type { Span } from "@/core/time/span";
 import { usePageMetrics } from "../Page";
 import { GUTTER, MAX_PAGE_WIDTH, RADIUS } from "../theme";
@@ -9,7 +10,10 @@ import { ChartReader } from "./ChartReader";
 import { labelScale } from "./layout/label";
 import { layoutChart, type ChartLayout, type ChartSubject } from "./layout/layoutChart";
 
-type Props = ChartSubject & {
+type Props = Omit<ChartSubject, "level"> & {
+  level: Level | number | null;
+  /** The one low to ring and label on a week. */
+  marked?: Turn;
   /** Takes the screen's spare height. */
   grows?: boolean;
   /** A stretch to underline on the time axis. */
@@ -30,7 +34,13 @@ export function TideChart({ tides, extent, format, level, grows, selection, onRe
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   const layout =
-    width > 0 && layoutChart({ tides, extent, format, level }, width, height, textScale);
+    width > 0 &&
+    layoutChart(
+      { tides, extent, format, level: typeof level === "number" ? level : (level?.height ?? null) },
+      width,
+      height,
+      textScale,
+    );
 
   // A browser gives a covered screen no size, and the chart should be there on return.
   const keepSize = (size: LayoutRectangle) => size.width > 0 && setSize(size);

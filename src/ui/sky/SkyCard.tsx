@@ -50,7 +50,7 @@ export function SkyCard({ moon, sun, formatTime }: Props) {
             </Row>
           ))}
           {sun.events.length === 0 &&
-            (sun.nights.length > 0 ? (
+            (sun.periods[0]!.light !== "day" ? (
               <Tag icon="dark" text="No sunrise" />
             ) : (
               <Tag icon="daylight" text="No sunset" />

@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
-import { litPath, moonAt } from "@/core/sky/moon";
+import { litPath, moonAt, moonOfDay } from "@/core/sky/moon";
 import { anyInstant } from "../../support/arbitraries";
 
 test.each([
-  ["2024-01-25T18:00Z", "Full", true],
-  ["1999-12-22T17:31Z", "Full", true],
-  ["2027-01-06T12:00Z", "New", false],
+  ["2024-01-25T18:00Z", "Full moon", true],
+  ["1999-12-22T17:31Z", "Full moon", true],
+  ["2027-01-06T12:00Z", "New moon", false],
   ["2027-01-15T20:00Z", "First quarter", true],
   ["2027-01-29T11:00Z", "Last quarter", false],
 ])("at %s the moon is %s", (time, phaseName, waxing) => {
@@ -14,6 +14,14 @@ test.each([
 
 test("the age is never negative, before the formula's epoch either", () => {
   expect(moonAt(Date.parse("1999-12-22T17:31Z")).ageDays).toBeCloseTo(14.66, 2);
+});
+
+test("today's moon is the one in the sky now, and another day's is its midday's", () => {
+  const day = { fromMs: Date.parse("2027-01-18"), toMs: Date.parse("2027-01-19") };
+  const evening = Date.parse("2027-01-18T23:00Z");
+
+  expect(moonOfDay(day, evening)).toEqual(moonAt(evening));
+  expect(moonOfDay(day, day.toMs)).toEqual(moonAt(Date.parse("2027-01-18T12:00Z")));
 });
 
 test("the glyph's lit area is the illumination, on the right when waxing", () => {

@@ -1,11 +1,12 @@
 import * as fc from "fast-check";
 import { getPosition } from "suncalc";
-import { sunOver } from "@/core/sky/sun";
+import { lightAt, sunOver } from "@/core/sky/sun";
 import { portDay } from "@/core/time/portTime";
-import { DAY_MS, HOUR_MS, isWithin, MINUTE_MS } from "@/core/time/span";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/time/span";
 import { anyInstant } from "../../support/arbitraries";
 
 const dayAt = (date, hours) => portDay({ tzOffsetMin: hours * 60, timeZone: null }, date);
+const lightsOf = ({ periods }) => periods.map(({ light }) => light);
 const typesOf = ({ events }) => events.map(({ type }) => type);
 
 test("is within 2 minutes of the US Naval Observatory's times for 60°S 150°W", () => {
@@ -17,19 +18,32 @@ test("is within 2 minutes of the US Naval Observatory's times for 60°S 150°W",
   });
 });
 
-test("polar night is one whole night, and polar day has none", () => {
-  const svalbard = { lat: 78.9, lon: 11.9 };
-  const { fromMs, toMs } = dayAt("2027-12-21", 1);
+test("an ordinary day has half an hour of twilight at each end", () => {
+  const sun = sunOver({ lat: 37.81, lon: -122.47 }, dayAt("2027-01-08", -8));
+  const [sunrise, sunset] = sun.events.map(({ timeMs }) => timeMs);
 
-  expect(sunOver(svalbard, { fromMs, toMs })).toEqual({ events: [], nights: [{ fromMs, toMs }] });
-  expect(sunOver(svalbard, dayAt("2027-06-21", 2))).toEqual({ events: [], nights: [] });
+  expect(lightsOf(sun)).toEqual(["dark", "dawn", "day", "dusk", "dark"]);
+  expect(lightAt(sun, sunrise - 10 * MINUTE_MS)).toBe("dawn");
+  expect(lightAt(sun, sunset + 10 * MINUTE_MS)).toBe("dusk");
+  expect(lightAt(sun, sunset + 35 * MINUTE_MS)).toBe("dark");
 });
 
-test("at midsummer in Reykjavik the sun sets before it rises", () => {
+test.each([
+  ["Svalbard's winter", 78.9, "2027-12-21", ["dark"]],
+  ["Svalbard's summer", 78.9, "2027-06-21", ["day"]],
+  ["Tromsø's winter", 69.65, "2027-12-21", ["dark", "dawn", "dusk", "dark"]],
+])("in %s the sun neither rises nor sets", (_, lat, date, lights) => {
+  const sun = sunOver({ lat, lon: 15 }, dayAt(date, 1));
+
+  expect(sun.events).toEqual([]);
+  expect(lightsOf(sun)).toEqual(lights);
+});
+
+test("at midsummer in Reykjavik the sun sets before it rises, and it is never dark", () => {
   const sun = sunOver({ lat: 64.15, lon: -21.94 }, dayAt("2027-06-21", 0));
 
   expect(typesOf(sun)).toEqual(["sunset", "sunrise"]);
-  expect(sun.nights).toEqual([{ fromMs: sun.events[0].timeMs, toMs: sun.events[1].timeMs }]);
+  expect(lightsOf(sun)).toEqual(["day", "dusk", "dawn", "day"]);
 });
 
 test("beside the date line, a day has its own sunrise and sunset", () => {
@@ -39,19 +53,21 @@ test("beside the date line, a day has its own sunrise and sunset", () => {
   expect(events.map(({ timeMs }) => Math.floor((timeMs - day.fromMs) / HOUR_MS))).toEqual([6, 18]);
 });
 
-test("anywhere on Earth, it is night exactly when the sun is down", () => {
+test("anywhere on Earth, the light follows the height of the sun", () => {
   const places = fc.record({
     lat: fc.integer({ min: -90, max: 90 }),
     lon: fc.integer({ min: -180, max: 180 }),
   });
   fc.assert(
     fc.property(places, fc.noBias(anyInstant), (place, fromMs) => {
-      const { nights } = sunOver(place, { fromMs, toMs: fromMs + 7 * DAY_MS });
+      const sun = sunOver(place, { fromMs, toMs: fromMs + 7 * DAY_MS });
 
       for (let timeMs = fromMs; timeMs < fromMs + 7 * DAY_MS; timeMs += 7 * HOUR_MS) {
         const { altitude } = getPosition(new Date(timeMs), place.lat, place.lon);
-        const isNight = nights.some((night) => isWithin(night, timeMs));
-        if (Math.abs(altitude) > 1) expect(isNight).toBe(altitude < 0);
+        const light = lightAt(sun, timeMs);
+        if (altitude > 0) expect(light).toBe("day");
+        else if (altitude < -6) expect(light).toBe("dark");
+        else if (altitude < -1 && altitude > -5) expect(["dawn", "dusk"]).toContain(light);
       }
     }),
     { numRuns: 500 },

@@ -31,3 +31,22 @@ export function curveBand(points: readonly Point[], [left, right]: Interval): In
   }
   return [top - CURVE_CLEARANCE, bottom + CURVE_CLEARANCE];
 }
+
+/** The left edges of a row of labels, each as near to its centre as the others and the ends allow. */
+export function spreadApart(
+  row: readonly { centre: number; width: number }[],
+  [start, end]: Interval,
+): number[] {
+  // Push each label clear of the one before, then pull them back from the far end.
+  let freeFrom = start;
+  const lefts = row.map(({ centre, width }) => {
+    const left = Math.max(centre - width / 2, freeFrom);
+    freeFrom = left + width;
+    return left;
+  });
+  for (let index = row.length - 1; index >= 0; index--) {
+    const freeUntil = lefts[index + 1] ?? end;
+    lefts[index] = Math.floor(Math.min(lefts[index]!, freeUntil - row[index]!.width));
+  }
+  return lefts;
+}

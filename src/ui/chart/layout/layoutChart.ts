@@ -104,7 +104,8 @@ export function layoutChart(
     waterPath: `${curvePath}V${bottom}H${left}Z`,
     gridPath: [...ticks.map(rule), ...dividers].join(""),
     levelPath: level?.isInView ? levelTicks.map(rule).join("") : "",
-    nightPath: tides.sun.nights
+    nightPath: tides.sun.periods
+      .filter(({ light }) => light === "dark")
       .map(({ fromMs, toMs }) => `M${xAt(fromMs)} 0V${bottom}H${xAt(toMs)}V0Z`)
       .join(""),
     dots: turns.map(({ type, timeMs, height }) => ({ type, x: xAt(timeMs), y: yAt(height) })),
