@@ -10,7 +10,7 @@ test("notes are added newest first, edited, dated and deleted", async ({ app, pa
   await app.tap(/^Older/);
   await app.fill({ Note: "Older, edited" });
   await app.tap(/^Date/);
-  await app.tap("Next month");
+  await app.tap("February 2027");
   await app.tap("Sunday 14 February 2027");
   await app.tap("Save");
   await app.heading("Notes").waitFor();

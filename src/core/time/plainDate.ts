@@ -1,45 +1,79 @@
-import { addDays } from "date-fns/addDays";
+import type { Day, Month } from "date-fns";
 import { addMonths } from "date-fns/addMonths";
-import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
-import { parseISO } from "date-fns/parseISO";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
-import { startOfMonth } from "date-fns/startOfMonth";
+import { enUS } from "date-fns/locale/en-US";
+import { DAY_MS } from "./span";
 
-/** A calendar date that belongs to no zone, as "2027-01-18". */
+/** A calendar date that belongs to no zone, as "2027-01-18". `Date` reads it as midnight UTC. */
 export type PlainDate = string;
 
-/** date-fns works on the phone's clock, where noon is the hour that no change of clocks skips. */
-export function toCalendar(date: PlainDate): Date {
-  return parseISO(`${date}T12`);
-}
+/** The app's calendar. */
+export const FIRST_DATE = "2000-01-01";
+export const LAST_DATE = "2099-12-31";
 
-export function toPlainDate(calendar: Date): PlainDate {
-  return formatISO(calendar, { representation: "date" });
+/** The date on the phone's own clock. */
+export function toPlainDate(instant: Date): PlainDate {
+  return formatISO(instant, { representation: "date" });
 }
 
 export function shiftDate(date: PlainDate, days: number): PlainDate {
-  return toPlainDate(addDays(toCalendar(date), days));
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, "yyyy-mm-dd".length);
 }
 
-const DATE_STYLES = {
-  dayOfMonth: "d",
-  weekday: "EEEE",
-  shortWeekday: "EEE",
-  tinyWeekday: "EEEEEE",
-  dayMonth: "d MMM",
-  short: "EEE d MMM",
-  withYear: "EEE d MMM yyyy",
-  long: "EEEE d MMMM yyyy",
-  month: "MMM",
-  year: "yyyy",
-};
-
-export function formatDate(date: PlainDate, style: keyof typeof DATE_STYLES): string {
-  return format(toCalendar(date), DATE_STYLES[style]);
+export function shiftMonth(date: PlainDate, months: number): PlainDate {
+  // date-fns works on the phone's clock, where noon is the hour that no change of clocks skips.
+  return toPlainDate(addMonths(`${date}T12:00`, months));
 }
 
-/** "Today", "Tomorrow" or the weekday, for a date in the coming week. */
+export function firstOfMonth(date: PlainDate): PlainDate {
+  return `${date.slice(0, "yyyy-mm".length)}-01`;
+}
+
+export function clampDate(date: PlainDate, firstDate: PlainDate, lastDate: PlainDate): PlainDate {
+  if (date < firstDate) return firstDate;
+  return date > lastDate ? lastDate : date;
+}
+
+/** From 0 for Sunday. */
+export function weekdayOf(date: PlainDate) {
+  return new Date(date).getUTCDay() as Day;
+}
+
+const monthOf = (date: PlainDate) => new Date(date).getUTCMonth() as Month;
+const yearOf = (date: PlainDate) => date.slice(0, "yyyy".length);
+const words = enUS.localize;
+
+// Not by date-fns's `format`, which parses its pattern on each call: a month has hundreds of labels.
+const DATE_PARTS = {
+  dayOfMonth: (date) => String(Number(date.slice(-"dd".length))),
+  weekday: (date) => words.day(weekdayOf(date)),
+  shortWeekday: (date) => words.day(weekdayOf(date), { width: "abbreviated" }),
+  tinyWeekday: (date) => words.day(weekdayOf(date), { width: "short" }),
+  month: (date) => words.month(monthOf(date), { width: "abbreviated" }),
+  longMonth: (date) => words.month(monthOf(date)),
+  monthYear: (date) => `${words.month(monthOf(date))} ${yearOf(date)}`,
+  year: yearOf,
+} satisfies Record<string, (date: PlainDate) => string>;
+
+const DAY_FIRST = {
+  dayMonth: ["dayOfMonth", "month"],
+  short: ["shortWeekday", "dayOfMonth", "month"],
+  withYear: ["shortWeekday", "dayOfMonth", "month", "year"],
+  long: ["weekday", "dayOfMonth", "longMonth", "year"],
+} as const;
+
+/** A part of a date that reads the same on every phone. A day with its month needs a `DateFormat`. */
+export function formatDate(
+  date: PlainDate,
+  part: keyof typeof DATE_PARTS | keyof typeof DAY_FIRST,
+): string {
+  if (part === "dayMonth" || part === "short" || part === "withYear" || part === "long") {
+    return DAY_FIRST[part].map((name) => DATE_PARTS[name](date)).join(" ");
+  }
+  return DATE_PARTS[part](date);
+}
+
+/** "Today", "Tomorrow" or the weekday. */
 export function nameDay(date: PlainDate, today: PlainDate): string {
   if (date === today) return "Today";
   if (date === shiftDate(today, 1)) return "Tomorrow";
@@ -51,19 +85,13 @@ export function nameDayAndDate(date: PlainDate, today: PlainDate): string {
   return `${nameDay(date, today)} ${formatDate(date, "dayMonth")}`;
 }
 
-export function shiftMonth(date: PlainDate, months: number): PlainDate {
-  return toPlainDate(addMonths(toCalendar(date), months));
-}
-
 /** The date's month as six weeks from Monday, with null for the days of other months. */
 export function monthWeeks(date: PlainDate): (PlainDate | null)[][] {
-  const firstMonday = toPlainDate(startOfISOWeek(startOfMonth(toCalendar(date))));
-  const month = date.slice(0, "yyyy-mm".length);
-
+  const month = firstOfMonth(date);
   return Array.from({ length: 6 }, (_, week) =>
     Array.from({ length: 7 }, (_, weekday) => {
-      const day = shiftDate(firstMonday, week * 7 + weekday);
-      return day.startsWith(month) ? day : null;
+      const day = shiftDate(month, week * 7 + weekday - ((weekdayOf(month) + 6) % 7));
+      return firstOfMonth(day) === month ? day : null;
     }),
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { formatDate, type PlainDate } from "@/core/time/plainDate";
-import { Button } from "../Button";
-import { Dialog } from "../overlays/Dialog";
+import type { PlainDate } from "@/core/time/plainDate";
+import { IconButton } from "../Button";
+import { useDates } from "../Clock";
+import { DatePicker } from "./DatePicker";
 import { ButtonField, type FieldProps } from "./Field";
-import { MonthGrid } from "./MonthGrid";
 
 type Props = FieldProps & {
   value: PlainDate | null;
@@ -14,39 +14,28 @@ type Props = FieldProps & {
 };
 
 export function DateField({ value, today, onChange, onClear, ...field }: Props) {
+  const dates = useDates();
   const [isOpen, setOpen] = useState(false);
-  const close = () => setOpen(false);
 
   return (
     <>
       <ButtonField
         {...field}
-        text={value === null ? "No date" : formatDate(value, "withYear")}
+        text={value === null ? "No date" : dates.withYear(value)}
         icon="calendar"
         onPress={() => setOpen(true)}
+        beside={
+          onClear &&
+          value !== null && <IconButton icon="close" label="Remove the date" onPress={onClear} />
+        }
       />
       {isOpen && (
-        <Dialog isWide title="Pick a date" onClose={close}>
-          <MonthGrid
-            selected={value}
-            today={today}
-            onPick={(date) => {
-              onChange(date);
-              close();
-            }}
-          />
-          {onClear && value !== null && (
-            <Button
-              kind="secondary"
-              label="Remove the date"
-              onPress={() => {
-                onClear();
-                close();
-              }}
-            />
-          )}
-          <Button kind="secondary" label="Cancel" onPress={close} />
-        </Dialog>
+        <DatePicker
+          selected={value}
+          today={today}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

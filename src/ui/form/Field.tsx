@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../feedback";
 import { fill, Row } from "../Flex";
@@ -60,24 +60,32 @@ export function useControlStyle({ hasError = false, isFocused = false } = {}) {
   ];
 }
 
-type ButtonFieldProps = FieldProps & { text: string; icon: IconName; onPress: () => void };
+type ButtonFieldProps = FieldProps & {
+  text: string;
+  icon: IconName;
+  onPress: () => void;
+  beside?: ReactNode;
+};
 
 /** A field whose value is picked elsewhere, and not typed. */
-export function ButtonField({ text, icon, onPress, ...field }: ButtonFieldProps) {
+export function ButtonField({ text, icon, onPress, beside, ...field }: ButtonFieldProps) {
   const controlStyle = useControlStyle({ hasError: field.error !== undefined });
 
   return (
     <Field {...field}>
-      <Tappable
-        label={`${field.spokenLabel ?? field.label}: ${text}`}
-        onPress={onPress}
-        style={controlStyle}
-      >
-        <Row gap={4}>
-          <Text style={fill}>{text}</Text>
-          <Icon name={icon} size={20} />
-        </Row>
-      </Tappable>
+      <Row gap={4}>
+        <Tappable
+          label={`${field.spokenLabel ?? field.label}: ${text}`}
+          onPress={onPress}
+          style={[controlStyle, fill]}
+        >
+          <Row gap={4}>
+            <Text style={fill}>{text}</Text>
+            <Icon name={icon} size={20} />
+          </Row>
+        </Tappable>
+        {beside}
+      </Row>
     </Field>
   );
 }

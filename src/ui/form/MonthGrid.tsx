@@ -1,79 +1,55 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatDate, monthWeeks, shiftMonth, type PlainDate } from "@/core/time/plainDate";
-import { IconButton } from "../Button";
-import { centredText, fill, Row, Spread } from "../Flex";
-import { DIALOG_PADDING } from "../overlays/Dialog";
+import { formatDate, type PlainDate } from "@/core/time/plainDate";
+import { useDates } from "../Clock";
+import { centredText, fill, Row } from "../Flex";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
+import { TOUCH_SIZE } from "../theme";
 import { usePalette } from "../Themed";
 
-const WEEKDAYS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
-const MAX_TEXT_SCALE = 1.4;
+/** Seven days must fit across the smallest phone. */
+export const CALENDAR_TEXT_SCALE = 1.25;
 
-type Props = { selected: PlainDate | null; today: PlainDate; onPick: (date: PlainDate) => void };
+type Props = {
+  /** Any date in the month. */
+  month: PlainDate;
+  selected: PlainDate | null;
+  today: PlainDate;
+  canPick: (date: PlainDate) => boolean;
+  onPick: (date: PlainDate) => void;
+};
 
-export function MonthGrid({ selected, today, onPick }: Props) {
-  const palette = usePalette();
-  const [shown, setShown] = useState(selected ?? today);
-
-  const stepper = (unit: "month" | "year", months: number) => (
-    <Row gap={0}>
-      <IconButton
-        repeats
-        icon="back"
-        label={`Previous ${unit}`}
-        onPress={() => setShown(shiftMonth(shown, -months))}
-      />
-      <Text variant="strong" tabular maxScale={MAX_TEXT_SCALE} style={[centredText, styles.step]}>
-        {formatDate(shown, unit)}
-      </Text>
-      <IconButton
-        repeats
-        icon="forward"
-        label={`Next ${unit}`}
-        onPress={() => setShown(shiftMonth(shown, months))}
-      />
-    </Row>
-  );
+export function MonthGrid({ month, selected, today, canPick, onPick }: Props) {
+  const dates = useDates();
 
   const dayCell = (date: PlainDate) => (
-    <Tappable
+    <CalendarCell
       key={date}
-      label={formatDate(date, "long") + (date === selected ? ", selected" : "")}
+      label={dates.long(date)}
+      text={formatDate(date, "dayOfMonth")}
+      isSelected={date === selected}
+      isToday={date === today}
+      disabled={!canPick(date)}
       onPress={() => onPick(date)}
-      style={[
-        styles.cell,
-        date === today && { borderColor: palette.water },
-        date === selected && { backgroundColor: palette.water },
-      ]}
-    >
-      <Text tone={date === selected ? "onWater" : "text"} tabular maxScale={MAX_TEXT_SCALE}>
-        {formatDate(date, "dayOfMonth")}
-      </Text>
-    </Tappable>
+    />
   );
 
   return (
-    <View style={styles.grid}>
-      <Spread>
-        {stepper("month", 1)}
-        {stepper("year", 12)}
-      </Spread>
+    <View>
       <Row aria-hidden gap={0}>
-        {WEEKDAYS.map((name) => (
+        {dates.weekdays.map((weekday) => (
           <Text
-            key={name}
+            key={weekday}
             variant="caption"
             tone="quiet"
-            maxScale={MAX_TEXT_SCALE}
+            maxScale={CALENDAR_TEXT_SCALE}
             style={[fill, centredText]}
           >
-            {name}
+            {weekday.slice(0, 2)}
           </Text>
         ))}
       </Row>
-      {monthWeeks(shown).map((week, row) => (
+      {dates.monthWeeks(month).map((week, row) => (
         <Row key={row} gap={0} style={styles.week}>
           {week.map((date, column) =>
             date ? dayCell(date) : <View key={column} style={styles.cell} />,
@@ -84,16 +60,53 @@ export function MonthGrid({ selected, today, onPick }: Props) {
   );
 }
 
+type CellProps = {
+  label: string;
+  text: string;
+  isSelected: boolean;
+  isToday?: boolean;
+  disabled?: boolean;
+  repeats?: boolean;
+  /** How many fill a row that wraps. */
+  perRow?: number;
+  onPress: () => void;
+};
+
+/** A day, a month or a year. */
+export function CalendarCell({ label, text, isSelected, isToday, perRow, ...press }: CellProps) {
+  const { water } = usePalette();
+
+  return (
+    <Tappable
+      {...press}
+      label={isSelected ? `${label}, selected` : label}
+      style={[
+        styles.cell,
+        perRow !== undefined && { flexGrow: 0, flexBasis: `${99.9 / perRow}%` },
+        isToday && { borderColor: water },
+        isSelected && { backgroundColor: water },
+      ]}
+    >
+      <Text
+        variant={isSelected || isToday ? "strong" : "body"}
+        tone={isSelected ? "onWater" : "text"}
+        tabular
+        maxScale={CALENDAR_TEXT_SCALE}
+      >
+        {text}
+      </Text>
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
-  // Out to the dialog's edges, so that seven thumb-sized days fit the smallest phone.
-  grid: { marginHorizontal: 2 - DIALOG_PADDING },
-  step: { minWidth: 44 },
-  week: { height: 44 },
+  week: { height: TOUCH_SIZE },
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minWidth: 0,
     alignItems: "center",
-    borderRadius: 22,
+    borderRadius: TOUCH_SIZE / 2,
     borderWidth: 1.5,
     borderColor: "transparent",
   },
