@@ -95,3 +95,7 @@ export function monthWeeks(date: PlainDate): (PlainDate | null)[][] {
     }),
   );
 }
+
+export function toCalendar(date: PlainDate): Date {
+  return new Date(`${date}T12:00`);
+}
