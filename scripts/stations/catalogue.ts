@@ -52,10 +52,10 @@ export function buildCatalogue(gauges: readonly Gauge[]) {
     const releasedName = gauges.find((gauge) => gauge.id === id)!.name;
     return [
       id,
-      { releasedName, namedStationId: trueNames.find(([, name]) => name === releasedName)![0] },
+      [{ name: releasedName, namedFor: trueNames.find(([, name]) => name === releasedName)![0] }],
     ];
   });
-  return { areas, rows, merged: {}, withdrawn: {}, misnamed: Object.fromEntries(misnamed) };
+  return { areas, rows, merged: {}, withdrawn: {}, former: Object.fromEntries(misnamed) };
 }
 
 function groupNamesakes(gauges: readonly Gauge[]): Gauge[][] {

@@ -1,12 +1,12 @@
 import { createSearch } from "@/features/search/placeSearch";
 import generated from "./catalogue.generated.json";
-import type { CatalogueStation, ListedStation, Misnaming, Retirement } from "./station";
+import type { CatalogueStation, FormerFields, ListedStation, Retirement } from "./station";
 import { readArea, readListing, readStation, SEPARATOR, type Area } from "./stationRow";
 
 const { rows, areas }: { rows: string[]; areas: Area[] } = generated;
 const merged = new Map<string, string>(Object.entries(generated.merged));
 const withdrawn = new Map<string, string>(Object.entries(generated.withdrawn));
-const misnamed = new Map<string, Misnaming>(Object.entries(generated.misnamed));
+const former = new Map<string, FormerFields[]>(Object.entries(generated.former));
 
 export const STATION_COUNT = rows.length;
 
@@ -30,8 +30,8 @@ export function findRetirement(stationId: string): Retirement | undefined {
   return reason ? { kind: "withdrawn", reason } : undefined;
 }
 
-export function findMisnaming(stationId: string): Misnaming | undefined {
-  return misnamed.get(stationId);
+export function formerly(stationId: string): FormerFields[] {
+  return former.get(stationId) ?? [];
 }
 
 const placeOf = ({ region, country }: ListedStation) =>

@@ -35,11 +35,10 @@ export type Retirement =
   | { kind: "merged"; /** The same harbour's station. */ stationId: string }
   | { kind: "withdrawn"; /** A sentence for the user. */ reason: string };
 
-/** Another harbour's name, under which a station was once released. */
-export type Misnaming = {
-  releasedName: string;
-  /** The station of the harbour that the name belongs to. */
-  namedStationId: string;
+/** The name, position or zone that an earlier release gave a station, where they have changed. */
+export type FormerFields = Partial<Pick<Station, "name" | "lat" | "lon" | "timeZone">> & {
+  /** Where that name was another harbour's, that harbour's station. */
+  namedFor?: string;
 };
 
 export const ROUGH_MINUTES = 20;
