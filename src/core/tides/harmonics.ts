@@ -9,6 +9,14 @@ export function roundConstituent({ name, amplitude, phaseDeg }: Constituent): Co
   return { name, amplitude: roundTo(amplitude, 3), phaseDeg: roundedDeg };
 }
 
+/** Rounds every constant, and drops the constituents that round to nothing. */
+export function roundHarmonics({ z0, constituents }: Harmonics): Harmonics {
+  return {
+    z0: roundTo(z0, 3),
+    constituents: constituents.map(roundConstituent).filter(({ amplitude }) => amplitude > 0),
+  };
+}
+
 /** Whether two sets of constants give the same tide. */
 export function sameHarmonics(first: Harmonics, second: Harmonics): boolean {
   return first.z0 === second.z0 && sameConstituents(first, second);

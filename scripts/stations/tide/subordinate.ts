@@ -1,0 +1,41 @@
+import type { Station as Gauge } from "@neaps/tide-database";
+import type { Harmonics } from "@/core/tides/engine";
+import { fitHarmonics, type Reading } from "@/core/tides/fit";
+import type { Turn } from "@/core/tides/pairTurns";
+import { MINUTE_MS } from "@/core/time/span";
+
+type Offsets = NonNullable<Gauge["offsets"]>;
+
+// Turns alone can't tell M4 from Z0. NOAA gives nothing between them, so a half cosine stands in
+// there, and is trusted less.
+const SHARES_OF_A_LEG = [0.25, 0.5, 0.75];
+const BETWEEN_TURNS_NOISE = 1 / 0.3;
+
+/** NOAA's method: each high or low of the reference station, moved in time and in height. */
+export function applyOffsets({ type, timeMs, height }: Turn, offsets: Offsets): Turn {
+  const change = offsets.height[type];
+  return {
+    type,
+    timeMs: timeMs + offsets.time[type] * MINUTE_MS,
+    height: offsets.height.type === "ratio" ? height * change : height + change,
+  };
+}
+
+/** Constants for a place where only the highs and lows are known. */
+export function fitToTurns(runs: readonly Turn[][]): Harmonics {
+  return fitHarmonics(
+    runs.flatMap((run) => [
+      ...run.map(({ timeMs, height }) => ({ timeMs, height, noise: 1, isTurn: true })),
+      ...run.slice(1).flatMap((turn, index) => readingsBetween(run[index]!, turn)),
+    ]),
+  );
+}
+
+function readingsBetween(start: Turn, end: Turn): Reading[] {
+  return SHARES_OF_A_LEG.map((share) => ({
+    timeMs: start.timeMs + share * (end.timeMs - start.timeMs),
+    height: start.height + ((end.height - start.height) * (1 - Math.cos(Math.PI * share))) / 2,
+    noise: BETWEEN_TURNS_NOISE,
+    isTurn: false,
+  }));
+}
