@@ -1,13 +1,17 @@
-import { DAY_MS, MINUTE_MS } from "./span";
+import { createPhoneReader, type OffsetReader } from "./phoneZones";
+import { isWithin } from "./span";
+import { unpackHistory, type Spell } from "./zoneHistory";
+import bundled from "./zoneRules.generated.json";
 
-type OffsetReader = (timeMs: number) => number;
+/** The release of the IANA data that the app carries, such as "2026f". */
+export const ZONE_DATA_VERSION = bundled.version;
 
-const readers = new Map<string, OffsetReader | null>();
+const readers = new Map<string, OffsetReader>();
 
-/** An IANA zone's offset in minutes east of UTC, or null for a zone that the phone lacks. */
+/** An IANA zone's offset in minutes east of UTC, or null if neither app nor phone knows the zone. */
 export function zoneOffsetAt(timeZone: string, timeMs: number): number | null {
-  if (!readers.has(timeZone)) readers.set(timeZone, createOffsetReader(timeZone));
-  return readers.get(timeZone)?.(timeMs) ?? null;
+  if (!readers.has(timeZone)) readers.set(timeZone, createReader(timeZone));
+  return readers.get(timeZone)!(timeMs);
 }
 
 /** A zone's offset without summer time: the lesser of January's and July's in that year. */
@@ -17,46 +21,37 @@ export function standardOffset(timeZone: string, year: number): number | null {
   return january === null || july === null ? null : Math.min(january, july);
 }
 
-// Intl is slow on Hermes, so it is asked once per UTC midnight, and for other instants only on
-// the days when the clocks change.
-function createOffsetReader(timeZone: string): OffsetReader | null {
-  const formatter = createFormatter(timeZone);
-  if (!formatter) return null;
-
-  const midnightOffsets = new Map<number, number>();
-  const offsetAtMidnight = (day: number) => {
-    const offset = midnightOffsets.get(day) ?? readOffset(formatter, day * DAY_MS);
-    midnightOffsets.set(day, offset);
-    return offset;
-  };
+// Either the app or the phone may have gone longer without an update. The newer one decides.
+function createReader(timeZone: string): OffsetReader {
+  const readBundled = createBundledReader(timeZone);
+  const readPhone = createPhoneReader(timeZone);
 
   return (timeMs) => {
-    const day = Math.floor(timeMs / DAY_MS);
-    const offset = offsetAtMidnight(day);
-    return offset === offsetAtMidnight(day + 1) ? offset : readOffset(formatter, timeMs);
+    const ours = readBundled(timeMs);
+    const phones = readPhone(timeMs);
+    if (ours === null || phones === null) return ours ?? phones;
+    return ours !== phones && isPhoneUpToDate() ? phones : ours;
   };
 }
 
-function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
-  try {
-    return new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hourCycle: "h23",
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-    });
-  } catch {
-    return null;
-  }
+function createBundledReader(timeZone: string): OffsetReader {
+  const history = bundled.histories.find(({ zones }) => zones.split(" ").includes(timeZone));
+  const spells = history ? unpackHistory(history) : [];
+
+  // A screen asks about the same few days hundreds of times.
+  let spell: Spell | undefined;
+  return (timeMs) => {
+    if (!spell || !isWithin(spell, timeMs)) spell = spells.find((each) => isWithin(each, timeMs));
+    return spell?.offsetMin ?? null;
+  };
 }
 
-// Reads plain digits, since Hermes on iOS splits offset names wrongly and may print midnight as 24.
-function readOffset(formatter: Intl.DateTimeFormat, timeMs: number): number {
-  const digits = formatter.format(timeMs).match(/\d+/g) ?? [];
-  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = digits.map(Number);
-  const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return wallMs / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+let knowsLatestChanges: boolean | undefined;
+
+// A phone doesn't tell its data's version, but one that knows our latest changes is no older.
+function isPhoneUpToDate(): boolean {
+  knowsLatestChanges ??= bundled.latestChanges.every(
+    ({ zone, date, offsetMin }) => createPhoneReader(zone)(Date.parse(date)) === offsetMin,
+  );
+  return knowsLatestChanges;
 }
