@@ -1,20 +1,14 @@
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
-import { startOfMonth } from "date-fns/startOfMonth";
 import { Refusal } from "@/core/failures";
+import { moonOfDay } from "@/core/sky/moon";
 import { hasTide } from "@/core/tides/engine";
 import { UNIT_NAMES } from "@/core/tides/heights";
 import type { TideFormat } from "@/core/tides/tideFormat";
-import { tidesOn, type TideDay } from "@/core/tides/tideSpan";
+import { tidesOnEach, type TideDay } from "@/core/tides/tideSpan";
 import { formatOffsetOver } from "@/core/time/clockText";
-import {
-  formatDate,
-  shiftDate,
-  toCalendar,
-  toPlainDate,
-  type PlainDate,
-} from "@/core/time/plainDate";
-import { offsetAt } from "@/core/time/portTime";
-import { describeLevelOn, SIDE_NAMES } from "@/features/level/levelText";
+import type { DateFormat } from "@/core/time/dateFormat";
+import { formatDate, shiftDate, type PlainDate } from "@/core/time/plainDate";
+import { dateAt, offsetAt } from "@/core/time/portTime";
+import { wantedWindowsOn } from "@/features/level/wantedWindows";
 import { aboveDatum, type Port } from "@/features/ports/port";
 import { describeCredit } from "@/features/ports/portText";
 import { isDateOpen, openDates, WEEK_DAYS } from "@/features/pro/limits";
@@ -26,74 +20,68 @@ type Request = {
   extent: Extent;
   /** The day, the week's first day, or any day of the month. */
   date: PlainDate;
-  today: PlainDate;
+  nowMs: number;
   isPro: boolean;
   format: TideFormat;
-};
-
-export type SheetDay = TideDay & {
-  /** When the water is on the wanted side of the port's level, in words. */
-  windows: string | undefined;
-  /** "UTC−8, then UTC−7", on the day that the clocks change. */
-  clockChange: string | undefined;
+  dates: DateFormat;
 };
 
 /** What a message and a printed page both say. */
 export type TideSheet = ReturnType<typeof composeSheet>;
+export type SheetDay = TideSheet["days"][number];
 
 /** Leaves out the days that the tier locks, and refuses when there is no tide to give. */
 export function composeSheet(request: Request) {
-  const { port, extent, date, today, isPro, format } = request;
+  const { port, nowMs, isPro, format, dates } = request;
   if (!hasTide(port)) throw new Refusal(`No harmonic data for ${port.name}`);
 
-  const asked = datesOf(extent, date);
-  const days = asked
-    .filter((each) => isDateOpen(each, today, isPro))
-    .map((each) => dayOf(each, request));
-  const [first, last] = [days[0], days.at(-1)];
-  if (!first || !last) throw new Refusal("These dates need Ebbmark Pro");
+  const today = dateAt(port, nowMs);
+  const open = datesAsked(request).filter((date) => isDateOpen(date, today, isPro));
+  if (open.length === 0) throw new Refusal("These dates need Ebbmark Pro");
 
-  const isWholeMonth = extent === "month" && days.length === asked.length;
-  const offset = formatOffsetOver(port, { fromMs: first.fromMs, toMs: last.toMs });
+  const { lastDate } = openDates(today, isPro);
+  const days = tidesOnEach(port, open).map((day) => ({
+    ...day,
+    name: dates.short(day.date),
+    moon: moonOfDay(day, nowMs),
+    clockChange: clockChangeOn(day),
+    windows: port.level
+      ? wantedWindowsOn(port, port.level, { date: day.date, lastDate }, format)
+      : [],
+  }));
+  const offset = formatOffsetOver(port, { fromMs: days[0]!.fromMs, toMs: days.at(-1)!.toMs });
   const unit = UNIT_NAMES[format.unit].toLowerCase();
 
   return {
     port,
     format,
     days,
-    dates: isWholeMonth
-      ? `${formatDate(date, "month")} ${formatDate(date, "year")}`
-      : nameDates(first.date, last.date),
-    frame: [`Times: ${offset}`, `Heights: ${unit} ${aboveDatum(port.datum)}`],
-    levelName: port.level && `${SIDE_NAMES[port.level.side]} ${format.height(port.level.height)}`,
+    period: namePeriod(open, dates),
+    frame: [`Times in ${offset}`, `Heights in ${unit} ${aboveDatum(port.datum)}`],
     credit: describeCredit(port.stationId),
   };
 }
 
-function datesOf(extent: Extent, date: PlainDate): PlainDate[] {
-  const first = extent === "month" ? toPlainDate(startOfMonth(toCalendar(date))) : date;
-  const length = { day: 1, week: WEEK_DAYS, month: getDaysInMonth(toCalendar(date)) }[extent];
-  return Array.from({ length }, (_, index) => shiftDate(first, index));
+function datesAsked({ extent, date, dates }: Request): PlainDate[] {
+  if (extent === "day") return [date];
+  if (extent === "week")
+    return Array.from({ length: WEEK_DAYS }, (_, index) => shiftDate(date, index));
+  return dates
+    .monthWeeks(date)
+    .flat()
+    .filter((day) => day !== null);
 }
 
-function nameDates(first: PlainDate, last: PlainDate): string {
-  const end = formatDate(last, "withYear");
-  return first === last ? end : `${formatDate(first, "short")} to ${end}`;
+/** "Mon 18 Jan 2027", "18–24 Jan 2027" or "January 2027". */
+function namePeriod(period: PlainDate[], dates: DateFormat): string {
+  const first = period[0]!;
+  if (period.length > WEEK_DAYS) return formatDate(first, "monthYear");
+  return period.length === 1 ? dates.withYear(first) : dates.rangeWithYear(first, period.at(-1)!);
 }
 
-function dayOf(date: PlainDate, { port, today, isPro, format }: Request): SheetDay {
-  const day = tidesOn(port, date);
-  const { level } = port;
-  const { lastDate } = openDates(today, isPro);
+/** "UTC−8, then UTC−7", on a day when the clocks change. */
+function clockChangeOn({ site, fromMs, toMs }: TideDay): string | undefined {
   // From just before midnight, since some clocks change on the stroke of it.
-  const sinceEve = { fromMs: day.fromMs - 1, toMs: day.toMs };
-  const clocksChange = offsetAt(port, sinceEve.fromMs) !== offsetAt(port, day.toMs - 1);
-
-  return {
-    ...day,
-    windows: level
-      ? describeLevelOn(port, level.height, { date, lastDate }, format)[level.side].join(", ")
-      : undefined,
-    clockChange: clocksChange ? formatOffsetOver(port, sinceEve) : undefined,
-  };
+  const changes = offsetAt(site, fromMs - 1) !== offsetAt(site, toMs - 1);
+  return changes ? formatOffsetOver(site, { fromMs: fromMs - 1, toMs }) : undefined;
 }
