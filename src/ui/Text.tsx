@@ -21,6 +21,7 @@ const TYPE = {
   label: { font: "Inter_600SemiBold", size: 15, leading: 20, maxScale: 2 },
   detail: { font: "Inter_400Regular", size: 15, leading: 20, maxScale: 2 },
   caption: { font: "Inter_600SemiBold", size: 13, leading: 17, maxScale: 2 },
+  small: { font: "Inter_400Regular", size: 13, leading: 17, maxScale: 2 },
 } satisfies Record<string, TypeStyle>;
 
 type Variant = keyof typeof TYPE;

@@ -12,10 +12,10 @@ const light = {
   warningFill: "#FFF1D6",
   danger: "#B3261E",
   night: "#DFE6EC",
-  moonLit: "#FFEFC2",
+  moonLit: "#F3F0E6",
   moonDark: "#22384A",
   scrim: "#07141F99",
-  level: "#17663F",
+  level: "#0F5C36",
   skyNight: "#B9C6E0",
   skyTwilight: "#F7E0C8",
   skyDay: "#DDF0FC",
@@ -26,6 +26,10 @@ const light = {
   textOnSea: "#FFFFFF",
   quietOnSea: "#CFE6F5",
   warningOnSea: "#FFE2A8",
+  levelOnSea: "#C4FFDC",
+  stripNight: "#E2E6F3",
+  stripDay: "#FFFFFF",
+  stripWater: "#D8ECFA",
 };
 
 type Palette = typeof light;
@@ -45,7 +49,7 @@ const dark: Palette = {
   warningFill: "#33260B",
   danger: "#FF9C8F",
   night: "#01060B",
-  moonLit: "#F5EDD6",
+  moonLit: "#EDEAE0",
   moonDark: "#2C4557",
   scrim: "#000000B3",
   level: "#7FDDAA",
@@ -59,6 +63,10 @@ const dark: Palette = {
   textOnSea: "#FFFFFF",
   quietOnSea: "#B5D3E6",
   warningOnSea: "#F4CF86",
+  levelOnSea: "#96EBBD",
+  stripNight: "#050C16",
+  stripDay: "#172F42",
+  stripWater: "#0F4468",
 };
 
 const red: Palette = {
@@ -89,6 +97,10 @@ const red: Palette = {
   textOnSea: "#FF5A36",
   quietOnSea: "#E8502E",
   warningOnSea: "#E8781A",
+  levelOnSea: "#E8781A",
+  stripNight: "#000000",
+  stripDay: "#220502",
+  stripWater: "#3C0B04",
 };
 
 export const PALETTES = { light, dark, red };
@@ -108,6 +120,7 @@ export function seaPalette(palette: Palette): Palette {
     low: warningOnSea,
     warning: warningOnSea,
     warningFill: seaCard,
+    level: palette.levelOnSea,
   };
 }
 
