@@ -25,8 +25,7 @@ export function missesOf(model: Model, runs: readonly Turn[][]) {
   const misses = runs
     .filter((run) => run.length > 0)
     .flatMap((run) => {
-      const span = { fromMs: run[0]!.timeMs - REACH_MS, toMs: run.at(-1)!.timeMs + REACH_MS };
-      const predicted = model(span);
+      const predicted = model(spanAround(run));
       return run.map((turn) => {
         const partner = partnerAmong(predicted, turn);
         return partner && differenceBetween(partner, turn);
@@ -46,4 +45,9 @@ export function typicalError(model: Model, runs: readonly Turn[][]): Difference 
     minutes: percentile(minutes.map(Math.abs), 50),
     metres: percentile(metres.map(Math.abs), 50),
   };
+}
+
+/** Where the partners of a run's turns can lie. */
+export function spanAround(run: readonly Turn[]): Span {
+  return { fromMs: run[0]!.timeMs - REACH_MS, toMs: run.at(-1)!.timeMs + REACH_MS };
 }

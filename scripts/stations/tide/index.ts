@@ -2,21 +2,17 @@ import { allStations, type Station as Gauge } from "@neaps/tide-database";
 import { Refusal } from "@/core/failures";
 import { roundTo } from "@/core/text/numbers";
 import { CONSTITUENT_NAMES, hasTide, predictTides, type Harmonics } from "@/core/tides/engine";
-import { fitHarmonics } from "@/core/tides/fit";
 import { roundHarmonics } from "@/core/tides/harmonics";
 import type { Turn } from "@/core/tides/pairTurns";
 import type { StationQuality } from "@/features/stations/station";
 import { chartDatum, listedDatum } from "./datum";
 import { appModel, typicalError } from "./errors";
-import { sampleHeights, sampleTurns } from "./fullAnalysis";
-import { applyOffsets, fitToTurns } from "./subordinate";
+import { sampleTurns } from "./fullAnalysis";
+import { refitShallowWater } from "./shallowWater";
+import { applyOffsets, fitToTurns, inventsTurns } from "./subordinate";
 
-type RatedHarmonics = Harmonics & { quality: StationQuality };
+export type StationTide = Harmonics & { datum: string; quality: StationQuality };
 
-export type StationTide = RatedHarmonics & { datum: string };
-
-// Published constants can be checked against their source, so a fit has to earn its place.
-const WORTHWHILE_GAIN_MINUTES = 3;
 const WORST_SUBORDINATE = { minutes: 30, metres: 0.3 };
 const SAMPLE_MONTH = [Date.UTC(2027, 0, 1), Date.UTC(2027, 1, 1)] as const;
 
@@ -28,12 +24,12 @@ export function deriveTide(gauge: Gauge, { asPublished = false } = {}): StationT
   if (gauge.offsets) return subordinateTide(gauge.offsets);
 
   const { datum, z0 } = asPublished ? listedDatum(gauge) : chartDatum(gauge);
-  const harmonics = roundHarmonics({ z0, constituents: publishedConstituents(gauge) });
-  if (!hasTide(harmonics)) throw new Refusal("It has no tide.");
+  const published = roundHarmonics({ z0, constituents: publishedConstituents(gauge) });
+  if (!hasTide(published)) throw new Refusal("It has no tide.");
 
   const turns = sampleTurns(gauge, z0);
-  const published = rate(harmonics, "published", turns);
-  return { datum, ...(asPublished ? published : refitIfBetter(gauge, published, turns)) };
+  const fitted = asPublished ? null : refitShallowWater(gauge, published, turns);
+  return { datum, ...rate(fitted ?? published, fitted ? "fitted" : "published", turns) };
 }
 
 function publishedConstituents({ harmonic_constituents: published }: Gauge) {
@@ -41,22 +37,6 @@ function publishedConstituents({ harmonic_constituents: published }: Gauge) {
     const { amplitude = 0, phase = 0 } = published.find((row) => row.name === name) ?? {};
     return { name, amplitude, phaseDeg: phase };
   });
-}
-
-/**
- * In shallow water, M6 and its kin move every turn the same way. The ten can take up much of that
- * when they are fitted to the full turns as well as to the curve.
- */
-function refitIfBetter(gauge: Gauge, published: RatedHarmonics, turns: Turn[][]): RatedHarmonics {
-  const { minutes } = published.quality.error;
-  if (minutes <= WORTHWHILE_GAIN_MINUTES) return published;
-
-  const { constituents } = fitHarmonics([
-    ...turns.flat().map(({ timeMs, height }) => ({ timeMs, height, noise: 1, isTurn: true })),
-    ...sampleHeights(gauge, published.z0).map((point) => ({ ...point, noise: 2, isTurn: false })),
-  ]);
-  const fitted = rate({ z0: published.z0, constituents }, "fitted", turns);
-  return minutes - fitted.quality.error.minutes > WORTHWHILE_GAIN_MINUTES ? fitted : published;
 }
 
 function subordinateTide(offsets: NonNullable<Gauge["offsets"]>): StationTide {
@@ -68,7 +48,8 @@ function subordinateTide(offsets: NonNullable<Gauge["offsets"]>): StationTide {
 
   const fitted = rate(fitToTurns(turns), "subordinate", turns);
   const { minutes, metres } = fitted.quality.error;
-  if (minutes > WORST_SUBORDINATE.minutes || metres > WORST_SUBORDINATE.metres) {
+  const isFarOut = minutes > WORST_SUBORDINATE.minutes || metres > WORST_SUBORDINATE.metres;
+  if (isFarOut || inventsTurns(fitted, turns)) {
     throw new Refusal("Ten constituents can't follow NOAA's table for it.");
   }
   return { datum, ...fitted };

@@ -1,8 +1,9 @@
 import type { Station as Gauge } from "@neaps/tide-database";
-import type { Harmonics } from "@/core/tides/engine";
+import { isSlightTurn, predictTides, type Harmonics } from "@/core/tides/engine";
 import { fitHarmonics, type Reading } from "@/core/tides/fit";
 import type { Turn } from "@/core/tides/pairTurns";
 import { MINUTE_MS } from "@/core/time/span";
+import { spanAround } from "./errors";
 
 type Offsets = NonNullable<Gauge["offsets"]>;
 
@@ -10,6 +11,8 @@ type Offsets = NonNullable<Gauge["offsets"]>;
 // there, and is trusted less.
 const SHARES_OF_A_LEG = [0.25, 0.5, 0.75];
 const BETWEEN_TURNS_NOISE = 1 / 0.3;
+
+const MOST_TURNS_PER_TRUE_TURN = 1.1;
 
 /** NOAA's method: each high or low of the reference station, moved in time and in height. */
 export function applyOffsets({ type, timeMs, height }: Turn, offsets: Offsets): Turn {
@@ -25,10 +28,19 @@ export function applyOffsets({ type, timeMs, height }: Turn, offsets: Offsets): 
 export function fitToTurns(runs: readonly Turn[][]): Harmonics {
   return fitHarmonics(
     runs.flatMap((run) => [
-      ...run.map(({ timeMs, height }) => ({ timeMs, height, noise: 1, isTurn: true })),
+      ...run.map(({ timeMs, height }) => ({ timeMs, height, noise: 1, slopeNoise: 1 })),
       ...run.slice(1).flatMap((turn, index) => readingsBetween(run[index]!, turn)),
     ]),
   );
+}
+
+/** A very lopsided tide needs so much M4 that highs and lows appear which the table lacks. */
+export function inventsTurns(harmonics: Harmonics, runs: readonly Turn[][]): boolean {
+  const clearTurns = runs.map(spanAround).flatMap(({ fromMs, toMs }) => {
+    const { events } = predictTides(harmonics, fromMs, toMs);
+    return events.filter((_, index) => !isSlightTurn(events, index));
+  });
+  return clearTurns.length > MOST_TURNS_PER_TRUE_TURN * runs.flat().length;
 }
 
 function readingsBetween(start: Turn, end: Turn): Reading[] {
@@ -36,6 +48,5 @@ function readingsBetween(start: Turn, end: Turn): Reading[] {
     timeMs: start.timeMs + share * (end.timeMs - start.timeMs),
     height: start.height + ((end.height - start.height) * (1 - Math.cos(Math.PI * share))) / 2,
     noise: BETWEEN_TURNS_NOISE,
-    isTurn: false,
   }));
 }

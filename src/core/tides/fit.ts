@@ -14,8 +14,8 @@ export type Reading = {
   timeMs: number;
   height: number;
   noise: number;
-  /** At a high or low, the slope is known too. */
-  isTurn: boolean;
+  /** Only for a high or low, where the slope is known to be 0. */
+  slopeNoise?: number;
 };
 
 /** What is expected before any reading: these constituents, each give or take some metres. */
@@ -50,7 +50,7 @@ export function fitHarmonics(readings: readonly Reading[], prior?: Prior): Harmo
 }
 
 /** h(t) = height and, at a turn, h′(t)/ω(M2) = 0. Dividing by M2's speed puts both in metres. */
-function readingEquations({ timeMs, height, noise, isTurn }: Reading): Equation[] {
+function readingEquations({ timeMs, height, noise, slopeNoise }: Reading): Equation[] {
   const heightFactors = [1];
   const slopeFactors = [0];
   for (const wave of SILENT_WAVES) {
@@ -60,8 +60,9 @@ function readingEquations({ timeMs, height, noise, isTurn }: Reading): Equation[
     slopeFactors.push(-speed * sine, speed * cosine);
   }
 
-  const heightEquation = { factors: heightFactors, value: height, noise };
-  return isTurn ? [heightEquation, { factors: slopeFactors, value: 0, noise }] : [heightEquation];
+  const equations = [{ factors: heightFactors, value: height, noise }];
+  if (slopeNoise) equations.push({ factors: slopeFactors, value: 0, noise: slopeNoise });
+  return equations;
 }
 
 function priorEquations({ constituents, leeway }: Prior): Equation[] {
