@@ -133,3 +133,21 @@ test("a double tap on a remove button takes one constituent", async ({ app }) =>
 
   await expect(app.button(/^Remove /)).toHaveCount(9);
 });
+
+const MONTEREY = `station=${encodeURIComponent("noaa/9413450")}`;
+
+test("a link fills a new port from a station, and can lead straight on to Match", async ({
+  app,
+  page,
+}) => {
+  await page.goto(`/ports/new?${MONTEREY}`);
+  await expect(app.field("Name")).toHaveValue(/^Monterey/);
+
+  await page.goto(`/ports/new/match?${MONTEREY}`);
+  await expect(app.heading("Match my tide table")).toBeVisible();
+  await app.tap("Back");
+  await expect(app.field("Name")).toHaveValue(/^Monterey/);
+
+  await page.goto("/ports/new?station=nowhere");
+  await expect(app.heading("No such station")).toBeVisible();
+});

@@ -29,6 +29,17 @@ export function textRule(label: string, limit: number) {
   );
 }
 
+// Anything that leaves ink: not a space, a zero-width "\u200b", a filler or a blank Braille cell.
+const INK = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/**
+ * A form's rule for text, which must also have something to see. A backup keeps to the plain rule,
+ * because the first release saved such text, and its files must still open.
+ */
+export function visibleText(label: string, rule: z.ZodString) {
+  return rule.refine((text) => INK.test(text), `${label} can't be empty`);
+}
+
 export function numberRule(label: string) {
   return z.number(`${label} must be a number`);
 }

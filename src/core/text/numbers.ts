@@ -1,11 +1,40 @@
 /** The typographic minus, which is as wide as a digit. */
 export const MINUS = "−";
 
-/** Every other mark that people type or paste for a minus, such as – and −. */
-export const DASHES = /[\u2010-\u2015\u2212]/g;
-
 // "１．５", from a Japanese keyboard.
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
+// A digit of any script: "7", "٧" or "७".
+const DIGIT = /\p{Nd}/u;
+// "٧", "−" or "é".
+const NOT_ASCII = /[^\0-\x7f]/gu;
+// "−1", "–1" or a Japanese keyboard's "ー1".
+export const DASHES = /[\u2010-\u2015\u2212\u30fc]/g;
+// "١٫٥", "1。5" or "1·5".
+const POINTS = /[\u066b\u3002\u00b7]/g;
+// "١،٥" or "1、5".
+const COMMAS = /[\u060c\u3001]/g;
+// Marks of direction and joining, such as the U+200E that comes before a Hebrew minus.
+const UNSEEN_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Any script's digits and number marks as ASCII: "−١٫٥" gives "-1.5". */
+export function foldNumerals(text: string): string {
+  return text
+    .replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
+    .replace(UNSEEN_MARKS, "")
+    .replace(DASHES, "-")
+    .replace(POINTS, ".")
+    .replace(COMMAS, ",")
+    .replace(NOT_ASCII, (character) => (DIGIT.test(character) ? asciiDigit(character) : character));
+}
+
+// Unicode keeps each script's digits together, in order from zero.
+function asciiDigit(digit: string): string {
+  const code = digit.codePointAt(0)!;
+  let first = code;
+  while (DIGIT.test(String.fromCodePoint(first - 1))) first -= 1;
+  return String((code - first) % 10);
+}
+
 // "- 1. 5".
 const SPACES_BESIDE_MARKS = /\s*([+\-.])\s*/g;
 // "-1.5", ".5" or "1e-7".
@@ -17,9 +46,7 @@ const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/;
  * spaces. Anything else gives null, blank text and "1 2" included.
  */
 export function parseDecimal(text: string): number | null {
-  const plain = text
-    .replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
-    .replace(DASHES, "-")
+  const plain = foldNumerals(text)
     .replace(",", ".")
     .replace(/\s+/g, " ")
     .replace(SPACES_BESIDE_MARKS, "$1")

@@ -1,5 +1,11 @@
+import { foldNumerals } from "@/core/text/numbers";
+
 // The hour, the minutes, and then am or pm, or a mark for hours: "2:24 p.m." or "1424 hrs".
 const TIME = /^(\d{1,2})(?:(?: ?[:.,h] ?| )?(\d\d))? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs?))?$/;
+// "1024".
+const FOUR_FIGURES = /^\d{4}/;
+// "2" or "11", but not "02".
+const HOUR_ON_A_DIAL = /^([1-9]|1[0-2])$/;
 
 /**
  * Minutes after midnight, from a time as tide tables print it and people type it: "14:24", "1424",
@@ -21,10 +27,9 @@ export function parseTimeOfDay(text: string): number | null {
 /** Whether someone used to a 12-hour clock could mean morning or afternoon, as by "2:24". */
 export function couldBeEitherHalf(text: string): boolean {
   const [whole = "", hourText = "", , halfOfDay] = partsOf(text);
-  const isFourFigure = /^\d{4}/.test(whole);
-  return !halfOfDay && !isFourFigure && /^([1-9]|1[0-2])$/.test(hourText);
+  return !halfOfDay && !FOUR_FIGURES.test(whole) && HOUR_ON_A_DIAL.test(hourText);
 }
 
 function partsOf(text: string) {
-  return TIME.exec(text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim()) ?? [];
+  return TIME.exec(foldNumerals(text).toLowerCase().replace(/\s+/g, " ").trim()) ?? [];
 }

@@ -1,6 +1,7 @@
 import type { Day, Month } from "date-fns";
 import { addMonths } from "date-fns/addMonths";
 import { formatISO } from "date-fns/formatISO";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { enUS } from "date-fns/locale/en-US";
 import { DAY_MS } from "./span";
 
@@ -21,12 +22,19 @@ export function shiftDate(date: PlainDate, days: number): PlainDate {
 }
 
 export function shiftMonth(date: PlainDate, months: number): PlainDate {
-  // date-fns works on the phone's clock, where noon is the hour that no change of clocks skips.
-  return toPlainDate(addMonths(`${date}T12:00`, months));
+  return toPlainDate(addMonths(toCalendar(date), months));
 }
 
 export function firstOfMonth(date: PlainDate): PlainDate {
   return `${date.slice(0, "yyyy-mm".length)}-01`;
+}
+
+/** Each day of the date's month. */
+export function monthDates(date: PlainDate): PlainDate[] {
+  const first = firstOfMonth(date);
+  return Array.from({ length: getDaysInMonth(toCalendar(first)) }, (_, day) =>
+    shiftDate(first, day),
+  );
 }
 
 export function clampDate(date: PlainDate, firstDate: PlainDate, lastDate: PlainDate): PlainDate {
@@ -96,6 +104,7 @@ export function monthWeeks(date: PlainDate): (PlainDate | null)[][] {
   );
 }
 
+/** date-fns works on the phone's clock, where noon is the hour that no change of clocks skips. */
 export function toCalendar(date: PlainDate): Date {
   return new Date(`${date}T12:00`);
 }

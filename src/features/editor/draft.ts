@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { fromFieldText } from "@/core/text/fieldRules";
+import { fromFieldText, visibleText } from "@/core/text/fieldRules";
 import { hasTide, type Harmonics } from "@/core/tides/engine";
 import type { TideSite } from "@/core/tides/tideSpan";
 import { standardOffset } from "@/core/time/zones";
@@ -11,7 +11,7 @@ export const FIXED_OFFSET = "Fixed offset";
 
 /** The editor's form: a port's own rules, applied to the text in its fields. */
 export const draftSchema = z.object({
-  name: portRules.name,
+  name: visibleText("Name", portRules.name),
   lat: fromFieldText(portRules.lat),
   lon: fromFieldText(portRules.lon),
   tzOffsetMin: fromFieldText(portRules.tzOffsetMin),
@@ -24,8 +24,8 @@ export const draftSchema = z.object({
       phaseDeg: fromFieldText(constituentRules.phaseDeg),
     }),
   ),
-  /** The catalogue station that filled the form, if one did. */
-  station: z.custom<Station>().optional(),
+  /** The catalogue station that filled the form, or null once constants have been pasted. */
+  station: z.custom<Station>().nullish(),
 });
 
 /** The part of a draft that a prediction needs. */
@@ -48,6 +48,10 @@ export function draftOf(port: PortFields): Draft {
     timeZone: port.timeZone,
     ...draftHarmonics(port),
   };
+}
+
+export function draftOfStation(station: Station): Draft {
+  return { ...draftOf(station), station };
 }
 
 export function draftHarmonics({

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { textRule } from "@/core/text/fieldRules";
+import { textRule, visibleText } from "@/core/text/fieldRules";
 import type { PlainDate } from "@/core/time/plainDate";
 
 export const NOTE_LIMIT = 2000;
@@ -16,4 +16,8 @@ export type Note = NoteFields & {
 export const noteFieldsSchema = z.object({
   text: textRule("Note", NOTE_LIMIT),
   forDate: z.iso.date("Date must be a real day, such as 2027-01-18").nullable(),
+});
+
+export const noteFormSchema = noteFieldsSchema.extend({
+  text: visibleText("Note", noteFieldsSchema.shape.text),
 });

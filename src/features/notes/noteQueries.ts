@@ -24,6 +24,11 @@ export async function readNote(sql: Sql, id: string): Promise<Note | undefined> 
   return note;
 }
 
+/** Every note, in the order that they were added. */
+export function readAllNotes(sql: Sql) {
+  return sql.getAllAsync<Note>("SELECT * FROM notes ORDER BY rowid", []);
+}
+
 /** Every note's id, in the order that they were added. */
 export async function readNoteIds(sql: Sql): Promise<string[]> {
   const rows = await sql.getAllAsync<{ id: string }>("SELECT id FROM notes ORDER BY rowid", []);

@@ -7,7 +7,7 @@ test("a note is dated and saved, and a failed delete leaves it there", async () 
   await tap("Add a note");
   await type("Note", "Bring boots");
   await tap(/^Date/);
-  await tap("Tuesday 19 January 2027");
+  await tap("Tuesday, January 19, 2027");
   await tap("Save");
 
   await tap("Bring boots. For Tue 19 Jan 2027");

@@ -1,17 +1,19 @@
 import { StyleSheet, View } from "react-native";
-import { formatHeight } from "@/core/tides/heights";
+import type { Harmonics } from "@/core/tides/engine";
+import { sameHarmonics } from "@/core/tides/harmonics";
 import { TIDE_TONES } from "@/core/tides/tideFormat";
 import { tideNow } from "@/core/tides/tideNow";
 import type { TideSite } from "@/core/tides/tideSpan";
 import type { Port } from "@/features/ports/port";
 import { addPort, editPort } from "@/features/ports/portActions";
-import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
+import { useTideFormat } from "@/features/settings/hooks/useSettings";
+import { useLevelQuestion } from "@/features/stations/hooks/useLevelQuestion";
+import { loadStation } from "@/features/stations/loadStation";
 import { useServices } from "@/services/services";
 import { Button } from "@/ui/Button";
 import { Sparkline } from "@/ui/chart/Sparkline";
 import { useNow, useToday } from "@/ui/Clock";
 import { Column, fill, Row } from "@/ui/Flex";
-import { useAsk } from "@/ui/overlays/Questions";
 import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 import { useEditor } from "./EditorStack";
@@ -55,29 +57,24 @@ function NextTurnsPreview({ site }: { site: TideSite }) {
 
 function useSavePort() {
   const { port, form, finish } = useEditor();
-  const { unit } = useSettings();
   const { database } = useServices();
-  const ask = useAsk();
-
-  async function decideOnLevel({ level, z0 }: Port, newZ0: number) {
-    if (level === null || newZ0 === z0) return "keep";
-    return ask<"keep" | "remove">({
-      title: "Keep your water level?",
-      message: `A new Z0 moves every height, so ${formatHeight(level.height, unit)} may no longer mean the same water.`,
-      answers: [
-        { label: "Keep the level", value: "keep" },
-        { label: "Remove the level", value: "remove", kind: "danger" },
-      ],
-    });
-  }
+  const askAboutLevel = useLevelQuestion();
 
   return form.handleSubmit(async ({ station, ...fields }) => {
-    if (!port) return finish(() => addPort(database, { fields, station }));
+    if (!port) return finish(() => addPort(database, { fields, station: station ?? undefined }));
 
-    const choice = await decideOnLevel(port, fields.z0);
-    const edit = { fields, station, clearsLevel: choice === "remove" };
-    if (choice !== null) await finish(() => editPort(database, port.id, edit));
+    const answer = await askAboutLevel(port, fields.z0);
+    if (!answer) return;
+    await finish(async () => {
+      const source = station === undefined ? await stationToCompare(port, fields) : station;
+      await editPort(database, port.id, { fields, station: source ?? undefined, ...answer });
+    });
   });
+}
+
+/** A port's own station, where changed constants may have come back to it. */
+function stationToCompare(port: Port, edited: Harmonics) {
+  return port.stationId && !sameHarmonics(edited, port) ? loadStation(port.stationId) : undefined;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,13 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router, useGlobalSearchParams, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import type { Sql } from "@/core/storage/connection";
 import { NEW_PORT_ID } from "@/features/ports/port";
 import { PORTS_FULL } from "@/features/ports/portActions";
 import { readPorts } from "@/features/ports/portQueries";
 import { LockedScreen } from "@/features/pro/components/Locked";
 import { useHasHadPro } from "@/features/pro/hooks/useTier";
 import { MAX_PORTS } from "@/features/pro/limits";
+import { loadStation } from "@/features/stations/loadStation";
 import { Button } from "@/ui/Button";
 import { LoadedOnce } from "@/ui/Loaded";
 import { MissingScreen, PlacardScreen } from "@/ui/Placard";
@@ -14,7 +17,15 @@ const TITLE = "Port editor";
 
 /** Lets in only those who may edit, to a port that exists or has room to. */
 export function EditorLayout() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, station: passedId } = useLocalSearchParams<{ id: string; station?: string }>();
+  // When a link launches the app, a layout's own params lack the link's query.
+  const { station: launchedId } = useGlobalSearchParams<{ station?: string }>();
+  const [stationId] = useState(id === NEW_PORT_ID ? (passedId ?? launchedId) : undefined);
+  const query = async (sql: Sql) => ({
+    ports: await readPorts(sql),
+    station: stationId ? await loadStation(stationId) : undefined,
+  });
+
   if (!useHasHadPro()) {
     return (
       <LockedScreen
@@ -25,14 +36,17 @@ export function EditorLayout() {
   }
 
   return (
-    <LoadedOnce key={id} screenTitle={TITLE} what="your ports" query={readPorts}>
-      {(ports) => {
+    <LoadedOnce key={id} screenTitle={TITLE} what="your ports" query={query}>
+      {({ ports, station }) => {
         const port = ports.find((each) => each.id === id);
         if (port) return <EditorStack port={port} />;
         if (id !== NEW_PORT_ID) {
           return <MissingScreen title="No such port" message="It may have been deleted." />;
         }
-        if (ports.length < MAX_PORTS) return <EditorStack port={undefined} />;
+        if (stationId && !station) {
+          return <MissingScreen title="No such station" message="Search for the place in Ports." />;
+        }
+        if (ports.length < MAX_PORTS) return <EditorStack station={station} />;
         return (
           <PlacardScreen
             screenTitle={TITLE}

@@ -12,7 +12,7 @@ import { useFormExit } from "@/ui/form/useFormExit";
 import { useConfirm } from "@/ui/overlays/Questions";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
-import { NOTE_LIMIT, noteFieldsSchema, type NoteFields } from "../note";
+import { NOTE_LIMIT, noteFormSchema, type NoteFields } from "../note";
 
 const COUNT_SHOWN_FROM = 0.9 * NOTE_LIMIT;
 
@@ -28,7 +28,7 @@ export function NoteForm({ title, port, initial, save, remove }: Props) {
   const confirm = useConfirm();
   const today = useToday(port);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(noteFieldsSchema),
+    resolver: zodResolver(noteFormSchema),
     defaultValues: initial,
   });
   const { field: date } = useController({ control, name: "forDate" });
