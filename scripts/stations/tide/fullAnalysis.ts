@@ -1,10 +1,9 @@
-import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import type { Station as Gauge } from "@neaps/tide-database";
 import { createTidePredictor } from "@neaps/tide-predictor";
 import type { Turn } from "@/core/tides/pairTurns";
 import { DAY_MS, type Span } from "@/core/time/span";
 import { devDependencies } from "../../../package.json";
+import { cached } from "./cache";
 
 /** Six days in every 151, through one 18.6-year cycle of the moon's node. */
 const WINDOWS = Array.from({ length: 45 }, (_, index): Span => {
@@ -13,7 +12,6 @@ const WINDOWS = Array.from({ length: 45 }, (_, index): Span => {
 });
 
 const CURVE_STEP_SECONDS = 100 * 60;
-const CACHE = new URL("../../../node_modules/.cache/full-analysis/", import.meta.url);
 
 /** A gauge's turns by all of its constituents and their nodal factors, about mean sea level. */
 export function fullTurns(gauge: Gauge, span: Span): Turn[] {
@@ -43,18 +41,4 @@ export function sampleHeights(gauge: Gauge, z0: number) {
 
 function datesOf({ fromMs, toMs }: Span) {
   return { start: new Date(fromMs), end: new Date(toMs) };
-}
-
-function cached<Result>(inputs: unknown, compute: () => Result): Result {
-  const key = createHash("sha256").update(JSON.stringify(inputs)).digest("hex");
-  const file = new URL(`${key}.json`, CACHE);
-  if (existsSync(file)) return JSON.parse(readFileSync(file, "utf8"));
-
-  // Written under another name first, so that a build that is stopped leaves no half a file.
-  const draft = new URL(`${process.pid}.draft`, CACHE);
-  const result = compute();
-  mkdirSync(CACHE, { recursive: true });
-  writeFileSync(draft, JSON.stringify(result));
-  renameSync(draft, file);
-  return result;
 }

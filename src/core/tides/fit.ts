@@ -1,10 +1,4 @@
-import {
-  ASTRONOMY,
-  CONSTITUENT_NAMES,
-  type Constituent,
-  type ConstituentName,
-  type Harmonics,
-} from "./engine";
+import { ASTRONOMY, CONSTITUENT_NAMES, type Constituent, type Harmonics } from "./engine";
 import { angleAt } from "./engine/height";
 import { roundHarmonics } from "./harmonics";
 import { solveLeastSquares, type Equation } from "./leastSquares";
@@ -30,6 +24,9 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 // That is linear in the unknowns, which run Z0, M2's a, M2's b, S2's a, and so on.
 const UNKNOWN_COUNT = 1 + 2 * CONSTITUENT_NAMES.length;
 const SILENT_WAVES = CONSTITUENT_NAMES.map((name) => ({ name, amplitude: 0, phaseDeg: 0 }));
+const SPEEDS_OVER_M2 = CONSTITUENT_NAMES.map(
+  (name) => ASTRONOMY[name].speedDegPerHour / ASTRONOMY.M2.speedDegPerHour,
+);
 
 /**
  * The Z0 and ten constants that follow the readings best, by weighted least squares. With no
@@ -53,12 +50,13 @@ export function fitHarmonics(readings: readonly Reading[], prior?: Prior): Harmo
 function readingEquations({ timeMs, height, noise, slopeNoise }: Reading): Equation[] {
   const heightFactors = [1];
   const slopeFactors = [0];
-  for (const wave of SILENT_WAVES) {
-    const angle = angleAt(wave, timeMs);
-    const [cosine, sine, speed] = [Math.cos(angle), Math.sin(angle), speedOverM2(wave.name)];
+  SPEEDS_OVER_M2.forEach((speed, index) => {
+    const angle = angleAt(SILENT_WAVES[index]!, timeMs);
+    const cosine = Math.cos(angle);
+    const sine = Math.sin(angle);
     heightFactors.push(cosine, sine);
     slopeFactors.push(-speed * sine, speed * cosine);
-  }
+  });
 
   const equations = [{ factors: heightFactors, value: height, noise }];
   if (slopeNoise) equations.push({ factors: slopeFactors, value: 0, noise: slopeNoise });
@@ -76,8 +74,4 @@ function priorEquations({ constituents, leeway }: Prior): Equation[] {
       return { factors, value: share * expected.amplitude, noise: leeway(expected) };
     });
   });
-}
-
-function speedOverM2(name: ConstituentName): number {
-  return ASTRONOMY[name].speedDegPerHour / ASTRONOMY.M2.speedDegPerHour;
 }
