@@ -6,7 +6,6 @@ import { predictTides } from "./predict";
 export type LevelWindow = { side: "above" | "below"; fromMs: number; toMs: number };
 
 const SECOND_MS = 1000;
-const SEARCH_PRECISION_MS = 100;
 
 // A turn that passes the level for less than this only touches it.
 const SHORTEST_WINDOW_MS = 60_000;
@@ -47,15 +46,15 @@ function findCrossings(isAbove: (timeMs: number) => boolean, legEnds: number[]):
   return crossings;
 }
 
+/** The crossing to the nearest second, which is the same in every span that holds it. */
 function bisect(isAbove: (timeMs: number) => boolean, startMs: number, endMs: number): number {
   const startsAbove = isAbove(startMs);
-  let earlyMs = startMs;
-  let lateMs = endMs;
-  while (lateMs - earlyMs > SEARCH_PRECISION_MS) {
-    const middleMs = (earlyMs + lateMs) / 2;
-    if (isAbove(middleMs) === startsAbove) earlyMs = middleMs;
-    else lateMs = middleMs;
+  let early = Math.round(startMs / SECOND_MS) - 1;
+  let late = Math.round(endMs / SECOND_MS);
+  while (late - early > 1) {
+    const middle = Math.floor((early + late) / 2);
+    if (isAbove((middle + 0.5) * SECOND_MS) === startsAbove) early = middle;
+    else late = middle;
   }
-  const toTheSecond = Math.round(lateMs / SECOND_MS) * SECOND_MS;
-  return Math.min(Math.max(toTheSecond, startMs), endMs);
+  return Math.min(Math.max(late * SECOND_MS, startMs), endMs);
 }

@@ -10,7 +10,10 @@ const STEP_MS = 6 * 60_000;
 // and a sample has the same value, to the last bit, in every span that holds it.
 const STEPS_PER_RUN = 240;
 
-const SILENT: Constituent = { name: "M2", amplitude: 0, phaseDeg: 0 };
+/** One constituent at two samples in a row, and its gain, 2·cos δ, for a step of δ. */
+type Wave = { even: number; odd: number; gain: number };
+
+const STILL: Wave = { even: 0, odd: 0, gain: 0 };
 
 /** Samples on multiples of 6 minutes UTC, covering the span with one to spare at each end. */
 export function sampleCurve(harmonics: Harmonics, fromMs: number, toMs: number): TideCurve {
@@ -18,51 +21,64 @@ export function sampleCurve(harmonics: Harmonics, fromMs: number, toMs: number):
   const firstStep = Math.floor(fromMs / STEP_MS) - 1;
   const lastStep = Math.ceil(toMs / STEP_MS) + 1;
   const firstRunStep = Math.floor(firstStep / STEPS_PER_RUN) * STEPS_PER_RUN;
-  const heights = new Float64Array(lastStep - firstRunStep + 1).fill(z0);
+  const count = lastStep - firstRunStep + 1;
+  // Samples are made in pairs.
+  const heights = new Float64Array(count + (count % 2)).fill(z0);
 
-  for (let offset = 0; offset < heights.length; offset += STEPS_PER_RUN) {
+  const sources = constituents.map(waveSource);
+
+  for (let offset = 0; offset < count; offset += STEPS_PER_RUN) {
     const run = heights.subarray(offset, offset + STEPS_PER_RUN);
-    const runStartMs = (firstRunStep + offset) * STEP_MS;
-    for (let index = 0; index < constituents.length; index += 2) {
-      addWavePair(run, runStartMs, constituents[index]!, constituents[index + 1] ?? SILENT);
-    }
+    const waves = sources.map((waveAt) => waveAt(firstRunStep + offset));
+    while (waves.length > 0) addFiveWaves(run, waves.splice(0, 5));
   }
-
   return {
     startMs: firstStep * STEP_MS,
     stepMs: STEP_MS,
-    heights: heights.subarray(firstStep - firstRunStep),
+    heights: heights.subarray(firstStep - firstRunStep, count),
   };
 }
 
 /**
- * Adds two constituents to a run of samples with no cosine in the loop, by
- * cos(θ + δ) = 2·cos δ·cos θ − cos(θ − δ). Taking two at once halves the array reads and writes,
- * which cost Hermes more than the arithmetic does.
+ * Adds five waves to a run with no cosine in the loop, by cos(θ + δ) = 2·cos δ·cos θ − cos(θ − δ).
+ * Even and odd samples leapfrog, so nothing is copied. The waves are written out as variables
+ * because each read or write of an array costs Hermes more than the arithmetic does.
  */
-function addWavePair(run: Float64Array, startMs: number, first: Constituent, second: Constituent) {
-  let { gain: firstGain, before: firstBefore, now: firstNow } = startWave(first, startMs);
-  let { gain: secondGain, before: secondBefore, now: secondNow } = startWave(second, startMs);
+function addFiveWaves(run: Float64Array, waves: Wave[]) {
+  let { even: even0, odd: odd0, gain: gain0 } = waves[0] ?? STILL;
+  let { even: even1, odd: odd1, gain: gain1 } = waves[1] ?? STILL;
+  let { even: even2, odd: odd2, gain: gain2 } = waves[2] ?? STILL;
+  let { even: even3, odd: odd3, gain: gain3 } = waves[3] ?? STILL;
+  let { even: even4, odd: odd4, gain: gain4 } = waves[4] ?? STILL;
 
-  for (let index = 0, count = run.length; index < count; index++) {
-    run[index]! += firstNow + secondNow;
-
-    const firstNext = firstGain * firstNow - firstBefore;
-    firstBefore = firstNow;
-    firstNow = firstNext;
-
-    const secondNext = secondGain * secondNow - secondBefore;
-    secondBefore = secondNow;
-    secondNow = secondNext;
+  for (let index = 0, count = run.length; index < count; index += 2) {
+    run[index]! += even0 + even1 + even2 + even3 + even4;
+    run[index + 1]! += odd0 + odd1 + odd2 + odd3 + odd4;
+    even0 = gain0 * odd0 - even0;
+    even1 = gain1 * odd1 - even1;
+    even2 = gain2 * odd2 - even2;
+    even3 = gain3 * odd3 - even3;
+    even4 = gain4 * odd4 - even4;
+    odd0 = gain0 * even0 - odd0;
+    odd1 = gain1 * even1 - odd1;
+    odd2 = gain2 * even2 - odd2;
+    odd3 = gain3 * even3 - odd3;
+    odd4 = gain4 * even4 - odd4;
   }
 }
 
-function startWave(constituent: Constituent, startMs: number) {
-  const angle = angleAt(constituent, startMs);
-  const step = angleSwept(constituent, STEP_MS);
-  return {
-    gain: 2 * Math.cos(step),
-    before: constituent.amplitude * Math.cos(angle - step),
-    now: constituent.amplitude * Math.cos(angle),
+/** Gives a constituent's wave at any sample, counted in steps from 1970. */
+function waveSource(constituent: Constituent): (step: number) => Wave {
+  const { amplitude } = constituent;
+  const firstAngle = angleAt(constituent, 0);
+  const stepAngle = angleSwept(constituent, STEP_MS);
+  const gain = 2 * Math.cos(stepAngle);
+  return (step) => {
+    const angle = firstAngle + step * stepAngle;
+    return {
+      even: amplitude * Math.cos(angle),
+      odd: amplitude * Math.cos(angle + stepAngle),
+      gain,
+    };
   };
 }

@@ -68,3 +68,15 @@ test("windows tile the span, alternate, and agree with the formula", () => {
     }),
   );
 });
+
+test("a crossing is the same instant, wherever its span starts", () => {
+  fc.assert(
+    fc.property(anyHarmonics, anyInstant, fc.nat(HOUR_MS), (harmonics, fromMs, leadMs) => {
+      const crossingsFrom = (startMs) =>
+        levelWindows(harmonics, harmonics.z0, startMs, fromMs + 3 * DAY_MS).map(({ toMs }) => toMs);
+      const [, crossingMs] = crossingsFrom(fromMs);
+
+      expect(crossingsFrom(crossingMs - 2000 - leadMs)).toContain(crossingMs);
+    }),
+  );
+});
