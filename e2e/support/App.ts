@@ -47,6 +47,24 @@ export class App {
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
   }
 
+  /** Stops the page's clock, so that a busy machine can't stretch the time between two taps. */
+  async holdClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+  }
+
+  /** Two touches on one spot, whatever comes to lie under it. */
+  async doubleTap(target: Locator, gapMs = 200) {
+    await target.click({ trial: true });
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.holdClock();
+    for (const drift of [0, 6]) {
+      await this.page.touchscreen.tap(x + width / 2 + drift, y + height / 2);
+      await this.page.clock.runFor(gapMs);
+      await this.page.waitForTimeout(gapMs);
+    }
+    await this.page.clock.resume();
+  }
+
   async choose(name: string) {
     const choice = this.page.getByRole("radio", { name, exact: true });
     await choice.click();

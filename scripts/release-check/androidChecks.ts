@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { AndroidConfig, XML } from "expo/config-plugins";
 import { z } from "zod";
@@ -29,6 +30,7 @@ export async function checkAndroid({ folder, libraries }: NativeProject): Promis
       faults: await backupFaults(sources),
     },
     { promise: "Android has its adaptive and themed icon", faults: iconFaults(sources) },
+    { promise: "The splash keeps night vision", faults: splashFaults(sources) },
   ];
 }
 
@@ -94,4 +96,13 @@ function iconFaults(sources: string): string[] {
   return ["foreground", "background", "monochrome"]
     .filter((layer) => findFiles(sources, new RegExp(`^ic_launcher_${layer}\\.webp$`)).length === 0)
     .map((layer) => `the icon has no ${layer} layer`);
+}
+
+// The splash shows before the app knows its palette. Both platforms take it from one setting.
+function splashFaults(sources: string): string[] {
+  const colours = readFileSync(join(sources, "main/res/values/colors.xml"), "utf8");
+  return faultUnless(
+    colours.includes('"splashscreen_background">#000000'),
+    "the splash isn't black in light mode",
+  );
 }

@@ -8,6 +8,9 @@ import { findFiles } from "./files";
 import type { NativeProject } from "./nativeProject";
 
 const BACKUP_SUBSCRIBER = "BackupExclusionSubscriber";
+// It starts React Native, and passes each link on to the app delegate.
+const SCENE_DELEGATE = "EXExpoAppSceneDelegate";
+const SCENE_PROVIDER = "ExpoReactNativeFactoryProvider";
 const FILE_SHARING_KEYS = [
   "UIFileSharingEnabled",
   "LSSupportsOpeningDocumentsInPlace",
@@ -32,13 +35,30 @@ export function checkIos({ folder, libraries, launchSubscribers }: NativeProject
   const sources = IOSConfig.Paths.getSourceRoot(folder);
   const info = readPlist(join(sources, "Info.plist"));
   const xcodeProject = readFileSync(IOSConfig.Paths.getPBXProjectPath(folder), "utf8");
+  const appDelegate = readFileSync(IOSConfig.Paths.getAppDelegateFilePath(folder), "utf8");
   return [
     {
+      promise: "iOS starts in a scene, as iOS 27 requires, and links reach it",
+      faults: [
+        ...faultUnless(
+          JSON.stringify(info.UIApplicationSceneManifest ?? {}).includes(SCENE_DELEGATE),
+          `no scene manifest names ${SCENE_DELEGATE}`,
+        ),
+        ...faultUnless(appDelegate.includes(SCENE_PROVIDER), `AppDelegate is no ${SCENE_PROVIDER}`),
+      ],
+    },
+    {
       promise: "iOS keeps the database out of iCloud backup",
-      faults: faultUnless(
-        launchSubscribers.includes(BACKUP_SUBSCRIBER),
-        `${BACKUP_SUBSCRIBER} isn't linked`,
-      ),
+      faults: [
+        ...faultUnless(
+          launchSubscribers.includes(BACKUP_SUBSCRIBER),
+          `${BACKUP_SUBSCRIBER} isn't linked`,
+        ),
+        ...faultUnless(
+          appDelegate.includes("super.application(application, didFinishLaunching"),
+          "AppDelegate doesn't pass the launch on to its subscribers",
+        ),
+      ],
     },
     {
       promise: "iOS doesn't share the Documents folder",

@@ -8,6 +8,8 @@ import { generateNativeProject } from "../../scripts/release-check/nativeProject
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
 const DEBUG_MANIFEST = "android/app/src/debugOptimized/AndroidManifest.xml";
 const RULES = "android/app/src/main/res/xml/data_extraction_rules.xml";
+const COLOURS = "android/app/src/main/res/values/colors.xml";
+const APP_DELEGATE = "ios/Ebbmark/AppDelegate.swift";
 const INFO = "ios/Ebbmark/Info.plist";
 const PRIVACY = "ios/Ebbmark/PrivacyInfo.xcprivacy";
 const XCODE_PROJECT = "ios/Ebbmark.xcodeproj/project.pbxproj";
@@ -47,6 +49,10 @@ test.each([
   [/no dataExtractionRules/, MANIFEST, /android:dataExtractionRules=".*?"/, ""],
   [/cloud-backup/, RULES, /.*domain="file".*/, ""],
   [/device-transfer/, RULES, /<device-transfer>.*<\/device-transfer>/s, ""],
+  [/splash isn't black/, COLOURS, /#000000/g, "#F3F7FA"],
+  [/no scene manifest/, INFO, "UIApplicationSceneManifest", "Unused"],
+  [/is no ExpoReactNativeFactoryProvider/, APP_DELEGATE, ", ExpoReactNativeFactoryProvider", ""],
+  [/pass the launch on/, APP_DELEGATE, /super.*didFinishLaunching.*/, "true"],
   [/UIFileSharingEnabled/, INFO, "<dict>", "$&<key>UIFileSharingEnabled</key><true/>"],
   [/NSCamera/, INFO, "<dict>", "$&<key>NSCameraUsageDescription</key><string>Photos</string>"],
   [/declares tracking/, PRIVACY, "<false/>", "<true/>"],

@@ -1,6 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import { HomeScreen } from "@/features/home/components/HomeScreen";
+import { useActivePort } from "@/features/ports/activePort";
 import { createSqlite } from "../support/database";
 import { renderApp, tap } from "../support/renderApp";
+
+jest.mock("expo-haptics");
 
 test("a first launch shows the disclaimer in place of any route", async () => {
   await renderApp("/forecast", { connect: (await createSqlite()).open });
@@ -38,6 +42,29 @@ test("a screen that fails to render says so, and leads back to Home", async () =
   await tap("Back to Home");
   expect(screen.getByText("Falling")).toBeVisible();
   quiet.mockRestore();
+});
+
+test("when Home can't draw its port, Export and another port are still in reach", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  function BrokenHome() {
+    if (useActivePort().name === "San Francisco") throw new Error("Broken port");
+    return <HomeScreen />;
+  }
+  await renderApp("/", { routes: { index: BrokenHome } });
+
+  await tap("Export from Settings");
+  expect(screen.getByText("Export backup")).toBeVisible();
+  await tap("Back");
+
+  await tap("Choose another port");
+  await tap(/^Boston/);
+  expect(screen.getByText("Rising")).toBeVisible();
+});
+
+test("a missing active port gives way to the first", async () => {
+  await renderApp("/", { settings: { activePortId: null } });
+
+  expect(screen.getByText("San Francisco")).toBeVisible();
 });
 
 test("launch doesn't wait for an app store that never answers", async () => {

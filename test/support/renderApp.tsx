@@ -19,9 +19,18 @@ export async function renderApp(initialUrl, { settings = {}, routes = {}, ...ser
       {children}
     </AppShell>
   );
-  renderRouter({ appDir: "./src/app", overrides: routes }, { initialUrl, wrapper });
-  await settle();
-  return installed;
+  async function mount() {
+    renderRouter({ appDir: "./src/app", overrides: routes }, { initialUrl, wrapper });
+    await settle();
+  }
+  await mount();
+
+  /** As when Android recreates its activity. */
+  async function remount() {
+    screen.unmount();
+    await mount();
+  }
+  return { ...installed, remount };
 }
 
 /** Lets reads, writes and the renders that follow them finish. */

@@ -60,6 +60,10 @@ const MIGRATIONS = [
   ALTER TABLE ports ADD COLUMN markSide TEXT NOT NULL DEFAULT 'above';
   ALTER TABLE ports ADD COLUMN markUpdatedAt TEXT;
   UPDATE ports SET markUpdatedAt = updatedAt WHERE markHeight IS NOT NULL;
+
+  -- Version 1 moved updatedAt for a level too, which would now pass for an edit of a bundled port.
+  UPDATE ports SET updatedAt = createdAt
+  WHERE NOT isCalibrated AND seedKey = lower(replace(name, ' ', '-'));
   `,
 ];
 
