@@ -1,4 +1,4 @@
-import { allStations, type Station as Gauge } from "@neaps/tide-database";
+import type { Station as Gauge } from "@neaps/tide-database";
 import { Refusal } from "@/core/failures";
 import { roundTo } from "@/core/text/numbers";
 import { CONSTITUENT_NAMES, hasTide, predictTides, type Harmonics } from "@/core/tides/engine";
@@ -9,7 +9,7 @@ import { chartDatum, listedDatum } from "./datum";
 import { appModel, typicalError } from "./errors";
 import { sampleTurns } from "./fullAnalysis";
 import { refitShallowWater } from "./shallowWater";
-import { applyOffsets, fitToTurns, inventsTurns } from "./subordinate";
+import { applyOffsets, fitToTurns, inventsTurns, type Offsets } from "./subordinate";
 
 export type StationTide = Harmonics & { datum: string; quality: StationQuality };
 
@@ -17,13 +17,14 @@ const WORST_SUBORDINATE = { minutes: 30, metres: 0.3 };
 const SAMPLE_MONTH = [Date.UTC(2027, 0, 1), Date.UTC(2027, 1, 1)] as const;
 
 export function computeTide(gauge: Gauge, asPublished: boolean): StationTide {
-  if (gauge.offsets) return subordinateTide(gauge.offsets);
-
   const { datum, z0 } = asPublished ? listedDatum(gauge) : chartDatum(gauge);
   const published = roundHarmonics({ z0, constituents: publishedConstituents(gauge) });
   if (!hasTide(published)) throw new Refusal("It has no tide.");
 
+  // A subordinate station's record holds its reference station's constituents and datums.
   const turns = sampleTurns(gauge, z0);
+  if (gauge.offsets) return { datum, ...subordinateTide(turns, gauge.offsets) };
+
   const fitted = asPublished ? null : refitShallowWater(gauge, published, turns);
   return { datum, ...rate(fitted ?? published, fitted ? "fitted" : "published", turns) };
 }
@@ -35,20 +36,15 @@ function publishedConstituents({ harmonic_constituents: published }: Gauge) {
   });
 }
 
-function subordinateTide(offsets: NonNullable<Gauge["offsets"]>): StationTide {
-  const reference = allStations.find(({ id }) => id === offsets.reference)!;
-  const { datum, z0 } = listedDatum(reference);
-  const turns = sampleTurns(reference, z0).map((run) =>
-    run.map((turn) => applyOffsets(turn, offsets)),
-  );
-
+function subordinateTide(referenceTurns: Turn[][], offsets: Offsets) {
+  const turns = referenceTurns.map((run) => run.map((turn) => applyOffsets(turn, offsets)));
   const fitted = rate(fitToTurns(turns), "subordinate", turns);
   const { minutes, metres } = fitted.quality.error;
   const isFarOut = minutes > WORST_SUBORDINATE.minutes || metres > WORST_SUBORDINATE.metres;
   if (isFarOut || inventsTurns(fitted, turns)) {
     throw new Refusal("Ten constituents can't follow NOAA's table for it.");
   }
-  return { datum, ...fitted };
+  return fitted;
 }
 
 function rate(harmonics: Harmonics, method: StationQuality["method"], truth: Turn[][]) {

@@ -5,7 +5,7 @@ import type { Turn } from "@/core/tides/pairTurns";
 import { MINUTE_MS } from "@/core/time/span";
 import { spanAround } from "./errors";
 
-type Offsets = NonNullable<Gauge["offsets"]>;
+export type Offsets = NonNullable<Gauge["offsets"]>;
 
 // Turns alone can't tell M4 from Z0. NOAA gives nothing between them, so a half cosine stands in
 // there, and is trusted less.

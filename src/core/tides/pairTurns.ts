@@ -11,17 +11,25 @@ export const REACH_HOURS = 3;
 export const REACH_MS = REACH_HOURS * HOUR_MS;
 
 /** The nearest candidate of the same type, if one is within reach. */
-export function partnerAmong(candidates: readonly Turn[], turn: Turn): Turn | undefined {
+export function partnerAmong(
+  candidates: readonly Turn[],
+  turn: Turn,
+  reachMs = REACH_MS,
+): Turn | undefined {
   const gapMs = ({ timeMs }: Turn) => Math.abs(timeMs - turn.timeMs);
   return candidates
-    .filter((candidate) => candidate.type === turn.type && gapMs(candidate) <= REACH_MS)
+    .filter((candidate) => candidate.type === turn.type && gapMs(candidate) <= reachMs)
     .sort((first, second) => gapMs(first) - gapMs(second))[0];
 }
 
 /** The same high or low as these constants predict it. */
-export function predictedPartner(harmonics: Harmonics, turn: Turn): Turn | undefined {
-  const { events } = predictTides(harmonics, turn.timeMs - REACH_MS, turn.timeMs + REACH_MS);
-  return partnerAmong(events, turn);
+export function predictedPartner(
+  harmonics: Harmonics,
+  turn: Turn,
+  reachMs = REACH_MS,
+): Turn | undefined {
+  const { events } = predictTides(harmonics, turn.timeMs - reachMs, turn.timeMs + reachMs);
+  return partnerAmong(events, turn, reachMs);
 }
 
 /** How much later and higher the prediction is than the table. */
