@@ -2,7 +2,7 @@ import { writeFileSync } from "node:fs";
 import { allStations } from "@neaps/tide-database";
 import { buildCatalogue } from "./catalogue";
 import { isUsable } from "./gauges";
-import { buildCredits, buildSeeds } from "./seeds";
+import { buildSeeds } from "./seeds";
 import { buildZones } from "./zones";
 
 const GENERATED = "By `npm run build:stations`. Do not edit.";
@@ -16,7 +16,6 @@ function writeGenerated(path: string, contents: object) {
 const gauges = allStations.filter(isUsable);
 
 writeGenerated("src/features/ports/seeds.generated.json", {
-  credits: buildCredits(gauges),
   seeds: buildSeeds(gauges),
 });
 writeGenerated("src/features/stations/catalogue.generated.json", buildCatalogue(gauges));
