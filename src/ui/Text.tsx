@@ -13,6 +13,7 @@ type TypeStyle = { font: keyof typeof FONTS; size: number; leading: number; maxS
 // Type that is already large grows less with the system's text size, so that it still fits.
 const TYPE = {
   display: { font: "Inter_700Bold", size: 64, leading: 68, maxScale: 1 },
+  headline: { font: "Inter_700Bold", size: 30, leading: 37, maxScale: 1.3 },
   figure: { font: "Inter_700Bold", size: 26, leading: 32, maxScale: 1.6 },
   title: { font: "Inter_700Bold", size: 23, leading: 29, maxScale: 1.5 },
   heading: { font: "Inter_700Bold", size: 17, leading: 23, maxScale: 2 },
