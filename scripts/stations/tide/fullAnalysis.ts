@@ -1,5 +1,5 @@
 import type { Station as Gauge } from "@neaps/tide-database";
-import { createTidePredictor } from "@neaps/tide-predictor";
+import { createTidePredictor, type Extreme } from "@neaps/tide-predictor";
 import type { Turn } from "@/core/tides/pairTurns";
 import { DAY_MS, type Span } from "@/core/time/span";
 import { devDependencies } from "../../../package.json";
@@ -13,21 +13,16 @@ const WINDOWS = Array.from({ length: 45 }, (_, index): Span => {
 
 const CURVE_STEP_SECONDS = 100 * 60;
 
-/** A gauge's turns by all of its constituents and their nodal factors, about mean sea level. */
-export function fullTurns(gauge: Gauge, span: Span): Turn[] {
-  return createTidePredictor(gauge.harmonic_constituents)
-    .getExtremesPrediction(datesOf(span))
-    .map(({ high, time, level }) => ({
-      type: high ? "high" : "low",
-      timeMs: time.getTime(),
-      height: level,
-    }));
-}
-
-/** The full turns of each window. They are most of a build's work, so they are kept on disk. */
+/**
+ * Each window's turns by all of a gauge's constituents and their nodal factors. They are half of a
+ * build's work, and no rule changes them, so they are kept on disk.
+ */
 export function sampleTurns(gauge: Gauge, z0: number): Turn[][] {
+  const predictor = createTidePredictor(gauge.harmonic_constituents);
   const inputs = [devDependencies["@neaps/tide-predictor"], WINDOWS, gauge.harmonic_constituents];
-  const windows = cached(inputs, () => WINDOWS.map((window) => fullTurns(gauge, window)));
+  const windows = cached(inputs, () =>
+    WINDOWS.map((window) => predictor.getExtremesPrediction(datesOf(window)).map(toTurn)),
+  );
   return windows.map((turns) => turns.map((turn) => ({ ...turn, height: z0 + turn.height })));
 }
 
@@ -37,6 +32,10 @@ export function sampleHeights(gauge: Gauge, z0: number) {
   return WINDOWS.flatMap((window) =>
     predictor.getTimelinePrediction({ ...datesOf(window), timeFidelity: CURVE_STEP_SECONDS }),
   ).map(({ time, level }) => ({ timeMs: time.getTime(), height: z0 + level }));
+}
+
+export function toTurn({ high, time, level }: Extreme): Turn {
+  return { type: high ? "high" : "low", timeMs: time.getTime(), height: level };
 }
 
 function datesOf({ fromMs, toMs }: Span) {
