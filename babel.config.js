@@ -1,1 +1,5 @@
-module.exports = { presets: ["babel-preset-expo"] };
+module.exports = {
+  presets: ["babel-preset-expo"],
+  // Metro handles import() in a build. Jest has no way of its own.
+  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+};
