@@ -11,7 +11,7 @@ export const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 type TypeStyle = { font: keyof typeof FONTS; size: number; leading: number; maxScale: number };
 
 // Type that is already large grows less with the system's text size, so that it still fits.
-const TYPE = {
+export const TYPE = {
   display: { font: "Inter_700Bold", size: 64, leading: 68, maxScale: 1 },
   headline: { font: "Inter_700Bold", size: 30, leading: 37, maxScale: 1.3 },
   figure: { font: "Inter_700Bold", size: 26, leading: 32, maxScale: 1.6 },
@@ -25,7 +25,7 @@ const TYPE = {
   small: { font: "Inter_400Regular", size: 13, leading: 17, maxScale: 2 },
 } satisfies Record<string, TypeStyle>;
 
-type Variant = keyof typeof TYPE;
+export type Variant = keyof typeof TYPE;
 
 type Props = TextProps & {
   variant?: Variant;

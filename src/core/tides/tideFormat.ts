@@ -33,6 +33,8 @@ export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: 
     hour: (timeMs: number) => formatHour(clock, timeMs, hourStyle),
     heightValue: (metres: number) => formatHeightValue(metres, unit),
     timeParts: (timeMs: number) => timeParts(clock, timeMs, hourStyle),
+    /** "2:24", for where an hour axis tells morning from afternoon. */
+    digits: (timeMs: number) => timeParts(clock, timeMs, hourStyle).digits,
     /** "10:40 to 13:25". */
     times: ({ fromMs, toMs }: Span) => `${time(fromMs)} to ${time(toMs)}`,
     /** "Below 0.50 m". */

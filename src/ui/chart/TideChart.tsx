@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
-import type { Level, Turn } from "@/core/tides/tideSpan";
 import type { Span } from "@/core/time/span";
 import { usePageMetrics } from "../Page";
 import { GUTTER, MAX_PAGE_WIDTH, RADIUS } from "../theme";
@@ -11,11 +10,11 @@ import { labelScale } from "./layout/label";
 import { layoutChart, type ChartLayout, type ChartSubject } from "./layout/layoutChart";
 
 type Props = Omit<ChartSubject, "level"> & {
-  level: Level | number | null;
-  /** The one low to ring and label on a week. */
-  marked?: Turn;
+  level: ChartSubject["level"] | number;
   /** Takes the screen's spare height. */
   grows?: boolean;
+  /** For a screen with no gutters, on which the sea runs on below the chart. */
+  endsInSea?: boolean;
   /** A stretch to underline on the time axis. */
   selection?: Span;
   /** Told which instant a drag or a tap ended on. */
@@ -24,26 +23,33 @@ type Props = Omit<ChartSubject, "level"> & {
 
 /** A chart that grows starts shorter, so that all of Home fits a phone. */
 export function useChartHeight(grows = false): number {
-  return (grows ? 215 : 270) * labelScale(usePageMetrics().textScale);
+  return Math.round((grows ? 215 : 280) * labelScale(usePageMetrics().textScale));
 }
 
-/** The tide curve, edge to edge. Place it directly in a screen's body. */
-export function TideChart({ tides, extent, format, level, grows, selection, onRead }: Props) {
+/** The tide curve between sky and sea, edge to edge. Place it directly in a screen's body. */
+export function TideChart(props: Props) {
+  const { tides, extent, format, marked, grows, endsInSea, selection, onRead } = props;
+  const level =
+    typeof props.level === "number"
+      ? ({ height: props.level, side: "above" } as const)
+      : props.level;
   const { pageWidth, textScale } = usePageMetrics();
   const minHeight = useChartHeight(grows);
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const overhang = pageWidth < MAX_PAGE_WIDTH ? GUTTER : 0;
+
+  // A chart of fixed height knows its size, and so is drawn in its screen's first frame.
+  const [width, setWidth] = useState(grows ? 0 : pageWidth - 2 * (GUTTER - overhang));
+  const [height, setHeight] = useState(minHeight);
+  const keepSize = (size: LayoutRectangle) => {
+    // A browser gives a covered screen no size, and the chart should be there on return.
+    if (size.width === 0) return;
+    // Svg drops the fraction from a size, which would leave a hairline at the sea's edge.
+    setWidth(Math.ceil(size.width));
+    setHeight(Math.ceil(size.height));
+  };
 
   const layout =
-    width > 0 &&
-    layoutChart(
-      { tides, extent, format, level: typeof level === "number" ? level : (level?.height ?? null) },
-      width,
-      height,
-      textScale,
-    );
-
-  // A browser gives a covered screen no size, and the chart should be there on return.
-  const keepSize = (size: LayoutRectangle) => size.width > 0 && setSize(size);
+    width > 0 && layoutChart({ tides, extent, format, level, marked }, width, height, textScale);
 
   return (
     <View
@@ -51,7 +57,7 @@ export function TideChart({ tides, extent, format, level, grows, selection, onRe
       onLayout={({ nativeEvent }) => keepSize(nativeEvent.layout)}
       style={[
         styles.chart,
-        pageWidth < MAX_PAGE_WIDTH ? styles.edgeToEdge : styles.inColumn,
+        !endsInSea && [styles.onPage, { marginHorizontal: -overhang }],
         grows && styles.grown,
         { minHeight },
       ]}
@@ -59,23 +65,22 @@ export function TideChart({ tides, extent, format, level, grows, selection, onRe
       {layout && (
         <ChartReader layout={layout} tides={tides} extent={extent} format={format} onRead={onRead}>
           <ChartDrawing layout={layout} />
-          {selection && <Underline layout={layout} {...selection} />}
+          {selection && <Underline layout={layout} span={selection} />}
         </ChartReader>
       )}
     </View>
   );
 }
 
-function Underline({ layout: { xAt }, fromMs, toMs }: Span & { layout: ChartLayout }) {
-  const backgroundColor = usePalette().water;
-  const place = { left: xAt(fromMs), width: xAt(toMs) - xAt(fromMs) };
+function Underline({ layout: { xAt }, span }: { layout: ChartLayout; span: Span }) {
+  const backgroundColor = usePalette().crest;
+  const place = { left: xAt(span.fromMs), width: xAt(span.toMs) - xAt(span.fromMs) };
   return <View style={[styles.underline, place, { backgroundColor }]} />;
 }
 
 const styles = StyleSheet.create({
   chart: { overflow: "hidden" },
-  edgeToEdge: { marginHorizontal: -GUTTER },
-  inColumn: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  underline: { position: "absolute", bottom: 0, height: 3 },
+  onPage: { borderRadius: RADIUS.card },
+  underline: { position: "absolute", bottom: 0, height: 4 },
   grown: { flexGrow: 1 },
 });

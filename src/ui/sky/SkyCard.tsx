@@ -1,67 +1,69 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { MoonState } from "@/core/sky/moon";
 import type { Sunlight } from "@/core/sky/sun";
 import { formatDecimal } from "@/core/text/numbers";
 import { Card } from "../Card";
-import { Column, Row, shrink, Spread } from "../Flex";
-import { Icon } from "../Icon";
-import { Tag } from "../Tag";
+import { Column, fill, Row } from "../Flex";
+import { useFits } from "../Page";
 import { Text } from "../Text";
-import { MoonGlyph } from "./MoonGlyph";
+import { MoonFace } from "./MoonFace";
 
 const SUN_EVENT_NAMES = { sunrise: "Sunrise", sunset: "Sunset" };
+
+// Points: the page's width up to the end of the moon's words, and a letter of the sun's.
+const MOON_WIDTH = 280;
+const LETTER_WIDTH = 7.2;
 
 type Props = { moon: MoonState; sun: Sunlight; formatTime: (timeMs: number) => string };
 
 export function SkyCard({ moon, sun, formatTime }: Props) {
   const direction = moon.waxing ? "Waxing" : "Waning";
   const lit = `${Math.round(moon.illumination * 100)}% lit`;
+  const sunLines = describeSun(sun, formatTime);
+  const longest = Math.max(...sunLines.map(({ length }) => length));
+  const isSunBeside = useFits(MOON_WIDTH + longest * LETTER_WIDTH);
 
   return (
-    <Card testID="sky" style={styles.card}>
-      <Spread style={styles.halves}>
-        <Row accessible gap={12} style={shrink}>
-          <MoonGlyph moon={moon} size={46} />
-          <Column style={shrink}>
-            <Text variant="heading">
-              {moon.phaseName}
-              {moon.isPrincipalPhase && (
-                <Text inline variant="detail" tone="quiet">{` · ${direction}`}</Text>
-              )}
-            </Text>
-            <Text variant="detail" tone="quiet" tabular>
-              {`${lit} · ${formatDecimal(moon.ageDays, 1)} days`}
-            </Text>
-          </Column>
-        </Row>
-        <Column gap={2}>
-          {sun.events.map(({ type, timeMs }) => (
-            <Row
-              key={timeMs}
-              accessible
-              role="img"
-              aria-label={`${SUN_EVENT_NAMES[type]} ${formatTime(timeMs)}`}
-              gap={6}
-            >
-              <Icon name={type} size={18} tone="quiet" />
-              <Text variant="detail" tone="quiet" tabular>
-                {formatTime(timeMs)}
-              </Text>
-            </Row>
-          ))}
-          {sun.events.length === 0 &&
-            (sun.periods[0]!.light !== "day" ? (
-              <Tag icon="dark" text="No sunrise" />
-            ) : (
-              <Tag icon="daylight" text="No sunset" />
-            ))}
+    <Card testID="sky" style={[styles.card, isSunBeside && styles.halves]}>
+      <Row accessible gap={10} style={isSunBeside && fill}>
+        <MoonFace moon={moon} size={42} />
+        <Column fill>
+          <Text variant="strong">
+            {moon.phaseName}
+            {moon.isPrincipalPhase && (
+              <Text inline variant="detail" tone="quiet">{` · ${direction}`}</Text>
+            )}
+          </Text>
+          <Text variant="detail" tone="quiet">
+            {`${lit} · ${formatDecimal(moon.ageDays, 1)}\u00a0days\u00a0old`}
+          </Text>
         </Column>
-      </Spread>
+      </Row>
+      <View accessible style={isSunBeside ? styles.sunBeside : styles.sunBelow}>
+        {sunLines.map((line) => (
+          <Text key={line} variant="detail" tone="quiet">
+            {line}
+          </Text>
+        ))}
+      </View>
     </Card>
   );
 }
 
+function describeSun({ events, periods }: Sunlight, formatTime: Props["formatTime"]): string[] {
+  if (events.length === 0) return [periods[0]!.light === "day" ? "No sunset" : "No sunrise"];
+  return events.map(({ type, timeMs }) => `${SUN_EVENT_NAMES[type]} ${formatTime(timeMs)}`);
+}
+
 const styles = StyleSheet.create({
-  card: { paddingVertical: 11 },
-  halves: { rowGap: 8 },
+  card: { gap: 4, paddingVertical: 10, paddingLeft: 10, paddingRight: 12 },
+  halves: { flexDirection: "row", alignItems: "center" },
+  sunBeside: { alignItems: "flex-end", gap: 1, paddingTop: 1 },
+  sunBelow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 12,
+    paddingLeft: 2,
+  },
 });

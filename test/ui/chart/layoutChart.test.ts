@@ -17,11 +17,11 @@ const FRAMES = [
 ];
 
 /** The same tide laid out in every frame, unit and hour style. */
-function layoutsOf(site, tides, { extent = "day", level = null } = {}) {
+function layoutsOf(site, tides, { extent = "day", level = null, marked } = {}) {
   const formats = [createTideFormat(site, "m", "24h"), createTideFormat(site, "ft", "12h")];
   return formats.flatMap((format) =>
     FRAMES.map(({ width, height, textScale }) =>
-      layoutChart({ tides, extent, format, level }, width, height, textScale),
+      layoutChart({ tides, extent, format, level, marked }, width, height, textScale),
     ),
   );
 }
@@ -42,11 +42,25 @@ function faultsOf({ labels, width, height, top: plotTop, timeAt, yAt }, tides) {
     }
     for (let x = label.left; x <= label.left + label.width; x++) {
       const y = yAt(heightOnCurve(tides.curve, timeAt(x)));
-      if (timeAt(x) >= tides.fromMs && overlap(y - 2, 4, label.top, label.height))
+      // The level's tag has a face of its own, and the gutter is the colour of the sea.
+      if (label.kind === "level") break;
+      const isInGutter = timeAt(x) < tides.fromMs;
+      if (!isInGutter && overlap(y - 2, 4, label.top, label.height))
         faults.push("touches the curve");
+      if (label.ground !== (isInGutter || label.top > y ? "sea" : "sky"))
+        faults.push(`is coloured for the ${label.ground}`);
     }
     return [...new Set(faults)].map((fault) => `${label.lines} ${fault} at ${width}×${height}`);
   });
+}
+
+function expectEvenScale({ labels }) {
+  const scale = labels.filter(({ kind }) => kind === "height");
+  const values = scale.map(({ lines: [text] }) => parseFloat(text.replace("−", "-")));
+  const steps = values.slice(1).map((value, index) => (value - values[index]).toFixed(2));
+
+  expect(new Set(steps).size).toBe(1);
+  expect(new Set(scale.map(({ left }) => left < 20)).size).toBe(1);
 }
 
 const countOf = ({ labels }, kind) => labels.filter((label) => label.kind === kind).length;
@@ -72,27 +86,72 @@ test.each([
     expect(faultsOf(layout, tides)).toEqual([]);
     expect(countOf(layout, "turn")).toBe(tides.turns.length);
     expect(countOf(layout, "time")).toBeGreaterThanOrEqual(3);
-    expect(countOf(layout, "height")).toBeGreaterThanOrEqual(2);
+    expectEvenScale(layout);
   }
 });
 
 test.each([
   ["day", 1],
   ["week", 7],
-])("for any tide and level, a %s has its level labelled and nothing touching", (extent, days) => {
-  const levels = fc.integer({ min: -1500, max: 2000 }).map((centimetres) => centimetres / 100);
-  fc.assert(
-    fc.property(anyHarmonics, anyInstant, levels, (harmonics, timeMs, level) => {
-      const site = { ...solarCove, ...harmonics };
-      const fromMs = Date.parse(dateAt(site, timeMs));
-      const tides = tidesOver(site, { fromMs, toMs: fromMs + days * DAY_MS });
+])(
+  "for any tide and level, a %s has an even scale, its level drawn or pointed to, and nothing touching",
+  (extent, days) => {
+    const levels = fc.record({
+      height: fc.integer({ min: -1500, max: 2000 }).map((centimetres) => centimetres / 100),
+      side: fc.constantFrom("above", "below"),
+    });
+    fc.assert(
+      fc.property(anyHarmonics, anyInstant, levels, (harmonics, timeMs, level) => {
+        const site = { ...solarCove, ...harmonics };
+        const fromMs = Date.parse(dateAt(site, timeMs));
+        const tides = tidesOver(site, { fromMs, toMs: fromMs + days * DAY_MS });
+        const marked = tides.turns.find(({ type }) => type === "low");
 
-      for (const layout of layoutsOf(site, tides, { extent, level })) {
-        expect(faultsOf(layout, tides)).toEqual([]);
-        expect(countOf(layout, "level")).toBe(1);
-      }
-    }),
-    // Shrinking would lay out thousands of charts.
-    { endOnFailure: true },
-  );
+        for (const layout of layoutsOf(site, tides, { extent, level, marked })) {
+          expect(faultsOf(layout, tides)).toEqual([]);
+          if (!layout.levelLine) expect(countOf(layout, "level")).toBe(1);
+          expectEvenScale(layout);
+        }
+      }),
+      // Shrinking would lay out thousands of charts.
+      { endOnFailure: true },
+    );
+  },
+);
+
+describe("on a day of two equal tides", () => {
+  const tides = tidesOn(solarCove, "2027-01-18");
+  const textsOf = ({ labels }, kind) =>
+    labels.filter((label) => label.kind === kind).map(({ lines }) => lines[0]);
+
+  test.each([
+    ["above", [1, 5, 13, 17]],
+    ["below", [0, 1, 5, 13, 17, 24]],
+  ])("bars run through the hours %s the level, and each crossing has its time", (side, hours) => {
+    const [, , layout] = layoutsOf(solarCove, tides, { level: { side, height: 2.5 } });
+    // The x after each M and H: "M16 90H81" gives 16 and 81.
+    const ends = layout.levelLine.barPath.match(/(?<=[MH])[\d.]+/g);
+
+    expect(ends.map((x) => Math.round((x / layout.width) * 24))).toEqual(hours);
+    expect(textsOf(layout, "crossing")).toEqual(["01:00", "05:00", "13:00", "17:00"]);
+  });
+
+  test("the sky glows just before the real sunrise, 07:50, and just after sunset, 16:31", () => {
+    const [{ sky }] = layoutsOf(solarCove, tides);
+    const glows = sky.filter(({ tone }) => tone === "skyTwilight").map(({ offset }) => offset * 24);
+
+    expect(glows).toEqual([expect.closeTo(7.5, 1), expect.closeTo(16.8, 1)]);
+  });
+});
+
+test("a week has a plain sky, and labels the low that it is given", () => {
+  const fromMs = Date.parse("2027-01-18");
+  const tides = tidesOver(solarCove, { fromMs, toMs: fromMs + 7 * DAY_MS });
+  const marked = tides.turns.findLast(({ type }) => type === "low");
+  const lowsOf = ({ turns }) => turns.filter(({ type }) => type === "low");
+  const [layout] = layoutsOf(solarCove, tides, { extent: "week", marked });
+
+  expect(new Set(layout.sky.map(({ tone }) => tone)).size).toBe(1);
+  expect(lowsOf(layout)).toEqual([marked]);
+  expect(lowsOf(layoutsOf(solarCove, tides, { extent: "week" })[0])).toEqual([]);
 });

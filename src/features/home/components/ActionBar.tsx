@@ -18,7 +18,7 @@ export function ActionBar() {
   const palette = usePalette();
 
   return (
-    <Row gap={0} style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}>
+    <Row gap={0} style={[styles.bar, { backgroundColor: palette.card }]}>
       {ACTIONS.map(({ label, icon, href }) => (
         <Tappable
           key={href}
@@ -37,6 +37,6 @@ export function ActionBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginVertical: -4, paddingHorizontal: 8, borderRadius: RADIUS.pill, borderWidth: 1 },
-  action: { flexGrow: 1, alignItems: "center", paddingVertical: 8 },
+  bar: { marginBottom: -4, paddingHorizontal: 8, borderRadius: RADIUS.pill },
+  action: { flexGrow: 1, alignItems: "center", paddingVertical: 6 },
 });

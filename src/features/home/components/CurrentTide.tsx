@@ -1,33 +1,27 @@
 import { StyleSheet } from "react-native";
 import { TIDE_TONES, TREND_NAMES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
 import type { TideNow } from "@/core/tides/tideNow";
-import { aboveDatum } from "@/features/ports/port";
-import { Column, onBaseline, Row, shrink, Spread } from "@/ui/Flex";
+import { Column, onBaseline, Row, Spread } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
 import { usePageMetrics } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 
-type Props = { now: TideNow; datum: string | null; format: TideFormat };
+type Props = { now: TideNow; format: TideFormat; isTall: boolean };
 
-export function CurrentTide({ now: { height, trend, turning }, datum, format }: Props) {
+export function CurrentTide({ now: { height, trend, turning }, format, isTall }: Props) {
   // On the smallest phones the figure gives a little, to keep the trend beside it.
-  const figureScale = usePageMetrics().pageWidth < 360 ? 0.76 : 1;
+  const figureScale = usePageMetrics().pageWidth < 340 ? 0.76 : 1;
 
   return (
-    <Spread accessible testID="current-tide" style={styles.tide}>
-      <Column style={shrink}>
-        <Row testID="current-height" gap={6} style={onBaseline}>
-          <Text variant="display" maxScale={figureScale} tabular style={styles.height}>
-            {format.heightValue(height)}
-          </Text>
-          <Text variant="figure" tone="quiet" maxScale={figureScale}>
-            {format.unit}
-          </Text>
-        </Row>
-        <Text variant="detail" tone="quiet" style={styles.datum}>
-          {aboveDatum(datum)}
+    <Spread accessible testID="current-tide" style={[styles.tide, isTall && styles.tall]}>
+      <Row testID="current-height" gap={6} style={onBaseline}>
+        <Text variant="display" maxScale={figureScale} tabular style={styles.height}>
+          {format.heightValue(height)}
         </Text>
-      </Column>
+        <Text variant="figure" tone="quiet" maxScale={figureScale}>
+          {format.unit}
+        </Text>
+      </Row>
       <Column style={styles.trend}>
         <Row gap={4}>
           <Icon name={trend} size={28} tone={TIDE_TONES[trend]} />
@@ -46,8 +40,8 @@ export function CurrentTide({ now: { height, trend, turning }, datum, format }: 
 }
 
 const styles = StyleSheet.create({
-  tide: { paddingHorizontal: 4, paddingTop: 2 },
+  tide: { paddingHorizontal: 4, paddingTop: 4 },
+  tall: { paddingTop: 48 },
   height: { letterSpacing: -2 },
-  datum: { marginTop: -4, marginBottom: -2 },
-  trend: { alignItems: "flex-end", paddingBottom: 8 },
+  trend: { alignItems: "flex-end" },
 });

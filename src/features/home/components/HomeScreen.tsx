@@ -1,58 +1,114 @@
-import { moonAt } from "@/core/sky/moon";
-import { hasTide } from "@/core/tides/engine";
-import { tideNow } from "@/core/tides/tideNow";
-import { tidesOn } from "@/core/tides/tideSpan";
-import { LevelLine } from "@/features/level/components/LevelLine";
-import { useActivePort } from "@/features/ports/activePort";
-import { NoHarmonics } from "@/features/ports/components/NoHarmonics";
-import { useTideFormat } from "@/features/settings/hooks/useSettings";
-import { TideChart } from "@/ui/chart/TideChart";
-import { useNow, useToday } from "@/ui/Clock";
-import { Column } from "@/ui/Flex";
+import type { PropsWithChildren } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ForecastPane } from "@/features/forecast/components/ForecastPane";
+import { fill } from "@/ui/Flex";
+import { Pane, usePageMetrics } from "@/ui/Page";
 import { Screen } from "@/ui/Screen";
-import { ScrollBody } from "@/ui/ScrollBody";
-import { SkyCard } from "@/ui/sky/SkyCard";
+import { BelowTheFold } from "@/ui/ScrollBody";
+import { usePalette } from "@/ui/Themed";
 import { ActionBar } from "./ActionBar";
-import { CurrentTide } from "./CurrentTide";
-import { DataNotices } from "./DataNotices";
-import { NextTurns } from "./NextTurns";
-import { PortHeading } from "./PortHeading";
+import { Seascape } from "./Seascape";
+import { TideSummary } from "./TideSummary";
 
+// Points, at the default text size.
+const WEEK_WIDTH = 390;
+const SUMMARY_WIDTH = 340;
+const WIDE_CHART_WIDTH = 560;
+
+// The share of a tablet's width that the week takes, where that is more than it needs.
+const WEEK_SHARE = 0.44;
+
+/** A phone has Home alone. A tablet has the week beside it, or, upright, beside its summary. */
 export function HomeScreen() {
-  const port = useActivePort();
-  const format = useTideFormat(port);
-  const nowMs = useNow();
-  const today = useToday(port);
-  const day = tidesOn(port, today);
-  const now = tideNow(port, nowMs);
+  const { windowWidth, textScale } = usePageMetrics();
+  const weekWidth = Math.round(Math.max(WEEK_WIDTH * textScale, windowWidth * WEEK_SHARE));
+  const widths = { weekWidth, homeWidth: windowWidth - weekWidth };
 
+  if (widths.homeWidth >= WIDE_CHART_WIDTH * textScale) return <BesideWeek {...widths} />;
   return (
-    <Screen footer={<ActionBar />}>
-      <ScrollBody>
-        <Column>
-          <PortHeading port={port} nowMs={nowMs} format={format} />
-          {hasTide(port) && (
-            <>
-              <CurrentTide now={now} datum={port.datum} format={format} />
-              <LevelLine />
-              <NextTurns turns={now.nextTurns} nowMs={nowMs} format={format} />
-            </>
-          )}
-        </Column>
-        {hasTide(port) ? (
-          <TideChart
-            grows
-            extent="day"
-            tides={day}
-            format={format}
-            level={port.level?.height ?? null}
-          />
-        ) : (
-          <NoHarmonics />
-        )}
-        <SkyCard moon={moonAt(nowMs)} sun={day.sun} formatTime={format.time} />
-        <DataNotices port={port} />
-      </ScrollBody>
-    </Screen>
+    <HomeColumn width={windowWidth}>
+      {widths.homeWidth >= SUMMARY_WIDTH * textScale ? (
+        <SummaryAndWeek {...widths} />
+      ) : (
+        <TideSummary />
+      )}
+    </HomeColumn>
   );
 }
+
+/** Its children, then the sea, which runs to the foot of the screen. */
+function HomeColumn({ width, children }: PropsWithChildren<{ width: number }>) {
+  return (
+    <Pane width={width}>
+      <Screen endsInSea footer={<ActionBar />}>
+        {/* A bounce would part the sea from the bar below it. */}
+        <ScrollView tabIndex={0} bounces={false} style={fill} contentContainerStyle={styles.grown}>
+          {children}
+          <Seascape />
+        </ScrollView>
+      </Screen>
+    </Pane>
+  );
+}
+
+type Widths = { homeWidth: number; weekWidth: number };
+
+function BesideWeek({ homeWidth, weekWidth }: Widths) {
+  const { top, bottom } = useSafeAreaInsets();
+  const { page, line } = usePalette();
+  const frame = {
+    paddingTop: top + 8,
+    paddingBottom: bottom,
+    backgroundColor: page,
+    borderColor: line,
+  };
+
+  return (
+    <View style={[fill, styles.sideBySide]}>
+      <HomeColumn width={homeWidth}>
+        <TideSummary />
+      </HomeColumn>
+      <View style={[styles.divided, frame, { width: weekWidth }]}>
+        <Week width={weekWidth - 1} />
+      </View>
+    </View>
+  );
+}
+
+function SummaryAndWeek({ homeWidth, weekWidth }: Widths) {
+  return (
+    <View style={[styles.sideBySide, styles.upperPart]}>
+      <Pane width={homeWidth}>
+        <View style={fill}>
+          <TideSummary isTall />
+        </View>
+      </Pane>
+      <View style={{ width: weekWidth }}>
+        <Week width={weekWidth} />
+      </View>
+    </View>
+  );
+}
+
+/** Fills the height that it is given, and scrolls inside it. */
+function Week({ width }: { width: number }) {
+  return (
+    <View style={fill}>
+      <View style={StyleSheet.absoluteFill}>
+        <Pane width={width}>
+          <BelowTheFold>
+            <ForecastPane />
+          </BelowTheFold>
+        </Pane>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grown: { flexGrow: 1 },
+  sideBySide: { flexDirection: "row" },
+  divided: { borderLeftWidth: 1 },
+  upperPart: { minHeight: 640, paddingTop: 8 },
+});

@@ -1,19 +1,23 @@
 import { StyleSheet, View } from "react-native";
-import { TIDE_TONES, type TideFormat } from "@/core/tides/tideFormat";
-import type { Turn } from "@/core/tides/tideSpan";
+import { SLIGHT_TURN, TIDE_TONES, type TideFormat } from "@/core/tides/tideFormat";
+import { standAround, type Turn } from "@/core/tides/tideSpan";
 import { formatDuration, roundToMinute } from "@/core/time/clockText";
 import { formatDate } from "@/core/time/plainDate";
 import { dateAt } from "@/core/time/portTime";
-import { Card } from "@/ui/Card";
-import { fill, onBaseline, Row, Spread, wrap } from "@/ui/Flex";
+import type { Port } from "@/features/ports/port";
+import { useHasRoughTimes } from "@/features/stations/hooks/useStation";
+import { Card, Divider } from "@/ui/Card";
+import { useNow } from "@/ui/Clock";
+import { Column, fill, onBaseline, Row, Spread, wrap } from "@/ui/Flex";
 import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 
-type Props = { nowMs: number; format: TideFormat };
+type Props = { port: Port; turns: Turn[]; format: TideFormat; isTall: boolean };
 
-export function NextTurns({ turns, ...props }: Props & { turns: Turn[] }) {
-  const sideBySide = useFits(300);
+export function NextTurns({ port, turns, format, isTall }: Props) {
+  const sideBySide = useFits(300) && !isTall;
   const isNarrow = !useFits(360) && sideBySide;
+  const hasRoughTimes = useHasRoughTimes(port);
 
   return (
     <View style={[styles.pair, sideBySide && styles.sideBySide]}>
@@ -24,14 +28,33 @@ export function NextTurns({ turns, ...props }: Props & { turns: Turn[] }) {
           testID={`next-${turn.type}`}
           style={[styles.card, sideBySide && fill]}
         >
-          <NextTurn turn={turn} isNarrow={isNarrow} {...props} />
+          <NextTurn turn={turn} isNarrow={isNarrow} format={format} />
+          {/* Where one exact minute would mislead, this is the time to plan by. */}
+          {hasRoughTimes && (
+            <Column gap={5} style={styles.stand}>
+              <Divider />
+              <Text variant="detail" tone="quiet">
+                {`Near ${turn.type}\n`}
+                <Text variant="label">{format.times(standAround(port, turn))}</Text>
+              </Text>
+            </Column>
+          )}
         </Card>
       ))}
     </View>
   );
 }
 
-function NextTurn({ turn, isNarrow, nowMs, format }: Props & { turn: Turn; isNarrow: boolean }) {
+function NextTurn({
+  turn,
+  isNarrow,
+  format,
+}: {
+  turn: Turn;
+  isNarrow: boolean;
+  format: TideFormat;
+}) {
+  const nowMs = useNow();
   const date = dateAt(format.clock, turn.timeMs);
   const waitMs = roundToMinute(format.clock, turn.timeMs) - nowMs;
   const { digits, period } = format.timeParts(turn.timeMs);
@@ -53,16 +76,17 @@ function NextTurn({ turn, isNarrow, nowMs, format }: Props & { turn: Turn; isNar
       </Row>
       <Text variant="detail" tone="quiet" tabular>
         {waitMs > 0 ? `in ${formatDuration(waitMs)}` : "now"}
-        {turn.isSlight && " · slight"}
+        {turn.isSlight && `\n${SLIGHT_TURN}`}
       </Text>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: 10 },
+  pair: { gap: 8 },
   sideBySide: { flexDirection: "row" },
   card: { gap: 0, paddingVertical: 10, paddingHorizontal: 12 },
   stacked: { flexDirection: "column", alignItems: "flex-start" },
   top: { columnGap: 4 },
+  stand: { marginTop: "auto", paddingTop: 6 },
 });

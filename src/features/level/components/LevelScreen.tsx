@@ -1,26 +1,37 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useDeferredValue } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { formatHeightValue, UNIT_NAMES } from "@/core/tides/heights";
-import { nameDayAndDate } from "@/core/time/plainDate";
+import { hasTide, heightAt } from "@/core/tides/engine";
+import { UNIT_NAMES } from "@/core/tides/heights";
+import { SIDE_NAMES } from "@/core/tides/tideFormat";
+import { tidesOn } from "@/core/tides/tideSpan";
+import { shiftDate } from "@/core/time/plainDate";
+import { portDay } from "@/core/time/portTime";
 import { useActivePort } from "@/features/ports/activePort";
-import { aboveDatum, type Port, type WaterLevel } from "@/features/ports/port";
+import { aboveDatum, LEVEL_SIDES, type Port, type WaterLevel } from "@/features/ports/port";
 import { setWaterLevel } from "@/features/ports/portActions";
 import { heightField } from "@/features/ports/portRules";
 import { describeFrame } from "@/features/ports/portText";
-import { useForecastDates } from "@/features/pro/hooks/useTier";
-import { useSettings } from "@/features/settings/hooks/useSettings";
+import { isDateOpen, WEEK_DAYS } from "@/features/pro/limits";
+import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
 import { useServices } from "@/services/services";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { TideChart } from "@/ui/chart/TideChart";
+import { useNow, useToday } from "@/ui/Clock";
+import { Column } from "@/ui/Flex";
 import { FormTextField } from "@/ui/form/TextField";
 import { useFormExit } from "@/ui/form/useFormExit";
-import { Placard } from "@/ui/Placard";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
+import { Segmented } from "@/ui/Segmented";
+import { Text } from "@/ui/Text";
 import { LevelWindows } from "./LevelWindows";
+
+const SIDE_LABEL = "I want the water";
+const SIDE_OPTIONS = LEVEL_SIDES.map((side) => ({ value: side, label: SIDE_NAMES[side] }));
 
 export function LevelScreen() {
   const port = useActivePort();
@@ -30,60 +41,77 @@ export function LevelScreen() {
 
 function LevelForm({ port }: { port: Port }) {
   const { database } = useServices();
-  const { unit } = useSettings();
-  const { today, open, span } = useForecastDates(port);
-  const hasLevel = port.level !== null;
+  const { unit, isPro } = useSettings();
+  const format = useTideFormat(port);
+  const today = useToday(port);
+  const heightNow = format.heightValue(heightAt(port, useNow()));
+  const tides = tidesOn(port, today);
+  const dates = Array.from({ length: WEEK_DAYS }, (_, days) => shiftDate(today, days)).filter(
+    (date) => isDateOpen(date, today, isPro),
+  );
 
-  const schema = z.object({ level: heightField("Water level", unit) });
-  const { control, handleSubmit, formState } = useForm({
+  const schema = z.object({ height: heightField("Water level", unit), side: z.enum(LEVEL_SIDES) });
+  const savedText = port.level ? format.heightValue(port.level.height) : "";
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      level: port.level === null ? "" : formatHeightValue(port.level.height, unit),
-    },
+    defaultValues: { height: savedText, side: port.level?.side ?? "above" },
   });
-  const typedText = useDeferredValue(useWatch({ control, name: "level" }));
-  const typedLevel = schema.shape.level.safeParse(typedText).data;
+  const { value: side, onChange: setSide } = useController({ control, name: "side" }).field;
+
+  // Untouched text is a rounded copy of the level, and reading that back would nudge its times.
+  const heightOf = (text: string) =>
+    text === savedText ? port.level?.height : schema.shape.height.safeParse(text).data;
+  const height = heightOf(useWatch({ control, name: "height" }));
+  const level = height === undefined ? null : { height, side };
+  const shownLevel = useDeferredValue(level);
 
   const { finish, isBusy } = useFormExit(formState.isDirty);
-  const keep = (level: WaterLevel | null) => finish(() => setWaterLevel(database, port.id, level));
-  // Untouched text is a rounded copy of the level, so saving it would nudge the level.
-  const save = handleSubmit(({ level }) =>
-    keep(formState.isDirty ? { height: level, side: "above" } : port.level),
-  );
+  const keep = (kept: WaterLevel | null) => finish(() => setWaterLevel(database, port.id, kept));
 
   return (
     <Screen
       title="Water level"
-      subtitle={describeFrame(port, span, unit)}
-      footer={<Button label="Save" busy={isBusy} onPress={save} />}
+      subtitle={describeFrame(
+        port,
+        { ...portDay(port, dates.at(-1)!), fromMs: tides.fromMs },
+        unit,
+      )}
+      footer={<Button label="Save" busy={isBusy} onPress={handleSubmit(() => keep(level))} />}
     >
       <ScrollBody>
         <Card>
+          <Column gap={6}>
+            <Text variant="label">{SIDE_LABEL}</Text>
+            <Segmented label={SIDE_LABEL} options={SIDE_OPTIONS} value={side} onChange={setSide} />
+          </Column>
           <FormTextField
             control={control}
-            name="level"
+            name="height"
             label={`Level in ${UNIT_NAMES[unit].toLowerCase()}`}
-            help={`A tide height ${aboveDatum(port.datum)}, as on the curve. It is not a depth.`}
+            help={`A tide height ${aboveDatum(port.datum)}. It is not a depth.`}
             keyboard="number"
-            autoFocus={!hasLevel}
           />
-          {hasLevel && (
-            <Button kind="secondary" label="Remove the level" onPress={() => keep(null)} />
-          )}
+          <Button
+            kind="secondary"
+            icon="target"
+            label="Use the height now"
+            onPress={() =>
+              setValue("height", heightNow, { shouldDirty: true, shouldValidate: true })
+            }
+          />
         </Card>
-        {typedLevel === undefined ? (
-          <Placard
-            icon="level"
-            title="How much tide do you need?"
-            message="Enter the height that floats your boat or uncovers your path, to see when the water is above it and below."
-          />
-        ) : (
-          open.map((date) => (
-            <Section key={date} title={nameDayAndDate(date, today)}>
-              <LevelWindows date={date} level={typedLevel} />
-            </Section>
-          ))
+        {hasTide(port) && (
+          <TideChart extent="day" tides={tides} format={format} level={shownLevel} />
         )}
+        {shownLevel ? (
+          <LevelWindows dates={dates} level={shownLevel} />
+        ) : (
+          <Section
+            title="How much tide do you need?"
+            detail="Choose Above for the height that floats your boat, or Below for the one that uncovers your path. If you can see that the water is just right, use the height now."
+          />
+        )}
+        {port.level && <Button kind="danger" label="Remove the level" onPress={() => keep(null)} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,55 +1,63 @@
-import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import type { PlainDate } from "@/core/time/plainDate";
 import { useActivePort } from "@/features/ports/activePort";
-import { useForecastDates } from "@/features/pro/hooks/useTier";
-import { useTideFormat } from "@/features/settings/hooks/useSettings";
-import { Button } from "@/ui/Button";
+import type { WaterLevel } from "@/features/ports/port";
+import { openDates } from "@/features/pro/limits";
+import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
 import { CARD_PADDING, CardList } from "@/ui/Card";
+import { useDates, useToday } from "@/ui/Clock";
 import { shrink, Spread } from "@/ui/Flex";
+import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { describeLevelOn, SIDE_NAMES } from "../levelText";
+import { listWindows, wantedWindowsOn } from "../wantedWindows";
+import { LevelCard, SetLevelLink } from "./LevelLinks";
 
-export function LevelWindows({ date, level }: { date: PlainDate; level: number }) {
-  const port = useActivePort();
-  const format = useTideFormat(port);
-  const { lastDate } = useForecastDates(port);
-  const stretches = describeLevelOn(port, level, { date, lastDate }, format);
+/** A level's windows, a row to each date. */
+export function LevelWindows({ dates, level }: { dates: PlainDate[]; level: WaterLevel }) {
+  const { today, format, windowsOn } = useWindows();
+  const { nameDayAndDate } = useDates();
 
   return (
-    <CardList>
-      {(["above", "below"] as const).map((side) => (
-        <Spread key={side} accessible testID={`${side}-level`} style={styles.side}>
-          <Text variant="strong" tone={side === "above" ? "water" : "low"} tabular>
-            {`${SIDE_NAMES[side]} ${format.height(level)}`}
-          </Text>
-          <Text tabular style={[shrink, styles.stretches]}>
-            {stretches[side].join("\n")}
-          </Text>
-        </Spread>
-      ))}
-    </CardList>
+    <Section title={format.level(level)}>
+      <CardList>
+        {dates.map((date) => (
+          <Spread key={date} accessible testID="level-day" style={styles.day}>
+            <Text variant="strong" style={shrink}>
+              {nameDayAndDate(date, today)}
+            </Text>
+            <Text tabular style={[shrink, styles.windows]}>
+              {windowsOn(date, level)}
+            </Text>
+          </Spread>
+        ))}
+      </CardList>
+    </Section>
   );
 }
 
+/** The port's level on one day, or a line that leads to setting one. */
 export function DayLevel({ date }: { date: PlainDate }) {
   const { level } = useActivePort();
-  const label = level === null ? "Set a water level" : "Change the level";
+  const { format, windowsOn } = useWindows();
+  if (level === null) return <SetLevelLink />;
 
   return (
-    <>
-      {level !== null && <LevelWindows date={date} level={level.height} />}
-      <Button
-        kind="secondary"
-        icon="level"
-        label={label}
-        onPress={() => router.navigate("/level")}
-      />
-    </>
+    <LevelCard testID="level-windows" text={format.level(level)} detail={windowsOn(date, level)} />
   );
+}
+
+function useWindows() {
+  const port = useActivePort();
+  const format = useTideFormat(port);
+  const today = useToday(port);
+  const { lastDate } = openDates(today, useSettings().isPro);
+
+  const windowsOn = (date: PlainDate, level: WaterLevel) =>
+    listWindows(wantedWindowsOn(port, level, { date, lastDate }, format), "\n");
+  return { today, format, windowsOn };
 }
 
 const styles = StyleSheet.create({
-  side: { alignItems: "flex-start", paddingHorizontal: CARD_PADDING, paddingVertical: 11 },
-  stretches: { marginLeft: "auto", textAlign: "right" },
+  day: { alignItems: "flex-start", paddingHorizontal: CARD_PADDING, paddingVertical: 11 },
+  windows: { marginLeft: "auto", textAlign: "right" },
 });

@@ -6,6 +6,7 @@ export const across = (box: Box): Interval => [box.left, box.left + box.width];
 export const down = (box: Box): Interval => [box.top, box.top + box.height];
 
 export function clamp(value: number, min: number, max: number): number {
+  "worklet";
   return Math.min(Math.max(value, min), max);
 }
 
@@ -18,18 +19,16 @@ export function collide(first: Box, second: Box): boolean {
 }
 
 // Room for the curve's stroke and the dots on it.
-const CURVE_CLEARANCE = 9;
+const CURVE_CLEARANCE = 7;
 
-/** The band of y that the curve occupies over a stretch of x, with room around it. */
+/** The band of y that evenly spaced points occupy over a stretch of x, with room around it. */
 export function curveBand(points: readonly Point[], [left, right]: Interval): Interval {
-  let top = Infinity;
-  let bottom = -Infinity;
-  for (const { x, y } of points) {
-    if (x < left - CURVE_CLEARANCE / 2 || x > right + CURVE_CLEARANCE / 2) continue;
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
-  }
-  return [top - CURVE_CLEARANCE, bottom + CURVE_CLEARANCE];
+  const start = points[0]!.x;
+  const spacing = points[1]!.x - start;
+  const first = Math.max(Math.ceil((left - CURVE_CLEARANCE / 2 - start) / spacing), 0);
+  const end = Math.max(Math.ceil((right + CURVE_CLEARANCE / 2 - start) / spacing), 0);
+  const ys = points.slice(first, end).map(({ y }) => y);
+  return [Math.min(...ys) - CURVE_CLEARANCE, Math.max(...ys) + CURVE_CLEARANCE];
 }
 
 /** The left edges of a row of labels, each as near to its centre as the others and the ends allow. */

@@ -1,73 +1,99 @@
 import { formatDecimal } from "@/core/text/numbers";
 import { toMetres, type HeightUnit } from "@/core/tides/heights";
-import { across, clamp, collide, curveBand, down, meet, type Box } from "./geometry";
-import { EDGE_MARGIN, LINE_SPACING, measureLines, type Label } from "./label";
+import type { Box } from "./geometry";
+import { EDGE_MARGIN, ifClear, LINE_SPACING, measureLines, type Label } from "./label";
 import type { Plot } from "./scales";
 
-/** A level line across the chart, and its label. */
-export type HeightTick = { y: number; text: string };
+type Tick = ReturnType<typeof measureLines> & { y: number };
 
-const STEPS = [0.01, 0.1, 1, 10, 100, 1000].flatMap((decade) => [decade, 2 * decade, 5 * decade]);
+/** Evenly spaced round heights. Of two scales, the one that costs less reads better. */
+export type HeightScale = { ticks: Tick[]; cost: number };
 
-/** Round heights in the user's unit, as close together as reads well. */
-export function heightTicks(
-  plot: Pick<Plot, "top" | "bottom" | "fontSize" | "yAt">,
+const STEPS = [0.01, 0.1, 1, 10, 100, 1000].flatMap((decade) => [
+  { size: decade, offset: 0 },
+  { size: 2 * decade, offset: 0 },
+  // 1, 3, 5 may miss the curve where 0, 2, 4 can't.
+  { size: 2 * decade, offset: decade },
+  { size: 3 * decade, offset: 0 },
+  { size: 5 * decade, offset: 0 },
+]);
+const STEPS_TRIED = 6;
+
+const BEST_COUNT = 4;
+const COSTS = { tickFromBest: 1, unlabelledTick: 1.4, oddHeights: 0.7 };
+
+// All of a scale's labels go the same way: on one side, and in their lines or standing on them.
+const PLACINGS = [
+  { isRight: false, rise: 0.5, cost: 0 },
+  { isRight: false, rise: 1.05, cost: 0.2 },
+  { isRight: true, rise: 0.5, cost: 1.2 },
+  { isRight: true, rise: 1.05, cost: 1.4 },
+];
+
+/** The scales that a chart could have in the user's unit, the best first. */
+export function heightScales(
+  { top, bottom, fontSize, yAt }: Pick<Plot, "top" | "bottom" | "fontSize" | "yAt">,
   unit: HeightUnit,
-): HeightTick[] {
-  const lineHeight = plot.fontSize * LINE_SPACING;
-  const zeroY = plot.yAt(0);
-  const pointsPerUnit = zeroY - plot.yAt(toMetres(1, unit));
-  const closest = clamp((plot.bottom - plot.top) / 8, 1.5 * lineHeight, 3 * lineHeight);
-  const step = STEPS.find((size) => size * pointsPerUnit >= closest) ?? Infinity;
-  const spacing = step * pointsPerUnit;
-  const decimals = Math.max(-Math.floor(Math.log10(step)), 0);
+): HeightScale[] {
+  const lineHeight = fontSize * LINE_SPACING;
+  const pointsPerUnit = yAt(0) - yAt(toMetres(1, unit));
+  const lowest = (yAt(0) - bottom + lineHeight) / pointsPerUnit;
+  const highest = (yAt(0) - top - lineHeight) / pointsPerUnit;
 
-  const first = Math.ceil((zeroY - plot.bottom + lineHeight / 2) / spacing);
-  const last = Math.floor((zeroY - plot.top - lineHeight / 2) / spacing);
-  return Array.from({ length: last - first + 1 }, (_, index) => ({
-    y: zeroY - (first + index) * spacing,
-    text: `${formatDecimal((first + index) * step, decimals)} ${unit}`,
-  }));
+  return STEPS.filter(({ size }) => size * pointsPerUnit >= 1.25 * lineHeight)
+    .slice(0, STEPS_TRIED)
+    .map(({ size, offset }) => {
+      const decimals = Math.max(-Math.floor(Math.log10(size)), 0);
+      const first = Math.ceil((lowest - offset) / size);
+      const count = Math.floor((highest - offset) / size) - first + 1;
+      const ticks = Array.from({ length: count }, (_, index) => {
+        const value = (first + index) * size + offset;
+        const text = `${formatDecimal(value, decimals)} ${unit}`;
+        return { ...measureLines([text], fontSize), y: yAt(toMetres(value, unit)) };
+      });
+      const cost = Math.abs(count - BEST_COUNT) * COSTS.tickFromBest;
+      return { ticks, cost: cost + (offset === 0 ? 0 : COSTS.oddHeights) };
+    })
+    .filter(({ ticks }) => ticks.length >= 2)
+    .sort(byCost);
 }
 
-/** The width of a margin that holds these labels clear of the curve. */
-export function gutterFor(ticks: HeightTick[], fontSize: number): number {
-  const texts = ticks.map(({ text }) => text);
-  return measureLines(texts, fontSize).width + 2 * EDGE_MARGIN + 1;
+/** The width of a margin that holds a scale's labels clear of the curve. */
+export function gutterFor({ ticks }: HeightScale): number {
+  return Math.max(...ticks.map(({ width }) => width)) + 2 * EDGE_MARGIN + 1;
 }
 
-const ENOUGH_FOR_A_SCALE = 3;
-
-/** Labels go down whichever side has more room, and use the other only if too few fit there. */
-export function placeHeightLabels(ticks: HeightTick[], plot: Plot, taken: Box[]): Label[] {
-  const downSide = (x: number) => ticks.map((tick) => labelAt(x, tick, "height", plot, taken));
-  const [left, right] = [downSide(0), downSide(plot.width)];
-  const prefersLeft = left.filter(Boolean).length >= right.filter(Boolean).length;
-  const [preferred, other] = prefersLeft ? [left, right] : [right, left];
-  const spare = preferred.filter(Boolean).length < ENOUGH_FOR_A_SCALE ? other : [];
-  return preferred.flatMap((label, index) => label ?? spare[index] ?? []);
+/** The best scale that has an unbroken run of two labels or more down one side, if any has. */
+export function placeHeightScale(scales: HeightScale[], plot: Plot, taken: readonly Box[]) {
+  const placings = scales.flatMap(({ ticks, cost }) =>
+    PLACINGS.map(({ isRight, rise, cost: placingCost }) => {
+      const labels = longestRun(
+        ticks.map(({ y, ...size }) => {
+          const left = isRight ? Math.floor(plot.width) - EDGE_MARGIN - size.width : EDGE_MARGIN;
+          return ifClear(
+            { ...size, kind: "height", left, top: y - size.height * rise },
+            plot,
+            taken,
+          );
+        }),
+      );
+      const gaps = (ticks.length - labels.length) * COSTS.unlabelledTick;
+      return { ticks, labels, cost: cost + gaps + placingCost };
+    }),
+  );
+  return placings.filter(({ labels }) => labels.length >= 2).sort(byCost)[0];
 }
 
-const SEARCH_STEP = 8;
+function byCost(first: { cost: number }, second: { cost: number }): number {
+  return first.cost - second.cost;
+}
 
-/** The water level's label goes at an end of its line, or else in the first clear place. */
-export function placeLevelLabel(tick: HeightTick, plot: Plot, taken: Box[]): Label[] {
-  const along = Array.from({ length: plot.width / SEARCH_STEP }, (_, step) => step * SEARCH_STEP);
-  for (const x of [0, plot.width, ...along]) {
-    const label = labelAt(x, tick, "level", plot, taken);
-    if (label) return [label];
+function longestRun(labels: (Label | undefined)[]): Label[] {
+  let longest: Label[] = [];
+  let run: Label[] = [];
+  for (const label of labels) {
+    run = label ? [...run, label] : [];
+    if (run.length > longest.length) longest = run;
   }
-  return [];
-}
-
-function labelAt(x: number, tick: HeightTick, kind: Label["kind"], plot: Plot, taken: Box[]) {
-  const size = measureLines([tick.text], plot.fontSize);
-  const label: Label = {
-    ...size,
-    kind,
-    left: clamp(x, EDGE_MARGIN, plot.width - EDGE_MARGIN - size.width),
-    top: clamp(tick.y - size.height / 2, plot.top, plot.bottom - size.height),
-  };
-  const touchesCurve = meet(down(label), curveBand(plot.points, across(label)));
-  return touchesCurve || taken.some((box) => collide(box, label)) ? undefined : label;
+  return longest;
 }

@@ -6,6 +6,12 @@ export function polyline(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${tenths(x)} ${tenths(y)}`).join("L")}`;
 }
 
+/** An ellipse as a piece of a path, so that many can share one node. */
+export function ellipse({ x, y }: Point, radiusX: number, radiusY = radiusX): string {
+  const half = (reach: number) => `a${radiusX} ${radiusY} 0 0 1 ${reach} 0`;
+  return `M${tenths(x - radiusX)} ${tenths(y)}${half(2 * radiusX)}${half(-2 * radiusX)}Z`;
+}
+
 /** A level line that breaks wherever it would run through a label. */
 export function horizontalRule(y: number, extent: Interval, labels: readonly Box[]): string {
   const gaps = labels.filter((box) => meet(down(box), [y, y])).map(across);
@@ -14,12 +20,9 @@ export function horizontalRule(y: number, extent: Interval, labels: readonly Box
     .join("");
 }
 
-/** An upright line that breaks wherever it would run through a label. */
-export function verticalRule(x: number, extent: Interval, labels: readonly Box[]): string {
-  const gaps = labels.filter((box) => meet(across(box), [x, x])).map(down);
-  return piecesOf(extent, gaps)
-    .map(([start, end]) => `M${tenths(x)} ${tenths(start)}V${tenths(end)}`)
-    .join("");
+/** The pieces of an upright line that breaks wherever it would run through a label. */
+export function uprightPieces(x: number, extent: Interval, labels: readonly Box[]): Interval[] {
+  return piecesOf(extent, labels.filter((box) => meet(across(box), [x, x])).map(down));
 }
 
 // Shorter than this, a piece left between a label and an edge would read as a minus sign.

@@ -45,7 +45,7 @@ export function dayAxis({ fromMs, toMs }: Span, plot: Plot, { clock }: TideForma
 function labelAt(timeMs: number, lines: string[], plot: Plot): Label {
   const size = measureLines(lines, plot.fontSize);
   const left = plot.xAt(timeMs) - size.width / 2;
-  return { ...size, kind: "time", left, top: plot.bottom + AXIS_PADDING };
+  return { ...size, kind: "time", ground: "sea", left, top: plot.bottom + AXIS_PADDING };
 }
 
 function areApart(labels: Label[]): boolean {

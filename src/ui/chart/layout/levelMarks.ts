@@ -1,0 +1,132 @@
+import type { TideFormat } from "@/core/tides/tideFormat";
+import { wantedSpans, type Level, type TideSpan } from "@/core/tides/tideSpan";
+import { clamp, collide, type Box, type Interval } from "./geometry";
+import {
+  EDGE_MARGIN,
+  ifClear,
+  measureLines,
+  SMALLEST_FONT,
+  type Ground,
+  type Label,
+} from "./label";
+import { horizontalRule } from "./paths";
+import type { Plot } from "./scales";
+
+export type ChartLevel = ReturnType<typeof levelOver>;
+
+/** The user's level as one chart sees it. */
+export function levelOver(tides: TideSpan, level: Level) {
+  const { site, fromMs, toMs, lowest, highest } = tides;
+  const windows = wantedSpans(site, level, tides);
+  const crossings = windows
+    .flatMap((window) => [window.fromMs, window.toMs])
+    .filter((timeMs) => timeMs > fromMs && timeMs < toMs);
+
+  // Making room for a far-off level would flatten the curve, so an arrow points to it instead.
+  const reach = (highest - lowest) / 2;
+  const isInView = level.height >= lowest - reach && level.height <= highest + reach;
+  return { ...level, windows, crossings, isInView, arrow: level.height > highest ? "↑" : "↓" };
+}
+
+// Where a crossing's time may go, nearest first: to either side, and points or lines away.
+const BESIDE_A_CROSSING = [4, 10, -4, 16, -12, 24, 32]
+  .flatMap((gap) => [-0.7, 0.7, -1.3, 1.3, -2, 2].map((lines) => ({ gap, lines })))
+  .sort((first, second) => Math.abs(first.lines) - Math.abs(second.lines))
+  .flatMap((place) => [-1, 1].map((side) => ({ ...place, side })));
+
+/** The time of each crossing, beside it. One with no clear place nearby goes unlabelled. */
+export function placeCrossingLabels(
+  level: ChartLevel,
+  plot: Plot,
+  format: TideFormat,
+  taken: readonly Box[],
+): Label[] {
+  const place = (time: TideFormat["time"], fontSize: number) => {
+    const labels: Label[] = [];
+    for (const timeMs of level.crossings) {
+      const size = measureLines([time(timeMs)], fontSize);
+      const places = BESIDE_A_CROSSING.map(({ side, gap, lines }) => ({
+        left: plot.xAt(timeMs) + side * (gap + size.width / 2) - size.width / 2,
+        top: plot.yAt(level.height) + (lines - 0.5) * size.height,
+      }));
+      const label = firstClear({ ...size, kind: "crossing" }, places, plot, [...taken, ...labels]);
+      if (label) labels.push(label);
+    }
+    return labels;
+  };
+
+  const inFull = place(format.time, plot.fontSize);
+  return inFull.length === level.crossings.length ? inFull : place(format.digits, SMALLEST_FONT);
+}
+
+const SEARCH_STEP = 8;
+
+/** The level's tag goes at an end of its line, or in the first clear place, or over the curve. */
+export function placeLevelTag(
+  level: ChartLevel,
+  plot: Plot,
+  format: TideFormat,
+  taken: readonly Box[],
+): Label[] {
+  // The spaces pad the tag.
+  const text = ` ${level.isInView ? "" : level.arrow}${format.height(level.height)} `;
+  const tag = { ...measureLines([text], plot.fontSize), kind: "level", ground: "sea" } as const;
+  // A tag with no line to sit on may move further, to clear the turns' labels.
+  const tops = (level.isInView ? [0, -0.6, 0.6] : [0, -2.5, 2.5, -4.5, 4.5]).map((lines) => {
+    const y = clamp(plot.yAt(level.height), plot.top + tag.height / 2, plot.bottom - tag.height);
+    return clamp(y + (lines - 0.5) * tag.height, plot.top, plot.bottom - tag.height - 1);
+  });
+  const [start, end] = [plot.left + EDGE_MARGIN, Math.floor(plot.width) - EDGE_MARGIN - tag.width];
+  const along = Array.from(
+    { length: (end - start) / SEARCH_STEP },
+    (_, step) => start + step * SEARCH_STEP,
+  );
+  const places = tops.flatMap((top) => [end, ...along].map((left) => ({ left, top })));
+
+  const label =
+    firstClear(tag, places, plot, taken) ??
+    places
+      .map((place) => ({ ...tag, ...place }))
+      .find((box) => !taken.some((other) => collide(box, other)));
+  return label ? [label] : [];
+}
+
+function firstClear(
+  label: Omit<Label, "ground" | "left" | "top">,
+  places: Pick<Box, "left" | "top">[],
+  plot: Plot,
+  taken: readonly Box[],
+): Label | undefined {
+  for (const place of places) {
+    const placed = ifClear({ ...label, ...place }, plot, taken);
+    if (placed) return placed;
+  }
+  return undefined;
+}
+
+/**
+ * The level's line: bars through the wanted windows, and dashes between them. The line is under
+ * water exactly while the water is above it, so each of the two lies wholly on sea or on sky.
+ */
+export function traceLevel(level: ChartLevel, plot: Plot, labels: readonly Box[]) {
+  const y = plot.yAt(level.height);
+  const bars = level.windows.map(({ fromMs, toMs }): Interval => [
+    plot.xAt(fromMs),
+    plot.xAt(toMs),
+  ]);
+  const barBoxes = bars.map(([left, right]) => ({
+    left,
+    width: right - left,
+    top: y - 1,
+    height: 2,
+  }));
+  const [barGround, dashGround]: [Ground, Ground] =
+    level.side === "above" ? ["sea", "sky"] : ["sky", "sea"];
+
+  return {
+    barGround,
+    dashGround,
+    barPath: bars.map(([left, right]) => `M${left} ${y}H${right}`).join(""),
+    dashPath: horizontalRule(y, [plot.left, plot.width], [...labels, ...barBoxes]),
+  };
+}
