@@ -16,8 +16,8 @@ export const PORTS_FULL = `You have ${MAX_PORTS} ports, the most allowed. Delete
 
 type PortEdit = {
   fields: PortFields;
-  /** The catalogue station that filled the editor, if one did. */
-  station?: Station;
+  /** The catalogue station that filled the editor, or null for constants that credit none. */
+  station?: Station | null;
   clearsLevel?: boolean;
 };
 
@@ -69,7 +69,7 @@ export function editPort(database: Database, id: string, edit: PortEdit) {
   return changeAsPro(database, id, (sql, port) => {
     const fields = parseOrRefuse(portFieldsSchema, edit.fields);
     const level = edit.clearsLevel ? null : port.level;
-    return revise(sql, port, {
+    return revisePort(sql, port, {
       ...fields,
       ...provenanceOf(fields, port, edit.station),
       level,
@@ -82,7 +82,7 @@ export function resetPort(database: Database, id: string) {
   return changeAsPro(database, id, (sql, port) => {
     const seed = seedOf(port);
     if (!seed) throw new Refusal("Only a bundled port can be reset");
-    return revise(sql, port, asSeeded(seed));
+    return revisePort(sql, port, asSeeded(seed));
   });
 }
 
@@ -98,7 +98,7 @@ export function deletePort(database: Database, id: string) {
 export function setWaterLevel(database: Database, id: string, level: WaterLevel | null) {
   return database.write(async (sql) => {
     const changes = { level: parseOrRefuse(portRules.level.nullable(), level) };
-    await revise(sql, await requireAvailablePort(sql, id), changes);
+    await revisePort(sql, await requireAvailablePort(sql, id), changes);
   });
 }
 
@@ -114,7 +114,11 @@ function changeAsPro(
 }
 
 // A stamp moves only when what it dates has changed, since an import goes by the stamps.
-async function revise(sql: Sql, port: Port, { level = port.level, ...changes }: Partial<Port>) {
+export async function revisePort(
+  sql: Sql,
+  port: Port,
+  { level = port.level, ...changes }: Partial<Port>,
+) {
   const revised = { ...port, ...changes };
   if (!isEqual(revised, port)) revised.updatedAt = timestamp(port.updatedAt);
   if (!isEqual(level, port.level)) {
