@@ -1,7 +1,21 @@
-import type { Station } from "@/features/ports/port";
+import type { CatalogueStation } from "./station";
 
-/** A catalogue station by its id. The catalogue is large, so nothing loads it until it is asked. */
-export async function loadStation(stationId: string): Promise<Station | undefined> {
-  const { stationById } = await import("./catalogue");
-  return stationById(stationId);
+export type Catalogue = Pick<
+  typeof import("./catalogue"),
+  "findStation" | "findRetirement" | "formerly"
+>;
+
+/** Thousands of stations, which start-up should not pay to load. */
+export function loadCatalogue(): Promise<Catalogue> {
+  return import("./catalogue");
+}
+
+/** The station with this id, or the one that it has been merged into. */
+export function currentStation(catalogue: Catalogue, id: string): CatalogueStation | undefined {
+  const retirement = catalogue.findRetirement(id);
+  return catalogue.findStation(retirement?.kind === "merged" ? retirement.stationId : id);
+}
+
+export async function loadStation(id: string): Promise<CatalogueStation | undefined> {
+  return currentStation(await loadCatalogue(), id);
 }

@@ -1,36 +1,43 @@
 import { useEffect, useState } from "react";
-import { logFailure } from "@/core/failures";
-import { seedOf } from "@/features/ports/bundledPorts";
-import type { Port, Station } from "@/features/ports/port";
-import { loadStation } from "../loadStation";
+import type { Port } from "@/features/ports/port";
+import { showFailure } from "@/ui/overlays/Toasts";
+import { currentStation, loadCatalogue, type Catalogue } from "../loadStation";
+import { evidentSource, traceSource, weaknessOf, type Source } from "../source";
+import type { CatalogueStation } from "../station";
 
-/** The catalogue station with this id, once it has loaded. */
-export function useStation(stationId: string | null): Station | undefined {
-  const [station, setStation] = useState<Station>();
+// Kept, so that each later screen has it in its first frame.
+let loaded: Catalogue | undefined;
 
-  useEffect(() => {
-    if (stationId === null) return;
-    loadStation(stationId).then(setStation, (error) =>
-      logFailure("Couldn't read a station", error),
-    );
-  }, [stationId]);
-
-  return station?.stationId === stationId ? station : undefined;
+async function loadAndKeep() {
+  loaded = await loadCatalogue();
+  return loaded;
 }
 
-/** The station that a port's constants came from. A bundled port's needs no catalogue. */
-export function usePortStation(port: Port): Station | undefined {
-  const seed = seedOf(port);
-  const isSeeded = seed?.stationId === port.stationId;
-  const station = useStation(isSeeded ? null : port.stationId);
-  return isSeeded ? seed : station;
+/** The catalogue, which is loaded only when wanted, and only after the screen has been drawn. */
+export function useCatalogue(isWanted = true): Catalogue | undefined {
+  const [catalogue, setCatalogue] = useState(() => loaded);
+
+  useEffect(() => {
+    if (!isWanted || catalogue) return;
+    loadAndKeep().then(setCatalogue, (error) => showFailure("Couldn't read the stations", error));
+  }, [isWanted, catalogue]);
+
+  return catalogue;
+}
+
+export function useStation(stationId: string | undefined): CatalogueStation | undefined {
+  const catalogue = useCatalogue(stationId !== undefined);
+  return catalogue && stationId ? currentStation(catalogue, stationId) : undefined;
+}
+
+/** Where a port's constants came from, once that is known. */
+export function useSource(port: Port): Source | undefined {
+  const evident = evidentSource(port);
+  const catalogue = useCatalogue(!evident);
+  return catalogue ? traceSource(port, catalogue) : evident;
 }
 
 /** Whether one exact minute would mislead for this port's highs and lows. */
 export function useHasRoughTimes(port: Port): boolean {
-  const station = usePortStation(port);
-  const amplitudeOf = (name: string) =>
-    station?.constituents.find((wave) => wave.name === name)?.amplitude ?? 0;
-  // A strong overtide flattens the turns.
-  return amplitudeOf("M4") > 0.15 * amplitudeOf("M2");
+  return weaknessOf(useSource(port) ?? {}, port.isCalibrated) === "roughTimes";
 }

@@ -1,0 +1,28 @@
+import { expect } from "@playwright/test";
+import type { App } from "./App";
+
+export const WEYMOUTH = "ticon/weymouth-wey-gbr-bodc";
+
+/** From Home: opens a station's page by its link, keeping the options of the link in use. */
+export async function openStation(app: App, id: string) {
+  const { searchParams } = new URL(app.page.url());
+  searchParams.set("id", id);
+  await app.page.goto(`/station?${searchParams}`);
+}
+
+/** From Home: restores stations that the first release saved, and returns to Home. */
+export async function restoreReleasedStations(app: App) {
+  await app.tap("Settings");
+  await app.tap("Import backup");
+  await app.chooseBackupAt("test/fixtures/version-1/stations.json");
+  await app.tap("Import");
+  await expect(app.heading("Settings")).toBeVisible();
+  await app.page.clock.fastForward(5000);
+  await app.tap("Back");
+}
+
+/** From Home. */
+export async function switchTo(app: App, name: string) {
+  await app.tap("Ports");
+  await app.tap(name);
+}
