@@ -89,3 +89,18 @@ test("a link to something that doesn't exist says so, with a way Home", async ({
     await expect(app.heading("San Francisco")).toBeVisible();
   }
 });
+
+test("on a small phone, the first screen's button lies past its last caution", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+  await expect(app.button("I understand")).not.toBeInViewport();
+
+  await app.tap("Read on");
+  await expect(app.text("Height is not depth")).toBeInViewport();
+  await app.choose("Feet");
+  await app.tap("I understand");
+  await expect(app.part("current-height")).toContainText("ft");
+});

@@ -1,27 +1,52 @@
-import { acceptDisclaimer } from "@/features/settings/settingsRow";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { HEIGHT_UNITS, UNIT_NAMES } from "@/core/tides/heights";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+import { acceptDisclaimer, chooseUnit } from "@/features/settings/settingsRow";
 import { useServices } from "@/services/services";
 import { Button } from "@/ui/Button";
-import { Masthead } from "@/ui/Masthead";
-import { Screen } from "@/ui/Screen";
-import { ScrollBody } from "@/ui/ScrollBody";
+import { Column } from "@/ui/Flex";
+import { ListRow } from "@/ui/ListRow";
+import { ShoreScreen } from "@/ui/sea/ShoreScreen";
+import { Segmented } from "@/ui/Segmented";
 import { useAction } from "@/ui/useAction";
-import { Cautions } from "./Cautions";
+import { CAUTIONS } from "../cautions";
 
-/** Shown in place of every route until it is accepted. */
+const UNITS = HEIGHT_UNITS.map((value) => ({ value, label: UNIT_NAMES[value] }));
+
+/** Shown in place of every route until it is accepted. The button comes after the last caution. */
 export function WelcomeScreen() {
   const { database } = useServices();
+  const [unit, setUnit] = useState(useSettings().unit);
   const { run } = useAction();
-  const accept = () => run(() => acceptDisclaimer(database), "Couldn't save that. Try again.");
+  const accept = () =>
+    run(async () => {
+      await chooseUnit(database, unit);
+      await acceptDisclaimer(database);
+    }, "Couldn't save that. Try again.");
 
   return (
-    <Screen footer={<Button label="I understand" onPress={accept} />}>
-      <ScrollBody>
-        <Masthead
-          title="Ebbmark"
-          message={"Tides and moon, with no signal.\nRead this before you go."}
-        />
-        <Cautions />
-      </ScrollBody>
-    </Screen>
+    <ShoreScreen
+      headline="Ebbmark"
+      message="Tides and moon, with no signal."
+      control={
+        <Column style={styles.units}>
+          <Segmented label="Height unit" options={UNITS} value={unit} onChange={setUnit} />
+        </Column>
+      }
+      crests={2}
+    >
+      {CAUTIONS.map((caution) => (
+        <ListRow key={caution.title} {...caution} />
+      ))}
+      <Column style={styles.foot}>
+        <Button label="I understand" onPress={accept} />
+      </Column>
+    </ShoreScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  units: { maxWidth: 280, marginTop: 6 },
+  foot: { flexGrow: 1, justifyContent: "flex-end", paddingHorizontal: 10, paddingTop: 4 },
+});

@@ -1,18 +1,22 @@
+import { useLocalSearchParams } from "expo-router";
 import { inWords } from "@/core/text/numbers";
 import { SEEDS } from "@/features/ports/seeds";
 import { useSettings } from "@/features/settings/hooks/useSettings";
+import { useAdoption } from "@/features/stations/hooks/useAdoption";
+import { useStation } from "@/features/stations/hooks/useStation";
 import { Button } from "@/ui/Button";
-import { CardList } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
-import { Masthead } from "@/ui/Masthead";
-import { Screen } from "@/ui/Screen";
-import { ScrollBody } from "@/ui/ScrollBody";
+import { goBack } from "@/ui/navigation";
+import { ShoreScreen } from "@/ui/sea/ShoreScreen";
 import { usePurchase } from "../hooks/usePurchase";
-import { MAX_PORTS, WEEK_DAYS } from "../limits";
+import { WEEK_DAYS } from "../limits";
 
+/** Opened for a station, it names that station, and unlocking Pro goes on to its tides. */
 export function UpgradeScreen() {
   const { isPro } = useSettings();
-  const { send, pending } = usePurchase();
+  const station = useStation(useLocalSearchParams<{ station?: string }>().station);
+  const { adopt } = useAdoption();
+  const { send, pending } = usePurchase(station ? () => adopt(station) : goBack);
 
   const sends = (request: "buy" | "restore") => ({
     busy: pending === request,
@@ -22,40 +26,34 @@ export function UpgradeScreen() {
   const footer = (
     <>
       {!isPro && <Button label="Buy Pro" {...sends("buy")} />}
-      <Button kind="secondary" label="Restore purchase" {...sends("restore")} />
+      {isPro && station && <Button label="Use this port" onPress={() => adopt(station)} />}
+      <Button kind="plain" label="Restore purchase" {...sends("restore")} />
     </>
   );
 
   return (
-    <Screen title="Upgrade" footer={footer}>
-      <ScrollBody>
-        <Masthead
-          title="Ebbmark Pro"
-          message={isPro ? "You have Pro. Thank you!" : "Pay once. No subscription and no account."}
-        />
-        <CardList>
-          <ListRow
-            icon="ports"
-            title={`All ${inWords(SEEDS.length)} ports`}
-            detail="From Seattle to the Gold Coast."
-          />
-          <ListRow
-            icon="calendar"
-            title={`All ${inWords(WEEK_DAYS)} days`}
-            detail="The week as a table and as a curve, with its best daylight low marked."
-          />
-          <ListRow
-            icon="search"
-            title="Your own harbours"
-            detail={`Add custom ports from thousands of stations, up to ${MAX_PORTS} ports in all.`}
-          />
-          <ListRow
-            icon="match"
-            title="Calibration"
-            detail="Match a tide table that you trust, or edit the harmonic constants."
-          />
-        </CardList>
-      </ScrollBody>
-    </Screen>
+    <ShoreScreen
+      title="Upgrade"
+      headline={station ? `Get the tides at ${station.name}` : "More harbours,\nfurther ahead"}
+      message={isPro ? "You have Pro. Thank you!" : "Ebbmark Pro. Pay once, with no account."}
+      crests={2 * WEEK_DAYS - 1}
+      footer={footer}
+    >
+      <ListRow
+        icon="search"
+        title="Your own harbours"
+        detail={`Thousands of places, and all ${inWords(SEEDS.length)} ports`}
+      />
+      <ListRow
+        icon="calendar"
+        title={`All ${inWords(WEEK_DAYS)} days, and any date`}
+        detail="The week, the month and its best lows"
+      />
+      <ListRow
+        icon="match"
+        title="Calibration"
+        detail="Match a tide table, or edit the constants"
+      />
+    </ShoreScreen>
   );
 }

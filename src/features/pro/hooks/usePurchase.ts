@@ -1,7 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
 import { useServices } from "@/services/services";
-import { goBack } from "@/ui/navigation";
 import { showFailure, showToast } from "@/ui/overlays/Toasts";
 import { useAction } from "@/ui/useAction";
 import { buyPro, checkProAtLaunch, restorePro, type ProResult } from "../ownership";
@@ -10,8 +9,8 @@ const REQUESTS = { buy: buyPro, restore: restorePro };
 
 type Request = keyof typeof REQUESTS;
 
-/** Sends one request to the app store at a time, and goes back when it unlocks Pro. */
-export function usePurchase() {
+/** Sends one request to the app store at a time, and moves on when it unlocks Pro. */
+export function usePurchase(moveOn: () => unknown) {
   const { database, billing } = useServices();
   const navigation = useNavigation();
   const { run, isBusy } = useAction();
@@ -23,7 +22,7 @@ export function usePurchase() {
       const result = await REQUESTS[request](database, billing);
       announce(result);
       // The user may have left while the store was thinking.
-      if (unlocksPro(result) && navigation.isFocused()) goBack();
+      if (unlocksPro(result) && navigation.isFocused()) await moveOn();
     }, "Couldn't save Pro on this phone. Tap Restore to try again.");
 
   return { send, pending: isBusy ? latest : undefined };

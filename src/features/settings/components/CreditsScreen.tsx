@@ -1,59 +1,76 @@
-import type { Port } from "@/features/ports/port";
-import { readPorts } from "@/features/ports/portQueries";
-import { creditFor, CREDITS, type Credit } from "@/features/ports/seeds";
-import { useStored } from "@/services/useStored";
-import { Card, Divider } from "@/ui/Card";
-import { Loaded } from "@/ui/Loaded";
+import { ZONE_DATA_VERSION } from "@/core/time/zones";
+import { CREDITS, type Credit } from "@/features/ports/seeds";
+import { Card } from "@/ui/Card";
+import { Spread } from "@/ui/Flex";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
-export function CreditsScreen() {
-  const ports = useStored(readPorts);
+const OTHER_DATA: Credit[] = [
+  {
+    source: "GeoNames",
+    licence: "CC BY 4.0",
+    attribution:
+      "Towns and place names come from GeoNames, with positions rounded and some names shortened. The coastline used to choose them is Natural Earth's, which is in the public domain.",
+    links: ["geonames.org", "creativecommons.org/licenses/by/4.0"],
+  },
+  {
+    source: "IANA",
+    licence: "Public domain",
+    attribution: `Clocks and summer time follow release ${ZONE_DATA_VERSION} of the IANA time zone database.`,
+    links: ["iana.org/time-zones"],
+  },
+];
 
+export function CreditsScreen() {
   return (
-    <Screen title="Credits" subtitle="Where the tide constants come from">
-      <Loaded what="your ports" from={ports}>
-        {(loaded) => (
-          <ScrollBody>
-            {CREDITS.map((credit) => (
-              <SourceCredit key={credit.source} credit={credit} ports={loaded} />
-            ))}
-            <Section title="Also in Ebbmark">
-              <Card>
-                <Text variant="detail" tone="quiet">
-                  Each station is cut to ten constituents and rounded. Place names come from
-                  GeoNames (CC BY 4.0). Sun times come from SunCalc (BSD 2-Clause). The typeface is
-                  Inter (SIL Open Font License), and the icons on Android are Material Symbols
-                  (Apache 2.0).
-                </Text>
-              </Card>
-            </Section>
-          </ScrollBody>
-        )}
-      </Loaded>
+    <Screen title="Credits">
+      <ScrollBody>
+        <Section
+          title="Tides"
+          detail="Ebbmark cuts each station to ten constituents and rounds them. It fits its own for NOAA's subordinate stations and for some gauges in shallow water. Each station's page says which it has."
+        >
+          {CREDITS.map((credit) => (
+            <SourceCredit key={credit.source} {...credit} />
+          ))}
+        </Section>
+        <Section title="Places and clocks">
+          {OTHER_DATA.map((credit) => (
+            <SourceCredit key={credit.source} {...credit} />
+          ))}
+        </Section>
+        <Section title="Also in Ebbmark">
+          <Card>
+            <Text variant="detail">
+              Sun times come from SunCalc (BSD 2-Clause). The typeface is Inter (SIL Open Font
+              License), and the icons on Android are Material Symbols (Apache 2.0).
+            </Text>
+          </Card>
+        </Section>
+      </ScrollBody>
     </Screen>
   );
 }
 
-function SourceCredit({ credit, ports }: { credit: Credit; ports: Port[] }) {
-  const credited = ports.filter(({ stationId }) => creditFor(stationId) === credit);
+const ZERO_WIDTH_SPACE = "\u200b";
 
+function SourceCredit({ source, licence, attribution, links }: Credit) {
   return (
-    <Section title={`${credit.source} · ${credit.licence}`}>
-      <Card>
-        <Text variant="detail" tone="quiet" selectable>
-          {credit.attribution}
+    <Card>
+      <Spread>
+        <Text role="heading" aria-level={3} variant="strong">
+          {source}
         </Text>
-        {credited.length > 0 && <Divider />}
-        {credited.map(({ id, name, stationId }) => (
-          <Text key={id} variant="label">
-            {name}
-            <Text variant="detail" tone="quiet">{` · ${stationId}`}</Text>
-          </Text>
-        ))}
-      </Card>
-    </Section>
+        <Text variant="detail" tone="quiet">
+          {licence}
+        </Text>
+      </Spread>
+      <Text variant="detail">{attribution}</Text>
+      <Text variant="detail" tone="quiet">
+        {/* An address too long for the line breaks after a slash, and not inside a word. */}
+        {links.join("\n").replaceAll("/", `/${ZERO_WIDTH_SPACE}`)}
+      </Text>
+    </Card>
   );
 }

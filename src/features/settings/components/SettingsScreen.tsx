@@ -6,6 +6,7 @@ import { centredText } from "@/ui/Flex";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
+import { SeaCard } from "@/ui/sea/SeaCard";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { useSettings } from "../hooks/useSettings";
@@ -17,6 +18,14 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <ScrollBody>
+        <SeaCard>
+          <ListRow
+            icon="pro"
+            title="Ebbmark Pro"
+            detail={isPro ? "Unlocked" : "Buy it, or restore a purchase"}
+            onPress={() => router.navigate("/upgrade")}
+          />
+        </SeaCard>
         <DisplayChoices />
         <Section
           title="Your data"
@@ -27,15 +36,9 @@ export function SettingsScreen() {
         <Section title="About">
           <CardList>
             <ListRow
-              icon="pro"
-              title="Ebbmark Pro"
-              detail={isPro ? "Unlocked" : "Buy it, or restore a purchase"}
-              onPress={() => router.navigate("/upgrade")}
-            />
-            <ListRow
               icon="warning"
               title="Disclaimer"
-              detail="Sample constants, with no weather or surge. Not for navigation."
+              detail="Sample data, with no weather or surge. Not for navigation."
               onPress={() => router.navigate("/settings/disclaimer")}
             />
             <ListRow
