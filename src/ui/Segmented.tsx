@@ -15,7 +15,7 @@ export type ChoiceProps<Value extends string> = {
 /** One choice among a few, all in view. */
 export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
   const palette = usePalette();
-  const chosenStyle = { backgroundColor: palette.card, borderColor: palette.water };
+  const chosenStyle = { backgroundColor: palette.card };
 
   return (
     <View
@@ -30,9 +30,13 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
           label={label}
           aria-checked={value === props.value}
           onPress={() => props.onChange(value)}
-          style={[styles.segment, value === props.value && chosenStyle]}
+          style={[
+            styles.segment,
+            { borderColor: palette.line },
+            value === props.value && chosenStyle,
+          ]}
         >
-          <Text variant="label" style={centredText}>
+          <Text variant="label" tone={value === props.value ? "water" : "text"} style={centredText}>
             {label}
           </Text>
         </Tappable>
@@ -42,13 +46,13 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", flexWrap: "wrap", padding: 2, borderRadius: RADIUS.control + 2 },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS.control },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: 6,
     borderRadius: RADIUS.control,
-    borderWidth: 1.5,
-    borderColor: "transparent",
+    // In the track's colour, so that the gap around the chosen one is part of its target.
+    borderWidth: 3,
   },
 });

@@ -15,11 +15,14 @@ type Props = Omit<PressableProps, "style"> & {
   /** For a stepper, where fast taps each count. Any other control takes a double tap as one. */
   repeats?: boolean;
   style?: ViewProps["style"];
+  /** Added while it is pressed, for a control with no content of its own to dim. */
+  pressedStyle?: ViewProps["style"];
   ref?: Ref<View>;
 };
 
 /** The base of every control: labelled, thumb-sized, and dimmed while pressed. */
-export function Tappable({ label, style, role = "button", repeats, onPress, ...props }: Props) {
+export function Tappable(allProps: Props) {
+  const { label, style, pressedStyle, role = "button", repeats, onPress, ...props } = allProps;
   const coverTap = useCoverTap();
 
   return (
@@ -31,7 +34,12 @@ export function Tappable({ label, style, role = "button", repeats, onPress, ...p
         if (!repeats) coverTap(tap);
         onPress?.(tap);
       }}
-      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && pressedStyle,
+        (pressed || props.disabled) && styles.dimmed,
+      ]}
     />
   );
 }

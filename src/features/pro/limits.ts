@@ -1,6 +1,6 @@
 import { Refusal } from "@/core/failures";
 import type { Sql } from "@/core/storage/connection";
-import { shiftDate, type PlainDate } from "@/core/time/plainDate";
+import { FIRST_DATE, LAST_DATE, shiftDate, type PlainDate } from "@/core/time/plainDate";
 import { SEEDS } from "@/features/ports/seeds";
 import { readSettings } from "@/features/settings/settingsRow";
 
@@ -16,9 +16,6 @@ export function isPortAvailable({ seedKey }: { seedKey: string | null }, isPro: 
   return isPro || SEEDS.slice(0, FREE_PORTS).some((seed) => seed.seedKey === seedKey);
 }
 
-export const FIRST_DATE = "2000-01-01";
-export const LAST_DATE = "2099-12-31";
-
 /** The first and the last date whose tides the tier shows. */
 export function openDates(today: PlainDate, isPro: boolean) {
   return isPro
@@ -29,14 +26,6 @@ export function openDates(today: PlainDate, isPro: boolean) {
 export function isDateOpen(date: PlainDate, today: PlainDate, isPro: boolean): boolean {
   const { firstDate, lastDate } = openDates(today, isPro);
   return date >= firstDate && date <= lastDate;
-}
-
-/** The week from today, split into the dates that the tier shows and those that it locks. */
-export function forecastDates(today: PlainDate, isPro: boolean) {
-  const week = Array.from({ length: WEEK_DAYS }, (_, index) => shiftDate(today, index));
-  const openDays = isPro ? WEEK_DAYS : FREE_DAYS;
-  const lastDate = shiftDate(today, openDays - 1);
-  return { open: week.slice(0, openDays), locked: week.slice(openDays), lastDate };
 }
 
 /** Called inside a write, so that no link or editor left open can get past the tier. */

@@ -1,65 +1,73 @@
-import { mostExtreme } from "@/core/tides/engine";
-import { createTideFormat } from "@/core/tides/tideFormat";
-import { tidesOn } from "@/core/tides/tideSpan";
-import { dayFacts } from "@/features/forecast/dayFacts";
-import { findHighlights, rangeOf } from "@/features/forecast/highlights";
-import { SEEDS } from "@/features/ports/seeds";
-import { forecastDates } from "@/features/pro/limits";
-import cases from "../../fixtures/engine-cases.json";
+import {
+  bestDaylightLows,
+  explainBestLow,
+  extremeRanges,
+  rangeOf,
+} from "@/features/forecast/highlights";
 import { solarCove } from "../../support/samples";
+import { daysOf, formatAt, seed } from "./days";
 
-const seattle = SEEDS.find(({ seedKey }) => seedKey === "seattle");
-const daysAt = (site, isPro = true) =>
-  forecastDates("2027-01-18", isPro).open.map((date) => tidesOn(site, date));
+const sanFrancisco = seed("san-francisco");
+const seattle = seed("seattle");
 
-function caseWith(turnCount) {
-  const port = {
-    ...solarCove,
-    ...cases.find(({ events }) => events.length === turnCount),
-    level: null,
-  };
-  return { port, day: tidesOn(port, port.date) };
+/** What the curve of the week from `date` says at the instant `now`. */
+function bestLowOfWeek(site, date, now) {
+  const days = daysOf(site, "week", date);
+  return explainBestLow(bestDaylightLows(days, Date.parse(now)), days, formatAt(site));
 }
 
-test("Seattle's best daylight low in winter is not its lowest, which is in the dark", () => {
-  const days = daysAt(seattle);
-  const { lowestDaylightLow, largestRange, smallestRange } = findHighlights(days);
-
-  expect(
-    mostExtreme(
-      days.flatMap(({ turns }) => turns),
-      "low",
-    ).isDark,
-  ).toBe(true);
-  expect(lowestDaylightLow).toMatchObject({
-    isDark: false,
-    time: expect.stringMatching(/^2027-01-24/),
+test("a low that has passed gives way to the best still to come", () => {
+  expect(bestLowOfWeek(sanFrancisco, "2027-06-08", "2027-06-08T08:00-07:00")).toEqual({
+    headline: expect.stringMatching(/^Lowest daylight low: Tue 09:03/),
   });
-  expect([largestRange.date, smallestRange.date]).toEqual(["2027-01-22", "2027-01-18"]);
-  expect(rangeOf(largestRange)).toBeCloseTo(4.727, 2);
+  expect(bestLowOfWeek(sanFrancisco, "2027-06-08", "2027-06-08T20:00-07:00")).toEqual({
+    headline: expect.stringMatching(/^Lowest daylight low to come: Wed 09:54/),
+    aside: expect.stringMatching(/Tue 09:03, .*, has passed\.$/),
+  });
 });
 
-test("ranges are not compared over two days, or when they are all the same", () => {
-  expect(findHighlights(daysAt(seattle, false)).largestRange).toBeUndefined();
-  expect(findHighlights(daysAt(solarCove)).largestRange).toBeUndefined();
+test("a week that is over keeps its best low", () => {
+  const { headline } = bestLowOfWeek(sanFrancisco, "2027-06-08", "2027-06-15T00:00-07:00");
+
+  expect(headline).toMatch(/^Lowest daylight low: Tue 09:03/);
+});
+
+test("a lower low after dark is explained, and not marked", () => {
+  expect(bestLowOfWeek(sanFrancisco, "2027-01-08", "2027-01-08T08:00-08:00")).toEqual({
+    headline: expect.stringMatching(/^Lowest daylight low: Thu 10:09/),
+    aside: expect.stringMatching(/Fri 18:01, .*, is in the dark\.$/),
+  });
+});
+
+test("a month's best lows are listed lowest first, and only while they are to come", () => {
+  const february = daysOf(sanFrancisco, "month", "2027-02-01");
+  const bestAt = (now) => {
+    const { title, lows } = bestDaylightLows(february, Date.parse(now), 3);
+    return [title, ...lows.map(({ date }) => date.slice(-2))];
+  };
+
+  expect(bestAt("2027-01-18")).toEqual(["Lowest daylight lows", "18", "19", "17"]);
+  expect(bestAt("2027-02-18T16:00-08:00")).toEqual([
+    "Lowest daylight lows to come",
+    "19",
+    "20",
+    "21",
+  ]);
+  expect(bestAt("2027-02-28T20:00-08:00")).toEqual(["No daylight low to come"]);
 });
 
 test("polar night has no daylight low, and in polar day every low is one", () => {
-  expect(findHighlights(daysAt({ ...seattle, lat: 80 })).lowestDaylightLow).toBeUndefined();
-  expect(findHighlights(daysAt({ ...seattle, lat: -80 })).lowestDaylightLow.height).toBeLessThan(
-    -0.8,
-  );
+  const bestAt = (lat) => bestLowOfWeek({ ...seattle, lat }, "2027-01-18", "2027-01-01");
+
+  expect(bestAt(80).headline).toBe("No daylight low");
+  expect(bestAt(-80)).toEqual({ headline: expect.stringMatching(/ 2[23]:\d\d, −0\.[89]\d m$/) });
 });
 
-test("a day with a single turn still has a range", () => {
-  expect(rangeOf(caseWith(1).day)).toBeGreaterThan(0.05);
-});
+test("ranges are compared over a week, but not over two days or when they are all the same", () => {
+  const { largest, smallest } = extremeRanges(daysOf(seattle, "week", "2027-01-18"));
 
-test("a row says how many turns it leaves out", () => {
-  const { port, day } = caseWith(6);
-  const format = createTideFormat(port, "m", "24h");
-
-  expect(dayFacts(day, { port, format, highlights: {} })).toMatchObject([
-    { text: "2 more turns not shown" },
-  ]);
+  expect([largest.date, smallest.date]).toEqual(["2027-01-22", "2027-01-18"]);
+  expect(rangeOf(largest)).toBeCloseTo(4.727, 2);
+  expect(extremeRanges(daysOf(seattle, "week", "2027-01-18", false))).toEqual({});
+  expect(extremeRanges(daysOf(solarCove, "week", "2027-01-18"))).toEqual({});
 });

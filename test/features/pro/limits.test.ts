@@ -1,7 +1,6 @@
 import { activatePort } from "@/features/ports/activePort";
 import { addPort, deletePort } from "@/features/ports/portActions";
 import { readPorts } from "@/features/ports/portQueries";
-import { forecastDates } from "@/features/pro/limits";
 import { manyOf } from "../../support/backups";
 import { install } from "../../support/database";
 import { solarCove } from "../../support/samples";
@@ -36,15 +35,4 @@ test("42 custom ports fit, and the 51st port is refused until one is deleted", a
   await deletePort(database, firstId);
   const lastId = await add();
   expect(await customIds()).toEqual([...otherIds, lastId]);
-});
-
-test("the forecast opens two days, or seven for Pro, and a locked day is only its date", () => {
-  const open = ["2027-12-30", "2027-12-31"];
-  const locked = ["2028-01-01", "2028-01-02", "2028-01-03", "2028-01-04", "2028-01-05"];
-
-  expect(forecastDates("2027-12-30", false)).toMatchObject({ open, locked });
-  expect(forecastDates("2027-12-30", true)).toMatchObject({
-    open: [...open, ...locked],
-    locked: [],
-  });
 });

@@ -4,6 +4,7 @@ import type { TideDay } from "@/core/tides/tideSpan";
 import { HOUR_MS } from "@/core/time/span";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
+import { offsetIfRepeated } from "../clockChange";
 import { useTimeColumns } from "./TurnColumns";
 
 /** The curve as figures, for reading it without a gesture. */
@@ -14,14 +15,18 @@ export function HourlyHeights({ day, format }: { day: TideDay; format: TideForma
 
   return (
     <Card style={grid}>
-      {hours.map((timeMs) => (
-        <Text key={timeMs} testID="hour" variant="detail" tone="quiet" tabular style={column}>
-          {`${format.time(timeMs)}\n`}
-          <Text variant="label" tabular>
-            {format.heightValue(heightOnCurve(day.curve, timeMs))}
+      {hours.map((timeMs) => {
+        const offset = offsetIfRepeated(day, timeMs);
+        return (
+          <Text key={timeMs} testID="hour" variant="detail" tone="quiet" tabular style={column}>
+            {`${format.time(timeMs)}\n`}
+            <Text variant="label" tabular>
+              {format.heightValue(heightOnCurve(day.curve, timeMs))}
+            </Text>
+            {offset && <Text inline variant="caption" tone="quiet">{`\n${offset}`}</Text>}
           </Text>
-        </Text>
-      ))}
+        );
+      })}
     </Card>
   );
 }

@@ -2,26 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
 import type { Turn } from "@/core/tides/tideSpan";
 import { useHourStyle } from "@/ui/Clock";
-import { Row } from "@/ui/Flex";
-import { Icon } from "@/ui/Icon";
 import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
+import { LIGHT_WORDS } from "../highlights";
 
 export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideFormat }) {
   const { grid, column } = useTimeColumns();
 
   return (
     <View style={grid}>
-      {turns.map(({ type, timeMs, height, isDark }) => {
+      {turns.map(({ type, timeMs, height, light }) => {
         const { digits, period } = format.timeParts(timeMs);
         return (
           <View key={timeMs} style={column}>
-            <Row gap={3}>
-              <Text variant="label" tone={TIDE_TONES[type]}>
-                {TURN_NAMES[type]}
-              </Text>
-              {isDark && <Icon name="dark" size={15} tone="quiet" />}
-            </Row>
+            <Text variant="label" tone={TIDE_TONES[type]}>
+              {TURN_NAMES[type]}
+            </Text>
             <Text variant="heading" tabular>
               {digits}
               {period !== undefined && <Text inline variant="caption">{` ${period}`}</Text>}
@@ -29,6 +25,11 @@ export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideForm
             <Text variant="detail" tone="quiet" tabular>
               {format.heightValue(height)}
             </Text>
+            {light !== "day" && (
+              <Text variant="small" tone="quiet">
+                {LIGHT_WORDS[light]}
+              </Text>
+            )}
           </View>
         );
       })}

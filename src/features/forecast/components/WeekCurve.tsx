@@ -1,30 +1,70 @@
+import { router } from "expo-router";
 import { useState } from "react";
-import { tidesOn, tidesOver } from "@/core/tides/tideSpan";
-import { dateAt } from "@/core/time/portTime";
+import { StyleSheet } from "react-native";
+import { tidesOver, tidesWithin } from "@/core/tides/tideSpan";
+import type { PlainDate } from "@/core/time/plainDate";
+import { dateAt, portDay } from "@/core/time/portTime";
 import { useActivePort } from "@/features/ports/activePort";
-import { useForecastDates } from "@/features/pro/hooks/useTier";
 import { useTideFormat } from "@/features/settings/hooks/useSettings";
 import { TideChart } from "@/ui/chart/TideChart";
-import { DayStepper } from "./DayStepper";
+import { useDates, useNow, useToday } from "@/ui/Clock";
+import { fill } from "@/ui/Flex";
+import { Icon } from "@/ui/Icon";
+import { ScrollBody } from "@/ui/ScrollBody";
+import { Tappable } from "@/ui/Tappable";
+import { Text } from "@/ui/Text";
+import { MARKS } from "../dayRows";
+import { bestDaylightLows, explainBestLow } from "../highlights";
+import type { Forecast } from "../hooks/useForecast";
 
 /** The whole week, and under it the day last touched, large enough to label every turn. */
-export function WeekCurve() {
+export function WeekCurve({ page: { open }, span }: Forecast) {
   const port = useActivePort();
   const format = useTideFormat(port);
-  const { today, open, span } = useForecastDates(port);
-  const [touchedDate, setTouchedDate] = useState(today);
-  const date = open.includes(touchedDate) ? touchedDate : today;
+  const dates = useDates();
+  const nowMs = useNow();
+  const today = useToday(port);
+  const [touchedDate, setTouchedDate] = useState<PlainDate>();
 
   const week = tidesOver(port, span);
-  const day = tidesOn(port, date);
+  const days = open.map((date) => tidesWithin(week, portDay(port, date)));
+  const day = days.find(({ date }) => date === touchedDate) ?? days[0]!;
+  const dayName = dates.nameDayAndDate(day.date, today);
+  const best = bestDaylightLows(days, nowMs);
+  const marked = best.lows[0]?.turn;
   const showDayAt = (timeMs: number) => setTouchedDate(dateAt(port, timeMs));
-  const shared = { format, level: port.level?.height ?? null };
+  const shared = { format, level: port.level };
+  const { headline, aside } = explainBestLow(best, days, format);
 
   return (
-    <>
-      <TideChart extent="week" tides={week} selection={day} onRead={showDayAt} {...shared} />
-      <DayStepper date={date} onChange={setTouchedDate} />
+    <ScrollBody>
+      <TideChart
+        extent="week"
+        tides={week}
+        selection={day}
+        marked={marked}
+        onRead={showDayAt}
+        {...shared}
+      />
+      <Text testID="best-low" variant="detail" tone="quiet">
+        <Text inline variant="label" tone="low">{`${MARKS.daylight} ${headline}`}</Text>
+        {aside && `\n${aside}`}
+      </Text>
+      <Tappable
+        label={`${dayName}, open this day`}
+        onPress={() => router.navigate(`/forecast/${day.date}`)}
+        style={styles.day}
+      >
+        <Text variant="heading" style={fill}>
+          {dayName}
+        </Text>
+        <Icon name="forward" />
+      </Tappable>
       <TideChart grows extent="day" tides={day} {...shared} />
-    </>
+    </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { flexDirection: "row", alignItems: "center", marginVertical: -8 },
+});

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ForecastPane } from "@/features/forecast/components/ForecastPane";
+import { ForecastPane } from "@/features/forecast/components/ForecastScreen";
 import { fill } from "@/ui/Flex";
 import { Pane, usePageMetrics } from "@/ui/Page";
 import { Screen } from "@/ui/Screen";

@@ -1,0 +1,102 @@
+import { moonOfDay, type MoonState } from "@/core/sky/moon";
+import { countOf } from "@/core/text/numbers";
+import { principalTurns } from "@/core/tides/engine";
+import type { TideFormat } from "@/core/tides/tideFormat";
+import type { Level, TideDay, Turn } from "@/core/tides/tideSpan";
+import type { DateFormat } from "@/core/time/dateFormat";
+import type { PlainDate } from "@/core/time/plainDate";
+import { listWindows, wantedWindowsOn, type WantedWindow } from "@/features/level/wantedWindows";
+import type { Tone } from "@/ui/theme";
+import { describeClockChange } from "./clockChange";
+import { extremeRanges, LIGHT_WORDS, rangeOf, type BestLows } from "./highlights";
+
+/** Characters of our own font, which cost less to draw than icons. */
+export const MARKS = { range: "↕", daylight: "☼", high: "●", low: "○" };
+
+/** Its `time` is given only where there is no curve to show it on. */
+type Fact = { text: string; tone: Tone; mark?: string; time?: string };
+
+/** What the table says of a day, whether it is drawn as a curve or set in columns. */
+export type DayRow = {
+  day: TideDay;
+  isToday: boolean;
+  moon: MoonState;
+  range: string;
+  /** Two highs and two lows at most. */
+  turns: Turn[];
+  bestLow: Turn | undefined;
+  facts: Fact[];
+  /** When the water is on the wanted side, if the port has a level. */
+  windows: WantedWindow[] | undefined;
+  spoken: string;
+};
+
+type Context = {
+  best: BestLows;
+  level: Level | null;
+  nowMs: number;
+  today: PlainDate;
+  /** The last date that the tier shows. */
+  lastDate: PlainDate;
+  format: TideFormat;
+  dates: DateFormat;
+};
+
+export function describeDays(days: readonly TideDay[], context: Context): DayRow[] {
+  const { best, level, nowMs, today, lastDate, format, dates } = context;
+  const { largest, smallest } = extremeRanges(days);
+
+  return days.map((day) => {
+    const { date } = day;
+    const turns = principalTurns(day.turns);
+    const leftOut = day.turns.length - turns.length;
+    const bestLow = best.lows.find((low) => low.date === date)?.turn;
+    const clockChange = describeClockChange(day);
+
+    const facts: Fact[] = [];
+    if (bestLow) {
+      const time = format.time(bestLow.timeMs);
+      facts.push({ text: best.title, time, tone: "low", mark: MARKS.daylight });
+    }
+    if (day === largest) facts.push({ text: "Largest range", tone: "water", mark: MARKS.range });
+    if (day === smallest) facts.push({ text: "Smallest range", tone: "water", mark: MARKS.range });
+    if (turns.length === 0) facts.push({ text: "No high or low", tone: "quiet" });
+    if (leftOut > 0)
+      facts.push({ text: `${countOf(leftOut, "more turn")} not shown`, tone: "quiet" });
+    if (clockChange) facts.push({ text: clockChange, tone: "quiet" });
+
+    const moon = moonOfDay(day, nowMs);
+    const windows = level
+      ? wantedWindowsOn(day.site, level, { date, lastDate }, format)
+      : undefined;
+    const spoken = [
+      dates.nameDayAndDate(date, today),
+      `range ${format.height(rangeOf(day))}`,
+      ...turns.map((turn) => speakTurn(turn, format)),
+      ...(level && windows ? [`${format.level(level)}: ${listWindows(windows)}`] : []),
+      ...facts.map(spellOutFact),
+      moon.phaseName,
+    ].join(". ");
+
+    const range = format.heightValue(rangeOf(day));
+    return { day, isToday: date === today, moon, range, turns, bestLow, facts, windows, spoken };
+  });
+}
+
+/** "low 17:32, −0.46 m, at dusk". */
+export function speakTurn({ type, timeMs, height, light }: Turn, format: TideFormat): string {
+  const parts = [`${type} ${format.time(timeMs)}`, format.height(height), LIGHT_WORDS[light]];
+  return parts.filter(Boolean).join(", ");
+}
+
+export function withNoteCount(spoken: string, noteCount: number | undefined): string {
+  return noteCount ? `${spoken}. ${countOf(noteCount, "note")}` : spoken;
+}
+
+export function spellOutFact({ text, time }: Fact): string {
+  return time ? `${text}, ${time}` : text;
+}
+
+export function printFact({ mark, text }: Fact): string {
+  return mark ? `${mark} ${text}` : text;
+}

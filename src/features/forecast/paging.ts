@@ -1,0 +1,68 @@
+import type { DateFormat } from "@/core/time/dateFormat";
+import {
+  firstOfMonth,
+  formatDate,
+  shiftDate,
+  shiftMonth,
+  type PlainDate,
+} from "@/core/time/plainDate";
+import { openDates, WEEK_DAYS } from "@/features/pro/limits";
+
+export type Extent = "day" | "week" | "month";
+
+export type DatePage = {
+  extent: Extent;
+  /** Those that the tier shows. */
+  open: PlainDate[];
+  locked: PlainDate[];
+  /** Where each arrow leads, unless the tier or the calendar ends there. */
+  before: PlainDate | undefined;
+  after: PlainDate | undefined;
+};
+
+type Tier = { today: PlainDate; isPro: boolean };
+
+/** The day, the seven days from it, or its month. A week is moved to lie within the tier's dates. */
+export function pageAt(extent: Extent, date: PlainDate, { today, isPro }: Tier): DatePage {
+  const { firstDate, lastDate } = openDates(today, isPro);
+  const lastWeek = shiftDate(lastDate, 1 - WEEK_DAYS);
+  const start = {
+    day: date,
+    week: later(earlier(date, lastWeek), firstDate),
+    month: firstOfMonth(date),
+  }[extent];
+  const turn = (pages: number) =>
+    extent === "month"
+      ? shiftMonth(start, pages)
+      : shiftDate(start, extent === "week" ? pages * WEEK_DAYS : pages);
+  const [previous, next] = [turn(-1), turn(1)];
+
+  const page: DatePage = {
+    extent,
+    open: [],
+    locked: [],
+    before: start > firstDate ? previous : undefined,
+    after: next <= lastDate ? next : undefined,
+  };
+  for (let each = start; each < next; each = shiftDate(each, 1)) {
+    page[each >= firstDate && each <= lastDate ? "open" : "locked"].push(each);
+  }
+  return page;
+}
+
+/** Whether it is the page that today itself leads to. */
+export function isTodaysPage({ extent, open }: DatePage, today: PlainDate): boolean {
+  return extent === "month" ? open.includes(today) : open[0] === today;
+}
+
+/** "Mon 18 Jan", "18–24 Jan" or "January 2027". A day or a week names any year but this one. */
+export function namePage({ extent, open }: DatePage, today: PlainDate, dates: DateFormat): string {
+  const [first, last] = [open[0]!, open.at(-1)!];
+  if (extent === "month") return formatDate(first, "monthYear");
+  const isThisYear = open.every((date) => formatDate(date, "year") === formatDate(today, "year"));
+  if (extent === "day") return isThisYear ? dates.short(first) : dates.withYear(first);
+  return isThisYear ? dates.range(first, last) : dates.rangeWithYear(first, last);
+}
+
+const earlier = (first: PlainDate, second: PlainDate) => (first < second ? first : second);
+const later = (first: PlainDate, second: PlainDate) => (first > second ? first : second);
