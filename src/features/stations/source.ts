@@ -29,6 +29,11 @@ export function evidentSource(port: Port): Source | undefined {
   return isFromSeed ? { station: { ...seed, name: seed.gaugeName } } : undefined;
 }
 
+/** Whether a port has the constants that it was bundled with, or others that nobody vouches for. */
+export function isSampleData(port: Port): boolean {
+  return !port.isCalibrated && evidentSource(port) !== undefined;
+}
+
 export function traceSource(port: Port, catalogue: Catalogue): Source {
   return evidentSource(port) ?? lookUpSource(port.stationId!, catalogue);
 }

@@ -32,12 +32,14 @@ export function ShoreScreen(props: Props) {
   return (
     <Pane width={windowWidth}>
       <Screen title={title} endsInSea footer={<Column style={styles.column}>{footer}</Column>}>
-        <CuedScroller>
+        <CuedScroller isCued={!footer}>
           <Column gap={4} style={[styles.column, styles.sky]}>
             <Text role="heading" aria-level={title ? 2 : 1} variant="headline">
               {headline}
             </Text>
-            <Text tone="quiet">{message}</Text>
+            <Text tone="quiet" maxScale={1.5}>
+              {message}
+            </Text>
             {control}
           </Column>
           <Waves width={windowWidth} height={waveHeight} crests={crests} />
@@ -55,8 +57,9 @@ export function ShoreScreen(props: Props) {
 // So little left below that the last thing there is already in view.
 const NEARLY_AT_END = 30;
 
-/** Deep water has no edges to show that it goes on, so a button says when there is more. */
-function CuedScroller({ children }: PropsWithChildren) {
+/** Where the way on lies at the end of the content, a button stands in for it until it shows. */
+function CuedScroller({ isCued, children }: PropsWithChildren<{ isCued: boolean }>) {
+  const backgroundColor = usePalette().seaDeep;
   const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -77,9 +80,11 @@ function CuedScroller({ children }: PropsWithChildren) {
       >
         {children}
       </ScrollView>
-      {contentHeight - height - top > NEARLY_AT_END && (
-        <View style={styles.cue}>
-          <Button icon="expand" label="Read on" onPress={readOn} />
+      {isCued && contentHeight - height - top > NEARLY_AT_END && (
+        <View style={[styles.column, styles.cue, { backgroundColor }]}>
+          <OnSea>
+            <Button kind="secondary" icon="expand" label="Read on" onPress={readOn} />
+          </OnSea>
         </View>
       )}
     </View>
@@ -90,6 +95,6 @@ const styles = StyleSheet.create({
   column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
   grown: { flexGrow: 1 },
   sky: { flexGrow: 1, justifyContent: "flex-end", padding: GUTTER + 4, paddingTop: 12 },
-  sea: { flexGrow: 4, paddingHorizontal: 6 },
-  cue: { position: "absolute", bottom: 0, alignSelf: "center" },
+  sea: { flexGrow: 2, paddingHorizontal: 6 },
+  cue: { position: "absolute", bottom: 0, paddingHorizontal: GUTTER, paddingTop: 8 },
 });

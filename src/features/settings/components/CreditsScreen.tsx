@@ -12,7 +12,7 @@ const OTHER_DATA: Credit[] = [
     source: "GeoNames",
     licence: "CC BY 4.0",
     attribution:
-      "Towns and place names come from GeoNames, with positions rounded and some names shortened. The coastline used to choose them is Natural Earth's, which is in the public domain.",
+      "Towns and place names come from GeoNames, with positions rounded and some names shortened. The coastline used to choose them is Natural Earth's, which is in the public domain. Their time zones come from timezone-boundary-builder, © OpenStreetMap contributors, under the Open Database License.",
     links: ["geonames.org", "creativecommons.org/licenses/by/4.0"],
   },
   {
@@ -29,7 +29,7 @@ export function CreditsScreen() {
       <ScrollBody>
         <Section
           title="Tides"
-          detail="Ebbmark cuts each station to ten constituents and rounds them. It fits its own for NOAA's subordinate stations and for some gauges in shallow water. Each station's page says which it has."
+          detail="Ebbmark cuts each station to ten constituents and rounds them. It fits its own for NOAA's subordinate stations and for some gauges in shallow water. A station's page says which."
         >
           {CREDITS.map((credit) => (
             <SourceCredit key={credit.source} {...credit} />

@@ -5,7 +5,7 @@ import { Banner } from "@/ui/Banner";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { useSource } from "../hooks/useStation";
-import type { Source } from "../source";
+import { isSampleData, type Source } from "../source";
 import { Calibration } from "./Calibration";
 import { StationNotice } from "./StationNotice";
 import { TideFacts } from "./TideFacts";
@@ -19,6 +19,13 @@ export function AboutScreen() {
       {source && (
         <ScrollBody>
           <StationNotice port={port} />
+          {isSampleData(port) && (
+            <Banner
+              lead="Sample data."
+              message="Verify it before you rely on it."
+              onPress={() => router.navigate("/settings/disclaimer")}
+            />
+          )}
           <TideFacts subject={port} source={source} />
           <NamesakeLink port={port} source={source} />
           <Calibration port={port} />

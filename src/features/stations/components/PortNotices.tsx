@@ -3,7 +3,7 @@ import type { Port } from "@/features/ports/port";
 import { Banner } from "@/ui/Banner";
 import { useNow } from "@/ui/Clock";
 import { useSource } from "../hooks/useStation";
-import { evidentSource, type Source } from "../source";
+import { isSampleData, type Source } from "../source";
 import { listWarnings, nameGauge } from "../sourceText";
 
 /** Home's line on where its tides come from, and how far to trust them. */
@@ -24,6 +24,6 @@ export function PortNotices({ port }: { port: Port }) {
 }
 
 function nameOrigin(port: Port, source: Source | undefined): string {
-  if (evidentSource(port)) return "Sample data";
+  if (isSampleData(port)) return "Sample data";
   return source?.station ? nameGauge(source.station) : "Station data";
 }

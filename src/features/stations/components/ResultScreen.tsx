@@ -80,7 +80,7 @@ function NextStep({ station, catalogue }: { station: Station; catalogue: Catalog
   return (
     <>
       <Text variant="detail" tone="quiet" maxScale={1.3} style={centredText}>
-        {isPro ? PORTS_FULL : "This station's tides are part of Ebbmark Pro."}
+        {isPro ? PORTS_FULL : "Its tides are part of Ebbmark Pro."}
       </Text>
       {isPro ? (
         <Button label="See your ports" onPress={() => router.dismissTo("/ports")} />

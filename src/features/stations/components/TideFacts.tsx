@@ -55,7 +55,7 @@ export function TideFacts({ subject, source }: { subject: Subject; source: Sourc
         <ListRow
           icon="warning"
           title="Not for navigation"
-          detail="What these predictions leave out"
+          detail="Weather and surge are left out"
           onPress={() => router.navigate("/settings/disclaimer")}
         />
       </CardList>
