@@ -1,7 +1,9 @@
 import { join, resolve } from "node:path";
+import { reportCatalogue } from "./catalogue";
 import { requirePath } from "./csv";
+import { reportHarbours } from "./harbours";
+import { reportMatch } from "./match";
 import { reportSky } from "./sky";
-import { reportTableFit } from "./tableFit";
 import { reportTides } from "./tides";
 
 try {
@@ -11,8 +13,10 @@ try {
   // npm moves to the project's root, and keeps the folder that it was called from in INIT_CWD.
   const folder = requirePath(resolve(process.env.INIT_CWD ?? "", argument));
   reportTides(join(folder, "tides"));
+  reportHarbours(join(folder, "harbours"));
+  reportCatalogue();
+  reportMatch(folder);
   reportSky(join(folder, "sky"));
-  reportTableFit(join(folder, "tides"));
 } catch (error) {
   console.error(`${String(error)}\ndocs/tide-model.md describes the files.`);
   process.exitCode = 1;

@@ -2,10 +2,10 @@ import { readdirSync } from "node:fs";
 import { basename, join } from "node:path";
 import { formatDecimal } from "@/core/text/numbers";
 import { heightAt } from "@/core/tides/engine";
-import { mean } from "@/features/editor/match/statistics";
 import { SEEDS } from "@/features/ports/seeds";
+import { appModel } from "../stations/tide/errors";
 import { requirePath } from "./csv";
-import { formatSpread, turnErrors } from "./errors";
+import { formatSpread, mean, turnErrors } from "./errors";
 import { printTable } from "./report";
 import { readHeights, readTurns } from "./tideFiles";
 
@@ -16,15 +16,15 @@ export function reportTides(folder: string) {
   const tables = findTables(folder);
 
   printTable(
-    "Highs and lows: error as median / 95th percentile",
+    "Bundled ports, highs and lows: error as median / 95th percentile",
     tables
       .filter(({ path }) => path.endsWith(TURNS))
       .map(({ seed, path }) => {
         const official = readTurns(path);
-        const { minutes, centimetres } = turnErrors(seed, official);
+        const { minutes, centimetres } = turnErrors(appModel(seed), official);
         return {
           Table: basename(path, TURNS),
-          Paired: `${minutes.length} of ${official.length}`,
+          Paired: `${centimetres.length} of ${official.length}`,
           "Time, min": formatSpread(minutes),
           "Height, cm": formatSpread(centimetres),
         };
@@ -32,7 +32,7 @@ export function reportTides(folder: string) {
   );
 
   printTable(
-    "Hourly heights: error as median / 95th percentile",
+    "Bundled ports, hourly heights: error as median / 95th percentile",
     tables
       .filter(({ path }) => path.endsWith(HEIGHTS))
       .map(({ seed, path }) => {

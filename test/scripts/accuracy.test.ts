@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { formatSpread, turnErrors } from "../../scripts/accuracy/errors";
 import { readTurns } from "../../scripts/accuracy/tideFiles";
 import { reportTides } from "../../scripts/accuracy/tides";
+import { appModel } from "../../scripts/stations/tide/errors";
 
 const HEADINGS = "time_utc,height_m,type";
 
@@ -16,7 +17,7 @@ function readText(text) {
   return readTurns(path);
 }
 
-test("each official turn is compared with the nearest of its type, if one is within 3 hours", () => {
+test("each official turn is compared with the nearest of its type, or counts as 3 hours out", () => {
   // S2 alone is high at 00:00 and 12:00, and low at 06:00 and 18:00.
   const port = { z0: 2, constituents: [{ name: "S2", amplitude: 1, phaseDeg: 0 }] };
   const official = readText(`${HEADINGS}
@@ -24,9 +25,10 @@ test("each official turn is compared with the nearest of its type, if one is wit
     2027-01-18T05:40:00Z,0.9,low
     2027-01-18T12:00:00Z,1,low`);
 
-  expect(turnErrors(port, official)).toEqual({
-    minutes: [10, 20],
+  expect(turnErrors(appModel(port), official)).toEqual({
+    minutes: [10, 20, 180],
     centimetres: [expect.closeTo(5), expect.closeTo(10)],
+    biasCentimetres: expect.closeTo(2.5),
   });
 });
 

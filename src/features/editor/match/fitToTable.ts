@@ -1,109 +1,139 @@
-import { roundTo } from "@/core/text/numbers";
-import { hasTide, type Harmonics } from "@/core/tides/engine";
-import { portRules } from "@/features/ports/portRules";
-import { adjustConstituents } from "../adjustConstituents";
 import {
-  findHighBelowLow,
-  findMisfit,
-  findRepeat,
-  findUnmatched,
-  refuse,
-  type EntryFault,
-} from "./entryFaults";
-import { matchTurns, type Difference, type Match, type TableEntry } from "./matchTurns";
-import { fitLine, mean } from "./statistics";
-
-export type { Difference, TableEntry };
+  ASTRONOMY,
+  heightAt,
+  type Constituent,
+  type ConstituentName,
+  type Harmonics,
+} from "@/core/tides/engine";
+import { fitHarmonics } from "@/core/tides/fit";
+import { solveLeastSquares } from "@/core/tides/leastSquares";
+import { predictedPartner, REACH_MS, type Turn } from "@/core/tides/pairTurns";
+import { HOUR_MS } from "@/core/time/span";
 
 export type TableFit = {
   harmonics: Harmonics;
-  /** How much later the table's tides come than the port's did. */
-  shiftMinutes: number;
-  /** The table's range over the port's. */
-  scale: number;
-  isScaleDoubtful: boolean;
-  /** In the entries' order. */
-  differences: { entry: TableEntry; before: Difference; after: Difference }[];
+  /** How much later the table's tides come than the port's. */
+  shiftMs: number;
+  /** χ²: how hard the tides pull against each other, and against the port's own shape. */
+  strain: number;
 };
 
-type FitResult = { ok: true; fit: TableFit } | EntryFault;
+// How far a nearby harbour is expected to differ from the port.
+const LEEWAY = {
+  scale: 0.2,
+  shareOfAmplitude: 0.06,
+  // M4 is what makes the lows lag the highs up a river, so it may grow from nothing.
+  m4ShareOfSize: 0.05,
+  leastMetres: 0.001,
+};
+// What ten constituents miss on any one day.
+const NOISE = { shareOfSize: 0.07, metres: 0.02 };
 
-export const MIN_ENTRIES = 2;
-export const MAX_ENTRIES = 12;
-
-const LIKELY_SCALE = { min: 0.5, max: 2 };
+// A wrong unit is the whole table's fault, and must not be blamed on its largest tide.
+const HARDEST_SCALE_PULL = 3;
+const LEAST_SCALE = 0.1;
+const MAIN_CONSTITUENTS: ConstituentName[] = ["M2", "S2", "N2", "K1", "O1"];
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const M2_RADIAN_MS = HOUR_MS / (ASTRONOMY.M2.speedDegPerHour * RADIANS_PER_DEGREE);
+// Half a cycle. Any further, and the next tide is nearer.
+export const FURTHEST_SHIFT_MS = Math.PI * M2_RADIAN_MS;
 
 /**
- * Fits a port to highs and lows from a tide table. Each entry is paired with the port's nearest
- * turn of its type. The shift is their mean difference in time, and the least-squares line through
- * their heights gives the scale and Z0.
+ * Fits a port to a few highs and lows. Its whole tide is shifted and scaled first, and then each
+ * constant may give a little. What the tides can't show stays as the port has it.
  */
-export function fitToTable(harmonics: Harmonics, entries: readonly TableEntry[]): FitResult {
-  const unusable = findUnusableInput(harmonics, entries);
-  if (unusable) return unusable;
-
-  const matches = matchTurns(harmonics, entries);
-  return (
-    findUnmatched(entries, matches) ??
-    findRepeat(harmonics, matches) ??
-    findHighBelowLow(harmonics, matches) ??
-    fitMatches(harmonics, matches)
-  );
-}
-
-function findUnusableInput(
-  harmonics: Harmonics,
-  entries: readonly TableEntry[],
-): EntryFault | null {
-  if (!hasTide(harmonics)) {
-    return refuse("This port has no tide to match yet. Find a nearby station first.");
-  }
-  if (entries.length < MIN_ENTRIES || entries.length > MAX_ENTRIES) {
-    return refuse(`Enter ${MIN_ENTRIES} to ${MAX_ENTRIES} tides.`);
-  }
-  if (new Set(entries.map(({ type }) => type)).size < 2) {
-    return refuse("Enter at least one high and one low.");
-  }
-  const blank = entries.findIndex(({ timeMs, height }) => !Number.isFinite(timeMs + height));
-  return blank < 0 ? null : refuse("This tide needs a date, a time and a height.", blank);
-}
-
-function fitMatches(harmonics: Harmonics, before: Match[]): FitResult {
-  const shiftMinutes = roundTo(-mean(before.map(({ difference }) => difference.minutes)), 1);
-  const { slope, intercept } = fitLine(
-    before.map(({ turn, entry }) => ({ input: turn.height, output: entry.height })),
-  );
-  const scale = roundTo(slope, 3);
-  const z0 = roundTo(slope * harmonics.z0 + intercept, 3);
-  if (!(scale > 0)) {
-    return refuse("These heights don't rise and fall with this port's tide. Check each height.");
-  }
-
-  const adjusted = adjustConstituents(harmonics.constituents, { scale, shiftMinutes });
-  if (!adjusted.ok) return refuseHeights(adjusted.message);
-  const z0Issue = portRules.z0.safeParse(z0).error?.issues[0];
-  if (z0Issue) return refuseHeights(z0Issue.message);
-
-  const fitted = { z0, constituents: adjusted.constituents };
-  if (!hasTide(fitted)) return refuseHeights("Every amplitude would be under 1 mm");
-
-  const entries = before.map(({ entry }) => entry);
-  const after = matchTurns(fitted, entries);
-  const misfit = findUnmatched(entries, after) ?? findMisfit(after);
-  if (misfit) return misfit;
-
-  const differences = after.map(({ index, entry, difference }) => ({
-    entry,
-    before: before[index]!.difference,
-    after: difference,
+export function fitToTable(port: Harmonics, tides: readonly Turn[]): TableFit {
+  const shiftMs = fitShift(port, tides);
+  const scale = fitScale(port, tides, shiftMs);
+  const constituents = port.constituents.map(({ name, amplitude, phaseDeg }) => ({
+    name,
+    amplitude: amplitude * scale,
+    phaseDeg: phaseDeg + (ASTRONOMY[name].speedDegPerHour * shiftMs) / HOUR_MS,
   }));
-  const isScaleDoubtful = scale < LIKELY_SCALE.min || scale > LIKELY_SCALE.max;
+
+  const noise = noiseOf(constituents);
+  const leeway = ({ name, amplitude }: Constituent) =>
+    LEEWAY.leastMetres +
+    (name === "M4"
+      ? LEEWAY.m4ShareOfSize * sizeOf(constituents)
+      : LEEWAY.shareOfAmplitude * amplitude);
+  const readings = tides.map((tide) => ({ ...tide, noise, slopeNoise: noise }));
+  const harmonics = fitHarmonics(readings, { constituents, leeway });
+
+  const pulls = [
+    Math.min(Math.abs(scale - 1) / LEEWAY.scale, HARDEST_SCALE_PULL),
+    ...harmonics.constituents.map((wave) => distanceMoved(wave, constituents) / leeway(wave)),
+    ...tides
+      .flatMap((tide) => Object.values(missesAt(harmonics, tide)))
+      .map((miss) => miss / noise),
+  ];
+  return { harmonics, shiftMs, strain: Math.hypot(...pulls) ** 2 };
+}
+
+/**
+ * How far a curve is from turning as a tide does, all in metres. Time is judged by the slope, so
+ * an hour at a flat turn counts no more than a few minutes at a sharp one.
+ */
+export function missesAt(harmonics: Harmonics, tide: Turn) {
+  const { height, slope, bend } = shapeAt(harmonics, tide.timeMs);
   return {
-    ok: true,
-    fit: { harmonics: fitted, shiftMinutes, scale, isScaleDoubtful, differences },
+    height: Math.abs(height - tide.height),
+    time: Math.abs(slope),
+    type: Math.max(tide.type === "high" ? bend : -bend, 0),
   };
 }
 
-function refuseHeights(cause: string): EntryFault {
-  return refuse(`These heights give an impossible tide. ${cause}. Check them and their unit.`);
+/** The mean difference in time, with each turn weighted by its curvature squared. */
+function fitShift(port: Harmonics, tides: readonly Turn[]): number {
+  const noise = noiseOf(port.constituents);
+  const equations = tides.flatMap((tide) => {
+    const partner = predictedPartner(port, tide, FURTHEST_SHIFT_MS);
+    if (!partner) return [];
+    const slopePerMs = shapeAt(port, partner.timeMs).bend / M2_RADIAN_MS;
+    return { factors: [slopePerMs], value: slopePerMs * (tide.timeMs - partner.timeMs), noise };
+  });
+  return solveLeastSquares([...equations, { factors: [1], value: 0, noise: REACH_MS }])[0]!;
+}
+
+/** The slope of the line through the table's heights against the port's. */
+function fitScale(port: Harmonics, tides: readonly Turn[], shiftMs: number): number {
+  const noise = noiseOf(port.constituents);
+  const [scale] = solveLeastSquares([
+    ...tides.map(({ timeMs, height }) => ({
+      factors: [heightAt(port, timeMs - shiftMs), 1],
+      value: height,
+      noise,
+    })),
+    { factors: [1, 0], value: 1, noise: LEEWAY.scale },
+  ]);
+  return Math.max(scale!, LEAST_SCALE);
+}
+
+/** h, h′ and h″ by central differences, with time in radians of M2 so that each is in metres. */
+function shapeAt(harmonics: Harmonics, timeMs: number) {
+  const step = 0.01;
+  const before = heightAt(harmonics, timeMs - step * M2_RADIAN_MS);
+  const height = heightAt(harmonics, timeMs);
+  const after = heightAt(harmonics, timeMs + step * M2_RADIAN_MS);
+  return {
+    height,
+    slope: (after - before) / (2 * step),
+    bend: (after - 2 * height + before) / step ** 2,
+  };
+}
+
+function sizeOf(constituents: readonly Constituent[]): number {
+  const main = constituents.filter(({ name }) => MAIN_CONSTITUENTS.includes(name));
+  return Math.hypot(...main.map(({ amplitude }) => amplitude));
+}
+
+function noiseOf(constituents: readonly Constituent[]): number {
+  return NOISE.shareOfSize * sizeOf(constituents) + NOISE.metres;
+}
+
+/** The amplitude of the difference between a wave and its namesake. */
+function distanceMoved(wave: Constituent, earlier: readonly Constituent[]): number {
+  const { amplitude = 0, phaseDeg = 0 } = earlier.find(({ name }) => name === wave.name) ?? {};
+  const turned = (wave.phaseDeg - phaseDeg) * RADIANS_PER_DEGREE;
+  return Math.hypot(wave.amplitude - amplitude * Math.cos(turned), amplitude * Math.sin(turned));
 }

@@ -1,20 +1,50 @@
 import { z } from "zod";
 import type { HeightUnit } from "@/core/tides/heights";
+import type { Turn } from "@/core/tides/pairTurns";
 import type { HourStyle } from "@/core/time/clockText";
 import { couldBeEitherHalf, parseTimeOfDay } from "@/core/time/parseTime";
 import { instantAt, type PortClock } from "@/core/time/portTime";
 import { heightField } from "@/features/ports/portRules";
-import type { TableEntry } from "./fitToTable";
 
-/** The form for a tide table. It parses to instants and metres, whatever the table's clock. */
-export function tableFormSchema(port: PortClock, unit: HeightUnit, hourStyle: HourStyle) {
+export const TURN_TYPES = ["high", "low"] as const;
+export const MIN_TIDES = 2;
+export const MAX_TIDES = 12;
+
+/** The form for a tide table. It parses to instants and metres, whatever its clock and unit. */
+export function tableFormSchema(port: PortClock, hourStyle: HourStyle) {
   const clocks = {
-    local: port,
+    local: { tzOffsetMin: port.tzOffsetMin, timeZone: port.timeZone },
     standard: { tzOffsetMin: port.tzOffsetMin, timeZone: null },
     utc: { tzOffsetMin: 0, timeZone: null },
   };
-  const entry = z.object({
-    type: z.enum(["high", "low"]),
+  const tableIn = (unit: HeightUnit) =>
+    z.object({
+      clock: z.enum(["local", "standard", "utc"]),
+      unit: z.literal(unit),
+      tides: z
+        .array(tideSchema(unit, hourStyle))
+        .refine(
+          (tides) => TURN_TYPES.every((type) => tides.some((tide) => tide.type === type)),
+          "Enter at least one high and one low",
+        ),
+    });
+
+  return z
+    .discriminatedUnion("unit", [tableIn("m"), tableIn("ft")])
+    .transform(({ clock, unit, tides }) => ({
+      clock: clocks[clock],
+      unit,
+      tides: tides.map(({ type, date, time, height }): Turn => ({
+        type,
+        height,
+        timeMs: instantAt(clocks[clock], date, time),
+      })),
+    }));
+}
+
+function tideSchema(unit: HeightUnit, hourStyle: HourStyle) {
+  return z.object({
+    type: z.enum(TURN_TYPES),
     date: z.iso.date(),
     time: z
       .string()
@@ -24,16 +54,6 @@ export function tableFormSchema(port: PortClock, unit: HeightUnit, hourStyle: Ho
       .pipe(z.number("Enter a time, such as 14:24 or 2:24 pm")),
     height: heightField("Height", unit),
   });
-
-  return z
-    .object({ clock: z.enum(["local", "standard", "utc"]), entries: z.array(entry) })
-    .transform(({ clock, entries }) => ({
-      entries: entries.map(({ type, date, time, height }): TableEntry => ({
-        type,
-        height,
-        timeMs: instantAt(clocks[clock], date, time),
-      })),
-    }));
 }
 
 export type TableForm = z.input<ReturnType<typeof tableFormSchema>>;

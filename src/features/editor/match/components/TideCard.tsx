@@ -1,34 +1,38 @@
-import { useController, useWatch, type Control } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { TURN_NAMES } from "@/core/tides/tideFormat";
 import type { PlainDate } from "@/core/time/plainDate";
-import { useSettings } from "@/features/settings/hooks/useSettings";
 import { IconButton } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { useToday } from "@/ui/Clock";
 import { Column, Row } from "@/ui/Flex";
 import { DateField } from "@/ui/form/DateField";
-import { ErrorText, FieldRow } from "@/ui/form/Field";
+import { FieldRow } from "@/ui/form/Field";
 import { FormTextField } from "@/ui/form/TextField";
 import { Segmented } from "@/ui/Segmented";
 import { Text } from "@/ui/Text";
-import { entryName } from "../entryFaults";
-import type { ParsedTable, TableForm } from "../tableForm";
+import { tideName } from "../matchText";
+import { TURN_TYPES } from "../tableForm";
+import { useMatch } from "./MatchLayout";
 
-const TYPES = (["high", "low"] as const).map((value) => ({ value, label: TURN_NAMES[value] }));
+const TYPES = TURN_TYPES.map((value) => ({ value, label: TURN_NAMES[value] }));
 
 type Props = {
-  control: Control<TableForm, unknown, ParsedTable>;
   index: number;
-  today: PlainDate;
-  refusal: string | undefined;
   onDate: (date: PlainDate) => void;
   onRemove: (() => void) | undefined;
 };
 
-export function EntryCard({ control, index, today, refusal, onDate, onRemove }: Props) {
-  const { unit } = useSettings();
-  const { field: type } = useController({ control, name: `entries.${index}.type` });
-  const date = useWatch({ control, name: `entries.${index}.date` });
-  const title = entryName(index);
+export function TideCard({ index, onDate, onRemove }: Props) {
+  const { site, form } = useMatch();
+  const { control } = form;
+  const today = useToday(site);
+  const [unit, date] = useWatch({ control, name: ["unit", `tides.${index}.date`] });
+  const { field: type } = useController({
+    control,
+    name: `tides.${index}.type`,
+    rules: { deps: "tides" },
+  });
+  const title = tideName(index);
   const labelled = (label: string) => ({ label, spokenLabel: `${title} ${label.toLowerCase()}` });
 
   return (
@@ -54,19 +58,18 @@ export function EntryCard({ control, index, today, refusal, onDate, onRemove }: 
         <FormTextField
           {...labelled("Time")}
           control={control}
-          name={`entries.${index}.time`}
+          name={`tides.${index}.time`}
           keyboard="time"
           minWidth={110}
         />
         <FormTextField
           {...labelled(`Height (${unit})`)}
           control={control}
-          name={`entries.${index}.height`}
+          name={`tides.${index}.height`}
           keyboard="number"
           minWidth={110}
         />
       </FieldRow>
-      <ErrorText message={refusal} scrollsIntoView />
     </Card>
   );
 }

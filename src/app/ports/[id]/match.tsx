@@ -1,1 +1,0 @@
-export { MatchScreen as default } from "@/features/editor/match/components/MatchScreen";

@@ -1,0 +1,1 @@
+export { TidesScreen as default } from "@/features/editor/match/components/TidesScreen";

@@ -1,0 +1,66 @@
+import type { Harmonics } from "@/core/tides/engine";
+import { partnerAmong, predictedPartner, REACH_MS, type Turn } from "@/core/tides/pairTurns";
+import { fitToTable, missesAt } from "./fitToTable";
+
+/** A tide that looks mistyped. `expected` is where the other tides put it. */
+export type Doubt = { tide: Turn } & (
+  { about: "time" | "height"; expected: Turn } | { about: "type" } | { about: "repeat"; twin: Turn }
+);
+
+export type Review = {
+  doubts: Doubt[];
+  /** The undoubted tides still pull apart, and no one of them can be blamed. */
+  isAtOdds: boolean;
+};
+
+// The strain that one tide may add: about three and a half times its noise, squared.
+const MOST_STRAIN_PER_TIDE = 12;
+// With fewer, there is no telling which is wrong.
+const FEWEST_TO_BLAME_ONE = 3;
+
+/** Picks out the tides that disagree with the rest, one at a time and the worst first. */
+export function reviewTable(port: Harmonics, tides: readonly Turn[]): Review {
+  const { strain, shiftMs } = fitToTable(port, tides);
+  // On the wrong clock every tide is wrong, and the report says that in their place.
+  const canBlameOne = tides.length >= FEWEST_TO_BLAME_ONE && Math.abs(shiftMs) <= REACH_MS;
+  const doubt = canBlameOne && worstDoubt(port, tides, strain);
+  if (!doubt) return { doubts: [], isAtOdds: strain > MOST_STRAIN_PER_TIDE * (tides.length - 1) };
+  const rest = reviewTable(port, without(tides, doubt.tide));
+  return { ...rest, doubts: [doubt, ...rest.doubts] };
+}
+
+export function without(tides: readonly Turn[], tide: Turn): Turn[] {
+  return tides.filter((other) => other !== tide);
+}
+
+function worstDoubt(port: Harmonics, tides: readonly Turn[], strain: number): Doubt | undefined {
+  const suspect = tides
+    .map((tide) => ({
+      tide,
+      twin: twinOf(tide, tides),
+      rest: fitToTable(port, without(tides, tide)),
+    }))
+    .filter(({ twin, rest }) => twin || strain - rest.strain > MOST_STRAIN_PER_TIDE)
+    .sort((first, second) => second.rest.strain - first.rest.strain)
+    .at(-1);
+  if (!suspect) return undefined;
+
+  const { tide, twin, rest } = suspect;
+  if (twin) return { tide, about: "repeat", twin };
+  const expected = predictedPartner(rest.harmonics, tide);
+  if (!expected) return { tide, about: "type" };
+  const isHeight = Math.abs(expected.height - tide.height) > missesAt(rest.harmonics, tide).time;
+  if (!isHeight) return { tide, about: "time", expected };
+
+  // The only high or low sets the range alone, so the unit is as likely to be wrong as its height.
+  const hasPeer = without(tides, tide).some(({ type }) => type === tide.type);
+  return hasPeer ? { tide, about: "height", expected } : undefined;
+}
+
+/** The same turn entered again, as when tomorrow's is typed under today's date. */
+function twinOf(tide: Turn, tides: readonly Turn[]): Turn | undefined {
+  const inOrder = [...tides].sort((first, second) => first.timeMs - second.timeMs);
+  const place = inOrder.indexOf(tide);
+  const neighbours = inOrder.filter((_, index) => Math.abs(index - place) === 1);
+  return partnerAmong(neighbours, tide);
+}
