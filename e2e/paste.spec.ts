@@ -24,12 +24,12 @@ test("Honolulu pasted in feet and local phase becomes metres and Greenwich phase
 
   await app.tap("Paste constants");
   await app.fill({ "Table of constants": table });
-  await expect(app.text("Read 4 constituents, skipped 1")).toBeVisible();
+  await expect(app.text(/^Read 4 constituents, skipped 1/)).toBeVisible();
   await app.tap("Use these constants");
-  await expect(app.text("Choose the time zone of the phases")).toBeVisible();
   await app.choose("ft");
+  await expect(app.text("Choose the time zone of the phases")).toBeVisible();
   await app.field("Phases are in").selectOption({ label: "Local, UTC−10" });
-  await app.fill({ "Z0 (ft)": "0.82", "Table of constants": `${table}\n` });
+  await app.fill({ "Mean sea level (Z0), in ft": "0.82", "Table of constants": `${table}\n` });
   await app.tap("Use these constants");
 
   await expect(app.field("Z0 (m)")).toHaveValue("0.25");
@@ -38,4 +38,64 @@ test("Honolulu pasted in feet and local phase becomes metres and Greenwich phase
   await expect(app.field("K1 phase (°)")).toHaveValue(/^226\.7/);
   await app.tap("Save");
   await expect(app.button("Oahu")).toHaveAccessibleName(/0\.\d\d m and rising/);
+});
+
+test("a Japanese table is pointed at and read from its own meridian", async ({ app, page }) => {
+  // Figures from the Japan Meteorological Agency's Kushimoto.
+  const table = "K1  ,21.84,186.62,   M2  ,45.80,173.47\nT2  , 1.30,194.86,   S2  ,20.48,196.46";
+  const choice = (group: string, name: string) =>
+    page.getByRole("radiogroup", { name: group }).getByRole("radio", { name });
+  await app.startAsPro();
+  await page.goto("/ports/new/paste");
+  await app.fill({ "Table of constants": table });
+  await choice("M2's amplitude is", "45.80").click();
+  await choice("M2's phase is", "173.47").click();
+  await app.choose("cm");
+  await app.field("Phases are in").selectOption({ label: "The station's own meridian" });
+  await app.fill({ "The station's longitude": "135.77", "Mean sea level (Z0), in cm": "105" });
+  await app.tap("Use these constants");
+
+  await expect(app.field("M2 amplitude (m)")).toHaveValue("0.458");
+  await expect(app.field("M2 phase (°)")).toHaveValue("261.9");
+  await expect(app.field("Longitude")).toHaveValue("135.77");
+});
+
+test("another table is asked about afresh, and one with no M2 is questioned", async ({
+  app,
+  page,
+}) => {
+  await app.startAsPro();
+  await page.goto("/ports/new/paste");
+  await app.fill({ "Table of constants": "M2 0.56 129.5" });
+  await app.choose("ft");
+  await app.fill({ "Table of constants": "S2 1 30" });
+  await app.tap("Use these constants");
+  await expect(app.text("Choose the table's unit")).toBeInViewport();
+
+  await app.choose("m");
+  await app.field("Phases are in").selectOption({ label: "Greenwich (UTC or GMT)" });
+  await app.fill({ "Mean sea level (Z0), in m": "2" });
+  await app.tap("Use these constants");
+  await expect(app.dialog()).toContainText("no M2");
+  await app.answer("Use it anyway");
+  await expect(app.field("S2 phase (°)")).toHaveValue("30");
+});
+
+test("pasted constants don't keep the credit of those that they replace", async ({ app, page }) => {
+  await app.startAsPro();
+  await app.tap("Ports");
+  await app.tap("Edit Boston");
+  await expect(app.text(/^Station data: NOAA/)).toBeVisible();
+  await app.tap("Paste constants");
+  await app.fill({ "Table of constants": "Z0 = 2\nName,Amp (m),Phase (GMT)\nM2,0.5,100" });
+  await app.tap("Use these constants");
+  await expect(app.field("Z0 (m)")).toHaveValue("2");
+  await expect(app.text(/^Station data/)).toHaveCount(0);
+  await app.tap("Save");
+  await app.button("Edit Boston").waitFor();
+
+  await page.goto("/settings");
+  expect(JSON.parse(await app.exportBackup()).ports).toContainEqual(
+    expect.objectContaining({ name: "Boston", isCalibrated: true, stationId: null, datum: null }),
+  );
 });

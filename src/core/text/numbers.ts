@@ -8,7 +8,7 @@ const DIGIT = /\p{Nd}/u;
 // "٧", "−" or "é".
 const NOT_ASCII = /[^\0-\x7f]/gu;
 // "−1", "–1" or a Japanese keyboard's "ー1".
-export const DASHES = /[\u2010-\u2015\u2212\u30fc]/g;
+const DASHES = /[\u2010-\u2015\u2212\u30fc]/g;
 // "١٫٥", "1。5" or "1·5".
 const POINTS = /[\u066b\u3002\u00b7]/g;
 // "١،٥" or "1、5".

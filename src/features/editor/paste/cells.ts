@@ -1,42 +1,48 @@
 import { parseDecimal } from "@/core/text/numbers";
 import { CONSTITUENT_NAMES, type ConstituentName } from "@/core/tides/engine";
 
-/** A line of the paste, numbered from 1. */
-export type Line = { number: number; text: string; cells: string[] };
+// Digits, an exponent and a unit: "0,171", "1.71E-01", "1.57m" or "168°".
+const NUMBER = /^([+-]?[\d.,]{1,30})(?:e([+-]?\d{1,2}))?(°|deg|[cm]?m|ft)?$/i;
+// Any constituent: "2N2", "Rho1", "M2(KS)2" or "Ssa", but not the mean level "Z0".
+const ANY_NAME = /^(?![az]0$)(\d?\(?\p{L}[\p{L}\d()]{0,9}\d[a-z]?|ss?a|sta|sm|m[fqst]*[fm]|rho)$/iu;
 
-const KNOWN_NAME = new RegExp(`\\b(${CONSTITUENT_NAMES.join("|")})\\b`, "i");
-const NUMBER = /^([+-]?[\d.,]{1,30})(?:e([+-]?\d{1,2}))? ?°?$/i;
-
+/** Which of the ten constituents a cell names, if any. */
 export function nameIn(cell = ""): ConstituentName | undefined {
   const upperCase = cell.toUpperCase();
   return CONSTITUENT_NAMES.find((name) => name === upperCase);
 }
 
-/** Reads "0.171", "0,171", "1.71E-01" and "59.4°". */
 export function numberIn(cell = ""): number | null {
-  const [, digits, exponent = "0"] = NUMBER.exec(cell) ?? [];
-  const value = digits ? parseDecimal(digits) : null;
+  const [, digits = "", exponent = "0"] = NUMBER.exec(cell) ?? [];
+  const value = parseDecimal(digits);
   return value === null ? null : Number((value * 10 ** Number(exponent)).toPrecision(15));
 }
 
-export function isNumber(cell = ""): boolean {
-  return numberIn(cell) !== null;
-}
-
-export function isWhole(cell = ""): boolean {
-  return /^\d+$/.test(cell);
-}
-
-export function mentionsConstituent(text: string): boolean {
-  return KNOWN_NAME.test(text);
-}
+export const unitIn = (cell = "") => NUMBER.exec(cell)?.[3] ?? "";
+export const isNumber = (cell = "") => numberIn(cell) !== null;
+export const isAnyName = (cell = "") => ANY_NAME.test(cell);
 
 /** Whether the cells hold one of the ten constituents and at least two numbers. */
 export function isRow(cells: readonly string[]): boolean {
   return cells.some(nameIn) && cells.filter(isNumber).length >= 2;
 }
 
-/** The count of cells, less the empty ones with which spreadsheets pad a row. */
-export function filledLength(cells: readonly string[]): number {
-  return cells.findLastIndex(Boolean) + 1;
+/** A letter a cell: "ncnnw" for a number, a constituent, two numbers and words. */
+export function shapeOf(cells: readonly string[]): string {
+  return cells.map((cell) => (isNumber(cell) ? "n" : isAnyName(cell) ? "c" : "w")).join("");
+}
+
+/** The comma comes last, as it may be a decimal mark beside any of the others. */
+export const DELIMITED = ["\t", ";", "|", ","].map((mark) => {
+  // The mark and a cell, which may be quoted: `;0,62` or `,"0,62"`.
+  const cell = new RegExp(`[${mark}](?: *"((?:[^"]|"")*)" *(?=[${mark}]|$)|([^${mark}]*))`, "g");
+  return (text: string) =>
+    Array.from((mark + text).matchAll(cell), (match) => (match[1] ?? match[2]!).trim());
+});
+
+/** A run of plain words, such as a description, is one cell, for which its first word stands. */
+export function splitAtSpaces(text: string): string[] {
+  const words = text.replaceAll('"', "").trim().split(/\s+/);
+  const shape = shapeOf(words);
+  return words.filter((_, at) => shape[at] !== "w" || shape[at - 1] !== "w");
 }

@@ -1,73 +1,142 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState } from "react";
-import { useForm } from "react-hook-form";
+import isEqual from "fast-deep-equal";
+import { useState } from "react";
+import { Refusal } from "@/core/failures";
 import { countOf } from "@/core/text/numbers";
+import { CONSTITUENT_NAMES } from "@/core/tides/engine";
+import { sameHarmonics } from "@/core/tides/harmonics";
 import { useEditor } from "@/features/editor/components/EditorStack";
-import { draftHarmonics } from "@/features/editor/draft";
+import { draftHarmonics, siteOf } from "@/features/editor/draft";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { FormTextField } from "@/ui/form/TextField";
+import { ErrorText } from "@/ui/form/Field";
+import { TextField } from "@/ui/form/TextField";
 import { useFormExit } from "@/ui/form/useFormExit";
+import { useConfirm } from "@/ui/overlays/Questions";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
+import { Section } from "@/ui/Section";
 import { Tag } from "@/ui/Tag";
-import { isSameTable, pasteFormSchema } from "../pasteForm";
-import { readConstants, type PastedTable } from "../readConstants";
-import { PasteFacts } from "./PasteFacts";
+import { clearColumns, readColumns, type Columns } from "../columns";
+import { AnswerRefusal, convertConstants, type Answers } from "../convertConstants";
+import { readTable, type Table } from "../readTable";
+import { ColumnQuestions, UnitQuestions } from "./PasteQuestions";
+
+/** What the user has said about a table, which overrides what the table says of itself. */
+type Said = {
+  about?: Table;
+  columns?: Partial<Columns>;
+  answers?: Partial<Answers>;
+  isDone?: true;
+};
 
 export function PasteScreen() {
-  const { fill } = useEditor();
-  const { control, handleSubmit, formState, setValue } = useForm({
-    resolver: zodResolver(pasteFormSchema),
-    defaultValues: { text: "", unit: null, phaseOffsetMin: "", z0: "" },
-  });
-  const { finish } = useFormExit(formState.isDirty);
-  const apply = handleSubmit((harmonics) => finish(() => fill(draftHarmonics(harmonics))));
+  const { form, fill } = useEditor();
+  const confirm = useConfirm();
+  const [text, setText] = useState("");
+  const [[table, tableRefusal], setParsed] = useState<Tried<Table>>([]);
+  const [said, setSaid] = useState<Said>({});
+  const { finish } = useFormExit(text !== "");
 
-  const [reading, setReading] = useState<ReturnType<typeof readConstants>>();
-  const table = reading?.ok ? reading.table : undefined;
+  const portLon = form.getValues("lon");
+  const columns = said.columns ?? (table && clearColumns(table)) ?? {};
+  const [reading, columnRefusal] = attempt(() => table && readColumns(table, columns));
+  const answers = reading && { ...reading.stated, lon: portLon, ...said.answers };
+  const [harmonics, refusal] = attempt(
+    () => answers && convertConstants(reading.constituents, answers),
+  );
 
-  // The user's answers outlast a correction, but not a change to another table.
-  const answeredFor = useRef<PastedTable>(undefined);
-  function read(text: string) {
-    const result = text.trim() ? readConstants(text) : undefined;
-    setReading(result);
-    if (!result?.ok) return;
-    const isCorrection = answeredFor.current && isSameTable(answeredFor.current, result.table);
-    answeredFor.current = result.table;
-    if (isCorrection) return;
-
-    const { unit, phaseOffsetMin, z0 } = result.table.stated;
-    setValue("unit", unit);
-    setValue("phaseOffsetMin", String(phaseOffsetMin ?? ""));
-    setValue("z0", String(z0 ?? ""));
+  function edit(edited: string) {
+    const parsed = attempt(() => (edited.trim() ? readTable(edited) : undefined));
+    const [about] = parsed;
+    setText(edited);
+    setParsed(parsed);
+    if (about) setSaid({ ...(said.about && isCorrection(said.about, about) && said), about });
   }
 
+  async function apply() {
+    setSaid({ ...said, isDone: true });
+    if (!answers || !harmonics) return;
+    const message = reading.doubts.join(" ");
+    const question = { title: "Is this table right?", message, confirmLabel: "Use it anyway" };
+    if (message && !(await confirm(question))) return;
+    const lon = portLon || answers.lon;
+    const current = siteOf(form.getValues());
+    const credit = current && sameHarmonics(current, harmonics) ? {} : { station: null };
+    await finish(() => fill({ ...draftHarmonics(harmonics), lon, ...credit }));
+  }
+
+  const isPointed = said.isDone || (columns.amplitude && columns.phase);
   return (
     <Screen title="Paste constants" footer={<Button label="Use these constants" onPress={apply} />}>
       <ScrollBody>
         <Card>
-          <FormTextField
-            control={control}
-            name="text"
+          <TextField
             label="Table of constants"
             placeholder={"Name  Amplitude  Phase\nM2  0.576  208.2\nS2  0.137  216.2"}
-            help="From NOAA, XTide, t_tide or a spreadsheet, with its headings. It replaces the port's whole list."
-            error={reading?.ok === false ? reading.message : undefined}
+            help="From a web page, a program or a spreadsheet. It replaces the port's whole list."
+            error={
+              tableRefusal?.message ?? (said.isDone && !table ? "Paste a table first" : undefined)
+            }
             keyboard="verbatim"
             multiline
-            onEdit={read}
+            value={text}
+            onChange={edit}
           />
-          {table && (
-            <Tag
-              icon="active"
-              tone="water"
-              text={`Read ${countOf(table.rows.length, "constituent")}, skipped ${table.skipped}`}
-            />
-          )}
         </Card>
-        {table && <PasteFacts control={control} statedOffset={table.stated.phaseOffsetMin} />}
+        {table && (
+          <Section title="Columns" detail={`Point to them in line ${table.sample.line}.`}>
+            <Card>
+              <ColumnQuestions
+                row={table.sample}
+                columns={columns}
+                onPoint={(pointed) => setSaid({ ...said, columns: pointed })}
+              />
+              <ErrorText
+                message={isPointed ? columnRefusal?.message : undefined}
+                scrollsIntoView={said.isDone}
+              />
+              {reading && <Tag icon="active" tone="water" text={summaryOf(table)} />}
+              {reading?.doubts.map((doubt) => (
+                <Tag key={doubt} icon="warning" tone="warning" text={doubt} />
+              ))}
+            </Card>
+          </Section>
+        )}
+        {answers && (
+          <Section title="Units">
+            <UnitQuestions
+              answers={answers}
+              refusal={said.isDone && refusal instanceof AnswerRefusal ? refusal : undefined}
+              onAnswer={(more) => setSaid({ ...said, answers: { ...said.answers, ...more } })}
+            />
+          </Section>
+        )}
       </ScrollBody>
     </Screen>
   );
+}
+
+type Tried<Value> = [value?: Value, refusal?: Refusal];
+
+function attempt<Value>(step: () => Value): Tried<Value> {
+  try {
+    return [step()];
+  } catch (error) {
+    if (error instanceof Refusal) return [undefined, error];
+    throw error;
+  }
+}
+
+/** What was said outlasts the correction of a row, but not a change to another table. */
+function isCorrection(before: Table, after: Table): boolean {
+  const kept = before.rows.filter((row) =>
+    after.rows.some(({ cells }) => isEqual(cells, row.cells)),
+  );
+  return kept.length >= Math.max(1, before.rows.length - 1);
+}
+
+function summaryOf({ rows, skipped }: Table): string {
+  const absent = CONSTITUENT_NAMES.filter((name) => !rows.some((row) => row.name === name));
+  const count = `Read ${countOf(rows.length, "constituent")}, skipped ${skipped}`;
+  return absent.length > 0 ? `${count}. Not found: ${absent.join(", ")}` : count;
 }
