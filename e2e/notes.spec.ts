@@ -55,3 +55,55 @@ test("a long list draws only what is near the screen, and scrolls to its end", a
   }).toPass({ intervals: [0] });
   await expect.poll(() => app.part("note").count()).toBeLessThan(60);
 });
+
+test("a dated note shows its day's highs and lows, and opens that day", async ({ app, page }) => {
+  await app.start({ link: "/notes?date=2027-01-18" });
+  await app.addNote("Rock pools");
+
+  await expect(app.part("note-tides")).toContainText(/Mon 18 Jan 2027 · UTC−8.*Low\s14:24/s);
+  await app.part("note-tides").click();
+  await expect(page).toHaveURL(/\/forecast\/2027-01-18/);
+});
+
+test("a note shows the tides of another date only with Pro", async ({ app }) => {
+  await app.start({ link: "/notes?date=2027-01-16" });
+  await app.addNote("Two bass");
+  await expect(app.part("note-tides")).toHaveCount(0);
+
+  await app.tap(/^Two bass/);
+  await app.tap("That day's tides");
+  await app.tap("Buy Pro");
+  await expect(app.part("note-tides")).toContainText("Sat 16 Jan 2027");
+});
+
+test("a long note can be read to its end, in the list and in its form", async ({ app }) => {
+  await app.start({ link: "/notes" });
+  await app.tap("Add a note");
+  await app.fill({ Note: `${"A line\n".repeat(40)}The end` });
+  await app.tap("Save");
+  await expect(app.part("note")).not.toContainText("The end");
+  await app.tap("Read all");
+  await expect(app.part("note")).toContainText("The end");
+
+  await app.part("note").click();
+  const hiddenHeight = (field: Element) => field.scrollHeight - field.clientHeight;
+  await expect.poll(() => app.field("Note").evaluate(hiddenHeight)).toBe(0);
+});
+
+test.describe("on an American phone", () => {
+  test.use({ locale: "en-US", viewport: { width: 320, height: 568 } });
+
+  test("the month comes first, weeks start on Sunday, and the picker fits", async ({ app }) => {
+    await app.setInsets({ top: 20, bottom: 0 });
+    await app.start({ link: "/notes/new" });
+    await app.tap(/^Date/);
+    await expect(app.dialog()).toContainText("SuMoTuWeThFrSa");
+    await expect(app.button("Sunday, January 31, 2027")).toBeInViewport({ ratio: 1 });
+
+    await app.tap("June 2027");
+    await app.tap("Saturday, June 12, 2027");
+    await expect(app.button("Date (optional): Sat Jun 12, 2027")).toBeVisible();
+    await app.tap("Remove the date");
+    await expect(app.button("Date (optional): No date")).toBeVisible();
+  });
+});

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { textRule, visibleText } from "@/core/text/fieldRules";
+import { cleanText, textRule, visibleText } from "@/core/text/fieldRules";
 import type { PlainDate } from "@/core/time/plainDate";
 
 export const NOTE_LIMIT = 2000;
@@ -21,3 +21,15 @@ export const noteFieldsSchema = z.object({
 export const noteFormSchema = noteFieldsSchema.extend({
   text: visibleText("Note", noteFieldsSchema.shape.text),
 });
+
+const OPENING_LINES = 6;
+const OPENING_LENGTH = 240;
+// The unfinished word that ends "the slip dri".
+const LAST_WORD = /\s+\S{0,20}$/;
+
+/** As much of a note as a list shows unasked: all of a short one, and otherwise "The slip…". */
+export function openingOf(text: string): string {
+  const lines = text.split("\n", OPENING_LINES).join("\n");
+  if (lines.length <= OPENING_LENGTH) return lines === text ? text : `${lines.trimEnd()}…`;
+  return `${cleanText(lines.slice(0, OPENING_LENGTH).replace(LAST_WORD, ""))}…`;
+}

@@ -20,21 +20,24 @@ export type FieldProps = {
   minWidth?: number;
   /** In a table, which shows the label over the column and the error under the row. */
   isCell?: boolean;
+  /** As tall as its text, which may be taller than the screen, so only the caret is kept in sight. */
+  grows?: boolean;
 };
 
 type Props = PropsWithChildren<FieldProps & { isFocused?: boolean }>;
 
 /** A control with its label above, and its error and help below. */
-export function Field({ label, help, error, minWidth, isCell, isFocused, children }: Props) {
+export function Field(props: Props) {
+  const { label, help, error, minWidth, isCell, grows, isFocused = false, children } = props;
   const { textScale } = usePageMetrics();
-  const view = useKeepInSight(isFocused ?? false, error);
+  const view = useKeepInSight(isFocused && !grows, error);
 
   const inRow = minWidth !== undefined && [styles.inRow, { flexBasis: minWidth * textScale }];
   return (
     <View ref={view} collapsable={false} style={[styles.field, inRow]}>
       {!isCell && <Text variant="label">{label}</Text>}
       {children}
-      {!isCell && <ErrorText message={error} />}
+      {!isCell && <ErrorText message={error} scrollsIntoView={grows} />}
       {help !== undefined && (
         <Text variant="detail" tone="quiet">
           {help}

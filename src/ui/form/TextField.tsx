@@ -25,6 +25,9 @@ const KEYBOARDS = {
   },
 } satisfies Record<string, TextInputProps>;
 
+const MULTILINE_HEIGHT = 160;
+const BORDERS = 2;
+
 export type TextFieldProps = FieldProps &
   Pick<TextInputProps, "autoFocus" | "multiline" | "placeholder"> & {
     keyboard?: keyof typeof KEYBOARDS;
@@ -40,8 +43,12 @@ export function TextField(props: Props) {
   const { value, onChange, ref, keyboard, autoFocus, multiline, placeholder, ...field } = props;
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const [textHeight, setTextHeight] = useState(0);
   const font = useBodyFont();
   const controlStyle = useControlStyle({ hasError: field.error !== undefined, isFocused });
+  const height = field.grows
+    ? { minHeight: Math.max(MULTILINE_HEIGHT, textHeight + BORDERS) }
+    : { height: MULTILINE_HEIGHT };
 
   return (
     <Field {...field} isFocused={isFocused}>
@@ -57,7 +64,16 @@ export function TextField(props: Props) {
         placeholderTextColor={palette.quiet}
         selectionColor={palette.fieldLine}
         cursorColor={palette.water}
-        style={[controlStyle, { ...font, color: palette.text }, multiline && styles.multiline]}
+        scrollEnabled={!field.grows}
+        // A phone's field grows by itself.
+        onContentSizeChange={Platform.select({
+          web: ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height),
+        })}
+        style={[
+          controlStyle,
+          { ...font, color: palette.text },
+          multiline && [styles.multiline, height],
+        ]}
       />
     </Field>
   );
@@ -92,5 +108,5 @@ export function FormTextField<Values extends FieldValues, Parsed>(
 }
 
 const styles = StyleSheet.create({
-  multiline: { height: 160, paddingVertical: 12, textAlignVertical: "top" },
+  multiline: { paddingVertical: 12, textAlignVertical: "top" },
 });

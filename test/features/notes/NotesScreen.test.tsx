@@ -10,7 +10,7 @@ test("a note is dated and saved, and a failed delete leaves it there", async () 
   await tap("Tuesday, January 19, 2027");
   await tap("Save");
 
-  await tap("Bring boots. For Tue 19 Jan 2027");
+  await tap("Bring boots. For Tue Jan 19, 2027");
   sqlite.failWhen = (statement) => statement.startsWith("DELETE");
   await tap("Delete note");
   await tap("Delete");

@@ -1,18 +1,26 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { countCharacters } from "@/core/text/fieldRules";
 import { formatWhole } from "@/core/text/numbers";
+import type { PlainDate } from "@/core/time/plainDate";
+import { useActivePort } from "@/features/ports/activePort";
 import type { Port } from "@/features/ports/port";
+import { FIRST_DATE, LAST_DATE } from "@/features/pro/limits";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { useToday } from "@/ui/Clock";
 import { DateField } from "@/ui/form/DateField";
 import { FormTextField } from "@/ui/form/TextField";
 import { useFormExit } from "@/ui/form/useFormExit";
+import { ListRow } from "@/ui/ListRow";
 import { useConfirm } from "@/ui/overlays/Questions";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
+import { useShowsTides } from "../hooks/useNotes";
 import { NOTE_LIMIT, noteFormSchema, type NoteFields } from "../note";
+import { flushCard } from "./NoteCard";
+import { NoteTides } from "./NoteTides";
 
 const COUNT_SHOWN_FROM = 0.9 * NOTE_LIMIT;
 
@@ -26,6 +34,7 @@ type Props = {
 
 export function NoteForm({ title, port, initial, save, remove }: Props) {
   const confirm = useConfirm();
+  const activePort = useActivePort();
   const today = useToday(port);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
@@ -57,17 +66,19 @@ export function NoteForm({ title, port, initial, save, remove }: Props) {
             label="Note"
             help={length >= COUNT_SHOWN_FROM ? count : undefined}
             multiline
+            grows
             autoFocus={initial.text === ""}
           />
           <DateField
             label="Date (optional)"
-            help="A dated note also shows on that day in the forecast."
+            help="A dated note also shows on that day in Forecast."
             value={date.value}
             today={today}
             onChange={date.onChange}
             onClear={() => date.onChange(null)}
           />
         </Card>
+        {date.value !== null && port.id === activePort.id && <TidesOfTheDay date={date.value} />}
         {remove && (
           <Button
             kind="danger"
@@ -80,5 +91,26 @@ export function NoteForm({ title, port, initial, save, remove }: Props) {
         )}
       </ScrollBody>
     </Screen>
+  );
+}
+
+function TidesOfTheDay({ date }: { date: PlainDate }) {
+  const showsTides = useShowsTides();
+  // An imported note's date may lie outside the calendar.
+  if (date < FIRST_DATE || date > LAST_DATE) return null;
+
+  return (
+    <Card style={flushCard}>
+      {showsTides(date) ? (
+        <NoteTides date={date} />
+      ) : (
+        <ListRow
+          icon="lock"
+          title="That day's tides"
+          detail="Pro shows the highs and lows of any date"
+          onPress={() => router.navigate("/upgrade")}
+        />
+      )}
+    </Card>
   );
 }

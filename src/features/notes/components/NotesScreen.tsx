@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { formatDate } from "@/core/time/plainDate";
 import { useActivePort } from "@/features/ports/activePort";
 import { Button } from "@/ui/Button";
+import { useDates } from "@/ui/Clock";
 import { Loaded } from "@/ui/Loaded";
 import { Placard } from "@/ui/Placard";
 import { Screen } from "@/ui/Screen";
 import { bodyPadding } from "@/ui/ScrollBody";
-import { useLinkedDate, useNotes } from "../hooks/useNotes";
+import { useLinkedDate, useNotes, useShowsTides } from "../hooks/useNotes";
 import { NoteCard } from "./NoteCard";
 
 const FIRST_PAGE = 20;
@@ -17,12 +17,14 @@ export function NotesScreen() {
   const port = useActivePort();
   const date = useLinkedDate();
   const [limit, setLimit] = useState(FIRST_PAGE);
+  const dates = useDates();
+  const showsTides = useShowsTides();
   const notes = useNotes(limit, date);
 
   return (
     <Screen
       title="Notes"
-      subtitle={date ? `${port.name} · ${formatDate(date, "short")}` : port.name}
+      subtitle={date ? `${port.name} · ${dates.short(date)}` : port.name}
       footer={
         <Button
           icon="add"
@@ -35,11 +37,11 @@ export function NotesScreen() {
         {(loaded) => (
           <FlatList
             data={loaded}
-            renderItem={({ item }) => <NoteCard {...item} />}
+            renderItem={({ item }) => <NoteCard {...item} showsTides={showsTides(item.forDate)} />}
             contentContainerStyle={bodyPadding}
             ItemSeparatorComponent={Gap}
             ListEmptyComponent={NoNotes}
-            initialNumToRender={8}
+            initialNumToRender={7}
             windowSize={7}
             onEndReachedThreshold={1}
             // Doubling keeps the total read proportional to how far the user scrolls.
