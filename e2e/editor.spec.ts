@@ -1,5 +1,15 @@
+import type { App } from "./support/App";
 import { importSampleData } from "./support/backups";
 import { expect, test } from "./support/test";
+
+async function pickStation(app: App, name: string) {
+  await app.tap("Find a station");
+  await app.page.locator("input:focus").fill(name);
+  await app
+    .button(new RegExp(`^${name}`))
+    .first()
+    .click();
+}
 
 test.beforeEach(async ({ app }) => {
   await app.startAsPro();
@@ -19,10 +29,8 @@ test("the first error is scrolled into view, also after the form was filled for 
   app,
 }) => {
   await app.tap("Add custom port");
-  await app.tap("Find a station");
-  await app.fill({ "Name, region or country": "dover england" });
-  await app.tap("Dover, England");
-  await app.fill({ "MS4 amplitude (m)": "1.2abc", "K1 phase (°)": "360", Name: "Dover" });
+  await pickStation(app, "Seattle");
+  await app.fill({ "MS4 amplitude (m)": "1.2abc", "K1 phase (°)": "360" });
   await app.tap("Save");
 
   await expect(app.text("Phase must be below 360. For 360, enter 0")).toBeInViewport();
@@ -99,7 +107,7 @@ test("a new Z0 asks about the level and ends the banner, and a reset brings the 
   await app.tap("San Francisco");
   await expect(app.part("current-height")).toHaveText("0.95m");
   await expect(app.button(/^Sample data/)).toBeVisible();
-  await expect(app.button("Below 1.20 m until 20:10")).toBeVisible();
+  await expect(app.button("Above 1.20 m from 20:10")).toBeVisible();
 });
 
 test("a double tap on Save adds one port, and on Delete removes one", async ({ app }) => {
@@ -150,4 +158,56 @@ test("a link fills a new port from a station, and can lead straight on to Match"
 
   await page.goto("/ports/new?station=nowhere");
   await expect(app.heading("No such station")).toBeVisible();
+});
+
+test("a station's constants, changed and changed back over two saves, are its own again", async ({
+  app,
+  page,
+}) => {
+  await page.goto(`/ports/new?${MONTEREY}`);
+  const z0 = await app.field("Z0 (m)").inputValue();
+  await app.fill({ Name: "Wharf", "Z0 (m)": "5" });
+  await app.tap("Save");
+  await app.tap("Edit Wharf");
+  await app.fill({ "Z0 (m)": z0 });
+  await app.tap("Save");
+  await app.button("Edit Wharf").waitFor();
+
+  await page.goto("/settings");
+  expect(JSON.parse(await app.exportBackup()).ports).toContainEqual(
+    expect.objectContaining({ name: "Wharf", isCalibrated: false, datum: "MLLW" }),
+  );
+});
+
+test("picking a zone leaves the errors of fields that are still wrong", async ({ app }) => {
+  await app.tap("Add custom port");
+  await app.fill({ Name: "\u200b", Latitude: "٩١٫٥", "Offset (minutes)": "x" });
+  await app.tap("Save");
+  await expect(app.text("Offset must be a number")).toBeVisible();
+  await app.tap(/^Time zone/);
+  await app.fill({ "City or country": "india" });
+  await app.tap("Kolkata");
+
+  await expect(app.text("Name can't be empty")).toBeVisible();
+  await expect(app.text("Latitude must be from −90 to 90")).toBeVisible();
+  await expect(app.text("Offset must be a number")).toHaveCount(0);
+  await app.fill({ Name: "Haldia" });
+  await expect(app.text("Name can't be empty")).toHaveCount(0);
+});
+
+test("picking a station asks before it replaces a name that was typed", async ({ app }) => {
+  await app.tap("Add custom port");
+  await pickStation(app, "Boston");
+  await pickStation(app, "Seattle");
+  await expect(app.field("Name")).toHaveValue(/^Seattle/);
+
+  await app.fill({ Name: "My slip" });
+  await pickStation(app, "Honolulu");
+  await app.answer("Keep my name");
+  await expect(app.field("Latitude")).toHaveValue(/^21/);
+  await expect(app.field("Name")).toHaveValue("My slip");
+
+  await pickStation(app, "Boston");
+  await app.answer("Use the station's name");
+  await expect(app.field("Name")).toHaveValue(/^Boston/);
 });

@@ -46,6 +46,8 @@ export function draftOf(port: PortFields): Draft {
     lon: String(port.lon),
     tzOffsetMin: String(port.tzOffsetMin),
     timeZone: port.timeZone,
+    // A zone's standard time may have changed since the port was saved.
+    ...(port.timeZone && draftZone(port.timeZone)),
     ...draftHarmonics(port),
   };
 }

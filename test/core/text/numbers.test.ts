@@ -10,6 +10,13 @@ test.each([
   ["+.5", 0.5],
   ["2.", 2],
   ["１．５", 1.5],
+  ["١٫٥", 1.5],
+  ["۱۲،۵", 12.5],
+  ["१.५", 1.5],
+  ["๙๐", 90],
+  ["ー１。５", -1.5],
+  ["\u200e-1·5", -1.5],
+  ["𝟿", 9],
   ["-0", 0],
 ])("reads %j as %d", (text, value) => {
   expect(parseDecimal(text)).toBe(value);
@@ -28,7 +35,17 @@ test.each([
   "Infinity",
   "1e3",
   "2²",
+  "١٬٢٣٤",
+  "½",
 ])("refuses %j", (text) => expect(parseDecimal(text)).toBeNull());
+
+test.each(["arab", "arabext", "beng", "deva", "khmr", "mymr", "tamldec", "thai", "tibt", "adlm"])(
+  "reads a number as the %s script writes it",
+  (numberingSystem) => {
+    const style = { numberingSystem, useGrouping: false, maximumFractionDigits: 5 };
+    expect(parseDecimal((-10234.56789).toLocaleString("ar", style))).toBe(-10234.56789);
+  },
+);
 
 test("any stored number reads back from the text that a form shows for it", () => {
   fc.assert(

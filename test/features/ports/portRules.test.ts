@@ -1,4 +1,5 @@
 import { fromFieldText } from "@/core/text/fieldRules";
+import { draftSchema } from "@/features/editor/draft";
 import { constituentRules, portFieldsSchema, portRules } from "@/features/ports/portRules";
 import { solarCove } from "../../support/samples";
 
@@ -50,4 +51,16 @@ test("each constituent appears once, and none at all is allowed", () => {
 
   expect(check([wave, wave])).toBe("S2 is listed twice");
   expect(check([])).toEqual({ ...solarCove, constituents: [] });
+});
+
+test.each(["\u200b", "\u2060 \u200e", "\u3164", "\u2800", "\u00ad\ufe0f", "\u0007"])(
+  "a name of %j is refused in the editor, but not in an old backup",
+  (name) => {
+    expect(verdict(draftSchema.shape.name, name)).toBe("Name can't be empty");
+    expect(verdict(portRules.name, name)).toBe(name);
+  },
+);
+
+test.each(["👩\u200d✈\ufe0f", "بندر\u200cعباس"])("the joiners within %j are kept", (name) => {
+  expect(verdict(draftSchema.shape.name, name)).toBe(name);
 });

@@ -63,3 +63,24 @@ describe("a custom port", () => {
     expect(await saveEach(database, later, [change])).toMatchObject(expected);
   });
 });
+
+describe("a port from a station", () => {
+  const station = { ...solarCove, stationId: "ticon/cove", datum: "LAT" };
+  const other = { ...solarCove, z0: 9, stationId: "noaa/1", datum: "MLLW" };
+  const larger = { constituents: [{ name: "S2", amplitude: 2, phaseDeg: 90 }] };
+  const corrected = { ...station, ...larger, z0: 4, datum: "chart datum" };
+
+  test.each([
+    ["changed back", { z0: 3 }, {}, station, [false, "LAT", "ticon/cove"]],
+    ["with only its Z0 changed back", { z0: 3 }, larger, station, [true, "LAT", "ticon/cove"]],
+    ["left as an earlier catalogue had it", {}, {}, corrected, [false, "LAT", "ticon/cove"]],
+    ["pasted over, at the same Z0", {}, larger, null, [true, null, null]],
+    ["refilled, and given its old Z0", {}, larger, other, [true, null, "noaa/1"]],
+  ])("%s", async (_, first, second, source, [isCalibrated, datum, stationId]) => {
+    const { database } = await install({ isPro: true });
+    const id = await addPort(database, { fields: { ...solarCove, ...first }, station });
+    await editPort(database, id, { fields: { ...solarCove, ...second }, station: source });
+
+    expect(await saveEach(database, id, [])).toMatchObject({ isCalibrated, datum, stationId });
+  });
+});

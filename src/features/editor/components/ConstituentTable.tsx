@@ -22,7 +22,8 @@ export function ConstituentTable() {
   return (
     <Card>
       <Text variant="detail" tone="quiet">
-        Phases are Greenwich (UTC) lags, not local.
+        Amplitude is half the height of a wave. Phase is its lag at Greenwich (UTC), not in local
+        time.
       </Text>
       {isTable && fields.length > 0 && <ConstituentHeadings />}
       {fields.map(({ id }, index) => (

@@ -61,13 +61,13 @@ function useSavePort() {
   const askAboutLevel = useLevelQuestion();
 
   return form.handleSubmit(async ({ station, ...fields }) => {
-    if (!port) return finish(() => addPort(database, { fields, station: station ?? undefined }));
+    if (!port) return finish(() => addPort(database, { fields, station }));
 
     const answer = await askAboutLevel(port, fields.z0);
     if (!answer) return;
     await finish(async () => {
       const source = station === undefined ? await stationToCompare(port, fields) : station;
-      await editPort(database, port.id, { fields, station: source ?? undefined, ...answer });
+      await editPort(database, port.id, { fields, station: source, ...answer });
     });
   });
 }

@@ -21,25 +21,28 @@ export function PortEditorScreen() {
         title={port ? "Edit port" : "New port"}
         subtitle={port?.name}
         footer={<EditorFooter />}
+        endsInSea
       >
         <ScrollBody>
-          <FillChoices />
-          <SourceNotices />
           <Preview />
+          <SourceNotices />
+          <FillChoices />
           <Section title="Place">
             <PlaceFields />
           </Section>
           <BelowTheFold>
-            <Section title="Constants" detail="In metres, whichever unit the app shows.">
+            <Section title="Mean sea level (Z0)">
               <Card>
                 <FormTextField
                   control={form.control}
                   name="z0"
                   label="Z0 (m)"
-                  help="Mean sea level above the chart datum."
+                  help="Above the chart datum. In metres, whichever unit the app shows."
                   keyboard="number"
                 />
               </Card>
+            </Section>
+            <Section title="The tide's waves (constituents)">
               <ConstituentTable />
             </Section>
             {port && <ResetOrDelete port={port} />}
