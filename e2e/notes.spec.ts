@@ -10,7 +10,7 @@ test("notes are added newest first, edited, dated and deleted", async ({ app, pa
   await app.tap(/^Older/);
   await app.fill({ Note: "Older, edited" });
   await app.tap(/^Date/);
-  await app.tap("February 2027");
+  await app.tap("Feb 2027");
   await app.tap("Sunday 14 February 2027");
   await app.tap("Save");
   await app.heading("Notes").waitFor();
@@ -100,7 +100,7 @@ test.describe("on an American phone", () => {
     await expect(app.dialog()).toContainText("SuMoTuWeThFrSa");
     await expect(app.button("Sunday, January 31, 2027")).toBeInViewport({ ratio: 1 });
 
-    await app.tap("June 2027");
+    await app.tap("Jun 2027");
     await app.tap("Saturday, June 12, 2027");
     await expect(app.button("Date (optional): Sat Jun 12, 2027")).toBeVisible();
     await app.tap("Remove the date");

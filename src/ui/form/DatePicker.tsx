@@ -68,7 +68,7 @@ export function DatePicker(props: Props) {
       key={month}
       repeats
       perRow={MONTHS / 2}
-      label={formatDate(month, "monthYear")}
+      label={`${formatDate(month, "month")} ${year}`}
       text={formatDate(month, "month")}
       isSelected={month === firstOfMonth(shown)}
       disabled={month !== firstOfMonth(nearestTo(month))}

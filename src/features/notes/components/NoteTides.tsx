@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import { predictTides } from "@/core/tides/engine";
+import { hasTide, predictTides, type TideEvent } from "@/core/tides/engine";
 import { TIDE_TONES, TURN_NAMES } from "@/core/tides/tideFormat";
 import { formatOffsetOver } from "@/core/time/clockText";
 import type { PlainDate } from "@/core/time/plainDate";
@@ -24,28 +24,30 @@ export function NoteTides({ date }: { date: PlainDate }) {
 
   const day = portDay(port, date);
   const turns = predictTides(port, day.fromMs, day.toMs).events;
-  const spoken = turns.map((turn) => `${format.turnHeight(turn)} at ${format.time(turn.timeMs)}`);
+  const heading = `${dates.withYear(date)} · ${hasTide(port) ? formatOffsetOver(port, day) : "No harmonic data"}`;
+  const describe = ({ type, timeMs, height }: TideEvent) =>
+    [TURN_NAMES[type], format.time(timeMs), format.height(height)].join("\n");
 
   return (
     <Tappable
       testID="note-tides"
-      label={[`Tides on ${dates.long(date)}`, ...spoken].join(", ")}
+      label={[heading, ...turns.map(describe)].join(", ")}
+      accessibilityHint="Opens that day"
       onPress={() => router.navigate({ pathname: "/forecast/[date]", params: { date } })}
       style={[styles.strip, { backgroundColor: palette.skyDay }]}
     >
       <Row>
         <Text variant="label" style={fill}>
-          {`${dates.withYear(date)} · ${formatOffsetOver(port, day)}`}
+          {heading}
         </Text>
         <Icon name="forward" size={20} />
       </Row>
-      <Row style={styles.turns}>
-        {turns.map(({ type, timeMs, height }) => (
-          <Text key={timeMs} variant="label" tone={TIDE_TONES[type]} tabular style={styles.turn}>
-            {`${TURN_NAMES[type]}\n${format.time(timeMs)}\n${format.height(height)}`}
+      <Row gap={4} style={styles.turns}>
+        {turns.map((turn) => (
+          <Text key={turn.timeMs} variant="label" tone={TIDE_TONES[turn.type]} style={styles.turn}>
+            {describe(turn)}
           </Text>
         ))}
-        {turns.length === 0 && <Text variant="detail">No highs or lows</Text>}
       </Row>
     </Tappable>
   );

@@ -84,7 +84,10 @@ export function PasteScreen() {
           />
         </Card>
         {table && (
-          <Section title="Columns" detail={`Point to them in line ${table.sample.line}.`}>
+          <Section
+            title="Columns"
+            detail={`From line ${table.sample.line}. Tap a number to choose it.`}
+          >
             <Card>
               <ColumnQuestions
                 row={table.sample}
