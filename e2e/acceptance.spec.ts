@@ -97,7 +97,7 @@ for (const [at, trend] of [
 test("7. on a known full moon the card reads Full, at least 98% lit", async ({ app }) => {
   await app.start({ at: "2024-01-25T18:00:00Z" });
 
-  await expect(app.part("sky")).toContainText(/^Full · Waxing(98|99|100)% lit/);
+  await expect(app.part("sky")).toContainText(/^Full moon · Waxing(98|99|100)% lit/);
 });
 
 test("8. an amplitude of −1 blocks saving, with its message", async ({ app }) => {
@@ -207,11 +207,16 @@ async function measureCurve(app: App) {
   await app.chartsSettled();
   const path = await app.part("curve").getAttribute("d");
   const chart = await app.part("tide-chart").boundingBox();
-  const ticks = app.part("tide-chart").getByText(/^[\d.]+ m$/);
+  const grid = await app.part("grid").getAttribute("d");
+  // The y of each grid line: "M34 80.5H390" gives 80.5.
+  const lineYs = grid.match(/[\d.]+(?=H)/g).map(Number);
+  const ticks = app.part("tide-chart").getByText(/^−?[\d.]+ m$/);
   const [low, high] = await Promise.all(
     [ticks.first(), ticks.last()].map(async (tick) => {
       const { y, height } = await tick.boundingBox();
-      return { y: y + height / 2 - chart.y, metres: parseFloat(await tick.textContent()) };
+      // A label sits in its line, or stands on it.
+      const lineY = lineYs.find((line) => line > y - chart.y && line < y - chart.y + height + 2);
+      return { y: lineY, metres: parseFloat((await tick.textContent()).replace("−", "-")) };
     }),
   );
   const metresAt = (y) =>
@@ -221,13 +226,13 @@ async function measureCurve(app: App) {
     .slice(1)
     .split("L")
     .map((point) => point.split(" ").map(Number));
-  const dot = app.part("now-marker").locator("circle");
-  const nowX = Number(await dot.getAttribute("cx"));
+  const dot = await app.part("now-marker").getByTestId("dot").boundingBox();
+  const nowX = dot.x + dot.width / 2 - chart.x;
   const heights = points.map(([, y]) => metresAt(y));
   const next = points.findIndex(([x]) => x > nowX);
   return {
     heights,
-    nowHeight: metresAt(Number(await dot.getAttribute("cy"))),
+    nowHeight: metresAt(dot.y + dot.height / 2 - chart.y),
     slopeAtNow: heights[next] - heights[next - 1],
   };
 }
