@@ -35,7 +35,10 @@ test("3. the free forecast has two dated rows, and days 3 to 7 are locked", asyn
   await app.start();
   await app.tap("Forecast");
 
-  await expect(app.part("forecast-day")).toHaveText([/^Today 18 Jan/, /^Tomorrow 19 Jan/]);
+  const days = app.part("forecast-day");
+  await expect(days).toHaveCount(2);
+  await expect(days.first()).toHaveAccessibleName(/^Today 18 Jan.* high 07:10, 1.89 m/);
+  await expect(days.last()).toHaveAccessibleName(/^Tomorrow 19 Jan.* low 15:15, −0.32 m/);
   await expect(app.part("locked-day")).toHaveText(
     ["Wednesday 20", "Thursday 21", "Friday 22", "Saturday 23", "Sunday 24"].map(
       (day) => new RegExp(`^${day} Jan\\W?$`),
