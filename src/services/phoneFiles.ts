@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { Platform, ToastAndroid } from "react-native";
 import type { BackupFiles, PickedFile, SaveOutcome } from "./services";
 
 export const phoneFiles: BackupFiles = {
@@ -8,8 +8,13 @@ export const phoneFiles: BackupFiles = {
   pick: pickFile,
 };
 
+// From Android 11, the picker refuses Downloads and the storage root, where it would start.
+const DOCUMENTS = "content://com.android.externalstorage.documents/document/primary%3ADocuments";
+
 async function saveInPickedFolder(fileName: string, json: string): Promise<SaveOutcome> {
-  const folder = await unlessCancelled(Directory.pickDirectoryAsync());
+  // The system's toast, because the picker would cover the app's own.
+  ToastAndroid.show("Choose or create a folder for the backup", ToastAndroid.LONG);
+  const folder = await unlessCancelled(Directory.pickDirectoryAsync(DOCUMENTS));
   if (!folder) return "cancelled";
 
   // Always a new file: Android numbers a name that is taken, and overwriting may not truncate.
@@ -24,21 +29,23 @@ async function saveInPickedFolder(fileName: string, json: string): Promise<SaveO
   return "saved";
 }
 
+// The sheet can report back while it is still open, so each export sweeps up after the last.
 async function saveThroughSheet(fileName: string, json: string): Promise<SaveOutcome> {
-  const file = new File(Paths.cache, fileName);
-  try {
-    file.write(json);
-    await shareAsync(file.uri);
-    return "handed-over";
-  } finally {
-    if (file.exists) file.delete();
-  }
+  const folder = new Directory(Paths.cache, "Export");
+  if (folder.exists) folder.delete();
+  folder.create();
+
+  const file = new File(folder, fileName);
+  file.write(json);
+  await shareAsync(file.uri);
+  return "handed-over";
 }
 
 async function pickFile(): Promise<PickedFile | null> {
-  // Mail and cloud apps relabel JSON as they please, so the content is judged and not the type.
-  const { result: file } = await File.pickFileAsync({ mimeTypes: ["*/*"] });
-  return file && { name: readableName(file), size: file.size, text: () => file.text() };
+  // Any type, because mail and cloud apps relabel JSON as they please. This form of the call is
+  // deprecated, but the one that takes options reports every failure as a cancel.
+  const [file] = [await unlessCancelled(File.pickFileAsync(undefined, "*/*"))].flat();
+  return file ? { name: readableName(file), size: file.size, text: () => file.text() } : null;
 }
 
 // Android gives a document's id for its name: "primary:backup.json", or only "msf:1042".
@@ -47,8 +54,8 @@ function readableName({ uri, name }: File): string {
   return /[^:]+\.\w+$/.exec(name)?.[0] ?? "Chosen file";
 }
 
-// What Expo's modules reject with when the user backs out of a picker or the print dialog.
-const CANCEL_CODES = ["ERR_PICKER_CANCELLED", "ERR_PRINT_INCOMPLETE"];
+// From Android's pickers, iOS's picker, and iOS's print dialog.
+const CANCEL_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED", "ERR_PRINT_INCOMPLETE"];
 
 /** The result of a system dialog, or null if the user backed out of it. */
 export async function unlessCancelled<Result>(dialog: Promise<Result>): Promise<Result | null> {
