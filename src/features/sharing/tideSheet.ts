@@ -6,7 +6,7 @@ import type { TideFormat } from "@/core/tides/tideFormat";
 import { tidesOnEach, type TideDay } from "@/core/tides/tideSpan";
 import { formatOffsetOver } from "@/core/time/clockText";
 import type { DateFormat } from "@/core/time/dateFormat";
-import { formatDate, shiftDate, type PlainDate } from "@/core/time/plainDate";
+import { formatDate, monthDates, shiftDate, type PlainDate } from "@/core/time/plainDate";
 import { dateAt, offsetAt } from "@/core/time/portTime";
 import { wantedWindowsOn } from "@/features/level/wantedWindows";
 import { aboveDatum, type Port } from "@/features/ports/port";
@@ -62,14 +62,11 @@ export function composeSheet(request: Request) {
   };
 }
 
-function datesAsked({ extent, date, dates }: Request): PlainDate[] {
-  if (extent === "day") return [date];
-  if (extent === "week")
-    return Array.from({ length: WEEK_DAYS }, (_, index) => shiftDate(date, index));
-  return dates
-    .monthWeeks(date)
-    .flat()
-    .filter((day) => day !== null);
+function datesAsked({ extent, date }: Request): PlainDate[] {
+  if (extent === "month") return monthDates(date);
+  return Array.from({ length: extent === "week" ? WEEK_DAYS : 1 }, (_, days) =>
+    shiftDate(date, days),
+  );
 }
 
 /** "Mon 18 Jan 2027", "18–24 Jan 2027" or "January 2027". */

@@ -38,7 +38,7 @@ small { font-size: 80%; font-weight: normal }
 .level { color: ${ink.level}; text-align: left; white-space: pre; line-height: 1.15 }
 
 .with-level .sun { width: 50px; font-size: 9px; white-space: normal; line-height: 1.15 }
-.with-level table { font-size: 10.5px }
+.with-level table { font-size: 10px }
 .month .curve { width: 22% }
 .week:not(.with-level) table { font-size: 12.5px }
 .week tbody { border-color: ${ink.fieldLine} }
