@@ -50,3 +50,32 @@ test("a cut-off file is refused with its cause", async ({ app }) => {
   await expect(app.heading("Nothing was imported")).toBeVisible();
   await expect(app.text(/cut off/)).toBeVisible();
 });
+
+test("a backup undoes a wrong amplitude, and another file starts the choices afresh", async ({
+  app,
+}) => {
+  await app.startAsPro();
+  await app.tap("Settings");
+  const backup = await app.exportBackup();
+  const editor = `/ports/${JSON.parse(backup).ports[1].id}`;
+  await app.page.goto(editor);
+  const amplitude = await app.field("M2 amplitude (m)").inputValue();
+  await app.fill({ "M2 amplitude (m)": "13" });
+  await app.tap("Save");
+  await expect(app.button("Save")).toBeHidden();
+
+  await app.page.goto("/settings/import");
+  await app.chooseBackup(backup);
+  const mistake = app.page.getByRole("radio", { name: /^On this phone, Newer.*M2 13\sm/ });
+  await expect(mistake).toBeChecked();
+  await expect(app.button("Nothing chosen to import")).toBeDisabled();
+  await app.choose("Backup");
+  await app.chooseBackup(backup);
+  await expect(mistake).toBeChecked();
+
+  await app.page.getByRole("radio", { name: /^In the backup/ }).click();
+  await app.tap("Import");
+  await expect(app.text("Backup imported")).toBeVisible();
+  await app.page.goto(editor);
+  await expect(app.field("M2 amplitude (m)")).toHaveValue(amplitude);
+});

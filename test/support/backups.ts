@@ -1,20 +1,23 @@
+import { NO_CHOICES } from "@/features/backup/conflicts";
 import { exportBackup } from "@/features/backup/exportBackup";
-import { importBackup } from "@/features/backup/importBackup";
+import { importBackup, previewImport } from "@/features/backup/importBackup";
+import { describePlan } from "@/features/backup/planText";
 import { readBackup } from "@/features/backup/readBackup";
 import { fieldsOf } from "@/features/ports/port";
 import { SEEDS } from "@/features/ports/seeds";
+import { readSettings } from "@/features/settings/settingsRow";
 
 export const PAST = "2020-01-01T00:00:00.000Z";
 export const FUTURE = "2100-01-01T00:00:00.000Z";
 
 /** The text that an export would save. */
-export async function exportText(database, onProgress?) {
+export async function exportText(database) {
   let text = "";
   async function save(_, json) {
     text = json;
     return "saved";
   }
-  await exportBackup(database, { save }, onProgress);
+  await exportBackup(database, { save });
   return text;
 }
 
@@ -24,8 +27,16 @@ export function fileOf(content) {
   return { name: "backup.json", size: Buffer.byteLength(text), text: async () => text };
 }
 
-export async function restore(database, content) {
-  return importBackup(database, await readBackup(fileOf(content)));
+/** What an import would show: its conflicts, and its lines of text. */
+export async function preview(database, content) {
+  const plan = await previewImport(database, await readBackup(fileOf(content)));
+  return { conflicts: plan.conflicts, ...describePlan(plan, await database.read(readSettings)) };
+}
+
+export const NOTHING_NEW = { conflicts: [], additions: [], changes: [], notices: [] };
+
+export async function restore(database, content, choices = NO_CHOICES) {
+  await importBackup(database, await readBackup(fileOf(content)), choices);
 }
 
 // These build the plainest valid file, with none of the optional fields.

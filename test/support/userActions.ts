@@ -2,13 +2,14 @@ import * as fc from "fast-check";
 import { Refusal } from "@/core/failures";
 import { toPlainDate } from "@/core/time/plainDate";
 import { addNote, deleteNote, editNote } from "@/features/notes/noteActions";
-import { readNoteIds } from "@/features/notes/noteQueries";
+import { readAllNotes } from "@/features/notes/noteQueries";
 import { activatePort } from "@/features/ports/activePort";
 import { fieldsOf } from "@/features/ports/port";
 import {
   addPort,
   deletePort,
   editPort,
+  movePortToTop,
   resetPort,
   setWaterLevel,
 } from "@/features/ports/portActions";
@@ -62,9 +63,9 @@ export function action(name, anyValue, run) {
 
     async perform(database, context = {}) {
       const ports = await database.read(readPorts);
-      const noteIds = await database.read(readNoteIds);
+      const notes = await database.read(readAllNotes);
       const port = ports.at(-1 - (pick % ports.length));
-      const noteId = noteIds[pick % noteIds.length] ?? "none";
+      const noteId = notes[pick % notes.length]?.id ?? "none";
       try {
         await run(database, { ...context, port, noteId, value });
       } catch (error) {
@@ -76,7 +77,11 @@ export function action(name, anyValue, run) {
 
 export const nothing = fc.constant(null);
 
-/** Anything that a user can do to ports, notes and settings. */
+export const anyMove = action("move port", nothing, (database, { port }) =>
+  movePortToTop(database, port.id),
+);
+
+/** Anything else that a user can do to ports, notes and settings. */
 export const anyEdit = fc.oneof(
   action("add port", anyPortFields, (database, { value }) => addPort(database, { fields: value })),
   action("add station", fc.constantFrom(...SEEDS), (database, { value }) =>

@@ -53,7 +53,7 @@ export const backupPortSchema = recordRule({
   stationId: keyRule("stationId").nullish(),
   markHeight: portRules.level.shape.height.nullable().default(null),
   markSide: portRules.level.shape.side.default("above"),
-  markUpdatedAt: instantRule("markUpdatedAt").nullable().default(null),
+  markUpdatedAt: instantRule("markUpdatedAt").nullish(),
   isBundled: flagRule("isBundled"),
   isCalibrated: flagRule("isCalibrated"),
   seedKey: keyRule("seedKey").toLowerCase().nullable().default(null),
@@ -65,10 +65,11 @@ export const backupPortSchema = recordRule({
     ({ isBundled, seedKey }) => isBundled === (seedKey !== null),
     'A bundled port must have a "seedKey", and a custom port must have none',
   )
-  // A level with no stamp of its own is as old as its port.
+  // Release 1.0 wrote one stamp for a port and its level.
   .transform(({ markUpdatedAt, ...port }) =>
     fromStored({
       ...port,
+      hasOneStamp: markUpdatedAt === undefined,
       markUpdatedAt: markUpdatedAt ?? (port.markHeight === null ? null : port.updatedAt),
     }),
   );

@@ -1,15 +1,15 @@
 import type { z } from "zod";
 import { Refusal } from "@/core/failures";
+import { cleanText } from "@/core/text/fieldRules";
 import { formatWhole } from "@/core/text/numbers";
 import type { Note } from "@/features/notes/note";
+import { NAME_LIMIT } from "@/features/ports/portRules";
 import {
   backupNoteSchema,
   backupPortSchema,
   envelopeSchema,
   type BackupPort,
 } from "./backupFormat";
-import { firstWords } from "./firstWords";
-import { mapSlices, type OnProgress } from "./slices";
 
 type Path = readonly PropertyKey[];
 
@@ -33,21 +33,22 @@ export function checkPorts(records: readonly unknown[]): BackupPort[] {
   });
 }
 
-export function checkNotes(records: readonly unknown[], onProgress: OnProgress): Promise<Note[]> {
-  const claimId = uniqueValues('Another note has the same "id"');
+// Checking is the one long step of an import, so it pauses for the app to answer a tap.
+const NOTES_BETWEEN_PAUSES = 1000;
 
-  function checkNote(record: unknown, index: number) {
-    const place = () => `Note ${identify(record, "text", index)}`;
+export async function checkNotes(records: readonly unknown[]): Promise<Note[]> {
+  const claimId = uniqueValues('Another note has the same "id"');
+  const notes: Note[] = [];
+
+  for (const record of records) {
+    const place = () => `Note ${identify(record, "text", notes.length)}`;
     const note = check(backupNoteSchema, record, place);
     claimId(note.id, place);
-    return note;
+    notes.push(note);
+    if (notes.length % NOTES_BETWEEN_PAUSES === 0)
+      await new Promise((resume) => setTimeout(resume, 0));
   }
-
-  return mapSlices(
-    records,
-    (slice, start) => slice.map((record, offset) => checkNote(record, start + offset)),
-    onProgress,
-  );
+  return notes;
 }
 
 function check<Checked>(schema: z.ZodType<Checked>, record: unknown, place: Place): Checked {
@@ -81,4 +82,17 @@ function identify(record: unknown, key: string, index: number): string {
 function wordsAt(record: unknown, path: Path): string {
   const value = path.reduce<unknown>((parent, key) => Object(parent)[key], record);
   return typeof value === "string" ? firstWords(value) : "";
+}
+
+// As long as a port's name may be, so that "Dover" is never cut.
+const OPENING = new RegExp(`^.{0,${NAME_LIMIT}}`, "u");
+
+/** How a note or a name begins, on one line. */
+export function firstWords(text: string): string {
+  const line = cleanText(text).replace(/\s+/g, " ");
+  const opening = OPENING.exec(line)?.[0] ?? "";
+  if (opening === line) return line;
+
+  const lastSpace = line.lastIndexOf(" ", opening.length);
+  return `${lastSpace > 0 ? line.slice(0, lastSpace) : opening}…`;
 }

@@ -1,52 +1,34 @@
-import type { Sql } from "@/core/storage/connection";
+import isEqual from "fast-deep-equal";
 import type { Database } from "@/core/storage/database";
-import { readNotesById, writeNotes } from "@/features/notes/noteQueries";
-import { readPorts, writePorts } from "@/features/ports/portQueries";
-import { readSettings, writeSettings } from "@/features/settings/settingsRow";
+import { writeNotes } from "@/features/notes/noteQueries";
+import { writePorts } from "@/features/ports/portQueries";
+import { writeSettings } from "@/features/settings/settingsRow";
 import type { Backup } from "./backupFormat";
-import { planMerge, recordsToWrite } from "./mergePlan";
-import { summarise, type MergeReport } from "./mergeReport";
-import { forEachSlice, mapSlices, stage, type OnProgress } from "./slices";
+import { settleNote, settlePort, type Choices, type Copies } from "./conflicts";
+import { readPhoneData } from "./exportBackup";
+import { planMerge, type MergePlan } from "./mergePlan";
 
 /** Says what importing would do, or refuses as it would. It changes nothing. */
-export async function previewImport(
-  database: Database,
-  backup: Backup,
-  onProgress?: OnProgress,
-): Promise<MergeReport> {
-  onProgress?.(0);
-  const { summary } = await database.read((sql) => prepareImport(sql, backup, onProgress));
-  return summary;
+export async function previewImport(database: Database, backup: Backup): Promise<MergePlan> {
+  return planMerge(await database.read(readPhoneData), backup);
 }
 
-/** Merges a backup in one transaction, and says what it did. */
-export async function importBackup(
-  database: Database,
-  backup: Backup,
-  onProgress?: OnProgress,
-): Promise<MergeReport> {
-  onProgress?.(0);
+/** Merges a backup in one transaction. */
+export function importBackup(database: Database, backup: Backup, choices: Choices) {
+  const changesTo = <Item>(
+    pairs: Copies<Item>[],
+    settle: (pair: Copies<Item>, choices: Choices) => Item,
+  ) =>
+    pairs.flatMap((pair) => {
+      const settled = settle(pair, choices);
+      return isEqual(settled, pair.phone) ? [] : [settled];
+    });
+
   return database.write(async (sql) => {
     // Planned afresh, because the data or the tier may have changed since the preview.
-    const { plan, summary } = await prepareImport(sql, backup, stage(onProgress, 0, 0.25));
-    await writePorts(sql, recordsToWrite(plan.ports));
-    await writeSettings(sql, plan.settings);
-    await forEachSlice(
-      recordsToWrite(plan.notes),
-      (notes) => writeNotes(sql, notes),
-      stage(onProgress, 0.25, 1),
-    );
-    return summary;
+    const { ports, notes, settings } = planMerge(await readPhoneData(sql), backup);
+    await writePorts(sql, [...ports.added, ...changesTo(ports.paired, settlePort)]);
+    await writeNotes(sql, [...notes.added, ...changesTo(notes.paired, settleNote)]);
+    await writeSettings(sql, settings);
   });
-}
-
-async function prepareImport(sql: Sql, backup: Backup, onProgress?: OnProgress) {
-  const noteIds = backup.notes.map(({ id }) => id);
-  const local = {
-    settings: await readSettings(sql),
-    ports: await readPorts(sql),
-    notes: await mapSlices(noteIds, (ids) => readNotesById(sql, ids), stage(onProgress, 0, 0.75)),
-  };
-  const plan = planMerge(local, backup);
-  return { plan, summary: await summarise(local, plan, stage(onProgress, 0.75, 1)) };
 }

@@ -1,7 +1,10 @@
+import { CONSTITUENT_NAMES, type ConstituentName } from "@/core/tides/engine";
 import { sameConstituents } from "@/core/tides/harmonics";
+import { formatOffset } from "@/core/time/clockText";
+import { asSeeded, seedOf } from "@/features/ports/bundledPorts";
 import type { Port } from "@/features/ports/port";
 
-/** What the winner of a merge decides: all but a port's identity, order and water level. */
+/** What one choice decides: all but a port's identity, order and water level. */
 export type PortContent = Omit<
   Port,
   | "id"
@@ -14,23 +17,54 @@ export type PortContent = Omit<
   | "updatedAt"
 >;
 
-const PART_NAMES: Record<keyof PortContent, string> = {
-  name: "name",
-  lat: "position",
-  lon: "position",
-  tzOffsetMin: "time zone",
-  timeZone: "time zone",
-  z0: "Z0",
-  datum: "datum",
-  constituents: "constituents",
-  stationId: "data credit",
-  isCalibrated: "calibration",
+type Field = keyof PortContent;
+
+// Figures are given in full and in the editor's units, so that no two that differ read alike.
+const WORDS: Record<Field, (port: PortContent, other: PortContent) => string> = {
+  name: ({ name }) => `Named ${name}`,
+  lat: ({ lat }) => `Latitude ${lat}°`,
+  lon: ({ lon }) => `Longitude ${lon}°`,
+  tzOffsetMin: ({ tzOffsetMin }) => formatOffset(tzOffsetMin),
+  timeZone: ({ timeZone }) => (timeZone ? `Time zone ${timeZone}` : "Fixed offset"),
+  isCalibrated: ({ isCalibrated }) => (isCalibrated ? "Your own constants" : "Published constants"),
+  z0: ({ z0 }) => `Mean sea level (Z0) ${z0}\u00a0m`,
+  constituents: describeConstituents,
+  datum: ({ datum }) => (datum ? `Datum ${datum}` : "Unnamed datum"),
+  stationId: ({ stationId }) => (stationId ? `From station ${stationId}` : "From no station"),
 };
 
-/** The parts in which two copies of a port differ, in a user's words. */
-export function portDifferences(first: PortContent, second: PortContent): string[] {
-  const differs = (field: keyof PortContent) =>
-    field === "constituents" ? !sameConstituents(first, second) : first[field] !== second[field];
-  const fields = Object.keys(PART_NAMES) as (keyof PortContent)[];
-  return [...new Set(fields.filter(differs).map((field) => PART_NAMES[field]))];
+export function differingFields(first: PortContent, second: PortContent): Field[] {
+  return (Object.keys(WORDS) as Field[]).filter((field) =>
+    field === "constituents" ? !sameConstituents(first, second) : first[field] !== second[field],
+  );
+}
+
+export function equalsSeed(port: Port): boolean {
+  const seed = seedOf(port);
+  return seed !== undefined && differingFields(port, asSeeded(seed)).length === 0;
+}
+
+/** What a copy of a port says wherever another differs from it. */
+export function describeDifferences(port: PortContent, other: PortContent): string[] {
+  return differingFields(port, other).map((field) => WORDS[field](port, other));
+}
+
+const CONSTITUENTS_NAMED = 3;
+
+function describeConstituents(port: PortContent, other: PortContent): string {
+  const only = (name: ConstituentName, { z0, constituents }: PortContent) => ({
+    z0,
+    constituents: constituents.filter((each) => each.name === name),
+  });
+  const differing = CONSTITUENT_NAMES.filter(
+    (name) => !sameConstituents(only(name, port), only(name, other)),
+  );
+
+  const lines = differing.slice(0, CONSTITUENTS_NAMED).map((name) => {
+    const [wave] = only(name, port).constituents;
+    return wave ? `${name} ${wave.amplitude}\u00a0m at ${wave.phaseDeg}°` : `No ${name}`;
+  });
+  const rest = differing.slice(CONSTITUENTS_NAMED);
+  if (rest.length > 0) lines.push(`Also differs in ${rest.join(", ")}`);
+  return lines.join("\n");
 }

@@ -55,10 +55,6 @@ export function topSortOrder(ports: readonly Port[]): number {
   return Math.min(...ports.map(({ sortOrder }) => sortOrder)) - 1;
 }
 
-export function nextSortOrder(ports: readonly Port[]): number {
-  return Math.max(...ports.map(({ sortOrder }) => sortOrder)) + 1;
-}
-
 export function movePortToTop(database: Database, id: string) {
   return changeAsPro(database, id, async (sql, port) => {
     await writePorts(sql, [{ ...port, sortOrder: topSortOrder(await readPorts(sql)) }]);

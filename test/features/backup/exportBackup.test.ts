@@ -19,7 +19,6 @@ test("the file holds every port and note, and nothing about Pro", async () => {
     version: 1,
     exportedAt: now,
     ports: [
-      ...ports.map(({ id, seedKey }) => expect.objectContaining({ id, seedKey, isBundled: true })),
       {
         ...solarCove,
         ...stamps,
@@ -27,7 +26,7 @@ test("the file holds every port and note, and nothing about Pro", async () => {
         isBundled: false,
         isCalibrated: true,
         seedKey: null,
-        sortOrder: 8,
+        sortOrder: -1,
         datum: null,
         stationId: null,
         markHeight: null,
@@ -35,6 +34,7 @@ test("the file holds every port and note, and nothing about Pro", async () => {
         markUpdatedAt: null,
         constituents: [{ id: expect.any(String), portId, name: "S2", amplitude: 1, phaseDeg: 90 }],
       },
+      ...ports.map(({ id, seedKey }) => expect.objectContaining({ id, seedKey, isBundled: true })),
     ],
     notes: [{ id: noteId, portId, text: "Calm", forDate: "2027-02-01", ...stamps }],
     settings: { unit: "ft", activePortId: ports[0].id, appearance: "dark" },
@@ -72,12 +72,8 @@ test("a delete made during a long export doesn't tear it", async () => {
   const { database } = await install({ isPro: true });
   const notes = manyOf(1200, (index) => noteFor("dover", { id: `note-${index}` }));
   await restore(database, backupOf({ ports: [customPort()], notes }));
-  let deleting;
 
-  const text = await exportText(database, (fraction) => {
-    if (fraction > 0) deleting ??= deletePort(database, "dover");
-  });
-  await deleting;
+  const [text] = await Promise.all([exportText(database), deletePort(database, "dover")]);
 
   expect(JSON.parse(text).notes).toEqual(notes);
   expect(JSON.parse(await exportText(database)).notes).toEqual([]);

@@ -7,10 +7,14 @@ import {
   exportText,
   manyOf,
   noteFor,
+  NOTHING_NEW,
+  preview,
   restore,
 } from "../../support/backups";
 import { dump } from "../../support/contents";
 import { install } from "../../support/database";
+
+const FOREIGN = "doesn't look like an Ebbmark backup";
 
 const wave = { name: "M2", amplitude: 1, phaseDeg: 0 };
 const withPort = (changes) => backupOf({ ports: [customPort(changes)] });
@@ -30,17 +34,20 @@ async function expectRefusal({ sqlite, database }, content, message) {
 
 test.each([
   ["This file is empty", " \n"],
-  ["This file is cut off", JSON.stringify(withPort({})).slice(0, -20)],
-  ["isn't an Ebbmark backup, which is JSON", "date,height\n2027-01-18,1.2"],
-  ["It holds some other JSON", { version: 3, sources: [] }],
-  ["It holds some other JSON", { ports: [80, 443] }],
-  ["It holds some other JSON", [backupOf()]],
-  ["It holds some other JSON", "null"],
-  ["from a newer version of Ebbmark", { version: 2, exportedAt: "2030", harbours: [] }],
+  ["This backup is cut off", JSON.stringify(withPort({})).slice(0, -20)],
+  [FOREIGN, "date,height\n2027-01-18,1.2"],
+  [FOREIGN, "{\\rtf1\\ansi Tide notes}"],
+  [FOREIGN, '{"type":"FeatureCollection","features":[{"ty'],
+  [FOREIGN, '{"level":"info"}\n{"level":"warn"}'],
+  [FOREIGN, { version: 3, exportedAt: "2027-01-18", habits: [] }],
+  [FOREIGN, { version: 3, exportedAt: "2027-01-18", ports: [80, 443] }],
+  [FOREIGN, [backupOf()]],
+  [FOREIGN, "null"],
+  ["from a newer version of Ebbmark", { version: 2, harbours: [customPort()] }],
   ['"version" must be the number 1', { ...backupOf(), version: "1" }],
   ["The list of ports is missing", { ...backupOf(), ports: undefined }],
   ["The list of notes is missing", { ...backupOf(), notes: undefined }],
-  ["The settings are missing", { ...backupOf(), settings: undefined }],
+  ["The settings are missing", { ...withPort({}), settings: undefined }],
   ["Unit must be m or ft", backupOf({ settings: { unit: "fathoms" } })],
   ["Appearance must be one of system,", backupOf({ settings: { appearance: "blue" } })],
   ["This backup has 51 ports. The most allowed is 50.", withPorts(51)],
@@ -131,8 +138,7 @@ test("with any value in any place, a file is refused in plain words or gives dat
         expect(error).toBeInstanceOf(Refusal);
         expect(error.message).not.toMatch(/Invalid|expected|undefined/);
       }
-      const summary = await restore(database, await exportText(database));
-      expect(summary).toEqual({ additions: [], overwrites: [], notices: [] });
+      expect(await preview(database, await exportText(database))).toEqual(NOTHING_NEW);
     }),
     { numRuns: 200 },
   );

@@ -1,48 +1,80 @@
+import { useSettings } from "@/features/settings/hooks/useSettings";
 import { Button } from "@/ui/Button";
 import { Placard } from "@/ui/Placard";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
-import { useBackupMerge } from "../hooks/useBackupMerge";
+import { isStranded, keptSide } from "../conflicts";
+import { useImport } from "../hooks/useImport";
+import { describePlan } from "../planText";
 import { ImportPreview } from "./ImportPreview";
-import { ProgressBar } from "./ProgressBar";
+
+const INVITATION = {
+  icon: "import",
+  title: "Bring back your ports and notes",
+  message:
+    "Choose a file that Ebbmark exported. You will see what changes first, and no port or note is removed. A backup doesn't hold your Pro purchase.",
+} as const;
+
+const NOTHING_NEW = {
+  icon: "active",
+  title: "Nothing to import",
+  message: "This phone already has everything in this backup.",
+} as const;
 
 export function ImportScreen() {
-  const { chosen, choose, merge, isBusy, progress } = useBackupMerge();
-  const summary = chosen?.summary;
-  const hasChanges = summary && summary.additions.length + summary.overwrites.length > 0;
+  const settings = useSettings();
+  const { fileName, refusal, preview, choices, setChoices, pick, merge, isPicking, isMerging } =
+    useImport();
 
-  const footer = (
-    <>
-      {progress !== undefined && <ProgressBar label="Importing" fraction={progress} />}
-      {hasChanges ? (
-        <Button label="Import" busy={isBusy} onPress={() => merge(chosen.backup)} />
-      ) : (
-        <Button
-          label={chosen ? "Choose another file" : "Choose a backup file"}
-          busy={isBusy}
-          onPress={choose}
-        />
-      )}
-    </>
+  const lines = preview && describePlan(preview.plan, settings);
+  const conflicts = preview?.plan.conflicts ?? [];
+  const hasNews = lines !== undefined && lines.additions.length + lines.changes.length > 0;
+  const takesACopy = conflicts.some(
+    (each) => keptSide(each, choices) === "backup" || isStranded(each, choices),
   );
+  const frame = { title: "Import backup", subtitle: fileName };
+  const picker = {
+    label: fileName === undefined ? "Choose a backup file" : "Choose another file",
+    busy: isPicking,
+    disabled: isMerging,
+    onPress: pick,
+  };
 
-  return (
-    <Screen title="Import backup" subtitle={chosen?.fileName} footer={footer}>
-      {chosen?.summary ? (
-        <ImportPreview summary={chosen.summary} hasChanges={hasChanges ?? false} />
-      ) : (
+  if (!preview || !lines || (!hasNews && conflicts.length === 0)) {
+    return (
+      <Screen {...frame} footer={<Button {...picker} />}>
         <ScrollBody>
-          {chosen ? (
-            <Placard icon="warning" title="Nothing was imported" message={chosen.refusal} />
+          {refusal ? (
+            <Placard icon="warning" title="Nothing was imported" message={refusal} />
           ) : (
-            <Placard
-              icon="import"
-              title="Bring back your ports and notes"
-              message="Choose a file that Ebbmark exported. You will see what changes first, and nothing is removed. A backup doesn't hold your Pro purchase."
-            />
+            <Placard {...(preview ? NOTHING_NEW : INVITATION)} />
           )}
         </ScrollBody>
-      )}
+      </Screen>
+    );
+  }
+
+  const canImport = hasNews || takesACopy;
+  const footer = (
+    <>
+      <Button
+        label={canImport ? "Import" : "Nothing chosen to import"}
+        busy={isMerging}
+        disabled={isPicking || !canImport}
+        onPress={() => merge(preview.backup, preview.plan)}
+      />
+      <Button kind="plain" {...picker} />
+    </>
+  );
+  return (
+    <Screen {...frame} footer={footer}>
+      <ImportPreview
+        key={preview.backup.exportedAt}
+        plan={preview.plan}
+        lines={lines}
+        choices={choices}
+        onChoose={setChoices}
+      />
     </Screen>
   );
 }
