@@ -12,6 +12,9 @@ export type PlainDate = string;
 export const FIRST_DATE = "2000-01-01";
 export const LAST_DATE = "2099-12-31";
 
+/** date-fns works on the phone's clock, where noon is the hour that no change of clocks skips. */
+const toCalendar = (date: PlainDate) => new Date(`${date}T12:00`);
+
 /** The date on the phone's own clock. */
 export function toPlainDate(instant: Date): PlainDate {
   return formatISO(instant, { representation: "date" });
@@ -63,21 +66,8 @@ const DATE_PARTS = {
   year: yearOf,
 } satisfies Record<string, (date: PlainDate) => string>;
 
-const DAY_FIRST = {
-  dayMonth: ["dayOfMonth", "month"],
-  short: ["shortWeekday", "dayOfMonth", "month"],
-  withYear: ["shortWeekday", "dayOfMonth", "month", "year"],
-  long: ["weekday", "dayOfMonth", "longMonth", "year"],
-} as const;
-
 /** A part of a date that reads the same on every phone. A day with its month needs a `DateFormat`. */
-export function formatDate(
-  date: PlainDate,
-  part: keyof typeof DATE_PARTS | keyof typeof DAY_FIRST,
-): string {
-  if (part === "dayMonth" || part === "short" || part === "withYear" || part === "long") {
-    return DAY_FIRST[part].map((name) => DATE_PARTS[name](date)).join(" ");
-  }
+export function formatDate(date: PlainDate, part: keyof typeof DATE_PARTS): string {
   return DATE_PARTS[part](date);
 }
 
@@ -86,11 +76,6 @@ export function nameDay(date: PlainDate, today: PlainDate): string {
   if (date === today) return "Today";
   if (date === shiftDate(today, 1)) return "Tomorrow";
   return formatDate(date, "weekday");
-}
-
-/** "Tomorrow 19 Jan". */
-export function nameDayAndDate(date: PlainDate, today: PlainDate): string {
-  return `${nameDay(date, today)} ${formatDate(date, "dayMonth")}`;
 }
 
 /** The date's month as six weeks from Monday, with null for the days of other months. */
@@ -102,9 +87,4 @@ export function monthWeeks(date: PlainDate): (PlainDate | null)[][] {
       return firstOfMonth(day) === month ? day : null;
     }),
   );
-}
-
-/** date-fns works on the phone's clock, where noon is the hour that no change of clocks skips. */
-export function toCalendar(date: PlainDate): Date {
-  return new Date(`${date}T12:00`);
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { fromFieldText, visibleText } from "@/core/text/fieldRules";
 import { hasTide, type Harmonics } from "@/core/tides/engine";
+import { sameHarmonics } from "@/core/tides/harmonics";
 import type { TideSite } from "@/core/tides/tideSpan";
 import { standardOffset } from "@/core/time/zones";
 import type { PortFields, Station } from "@/features/ports/port";
@@ -54,6 +55,17 @@ export function draftOf(port: PortFields): Draft {
 
 export function draftOfStation(station: Station): Draft {
   return { ...draftOf(station), station };
+}
+
+/** Pasted constants are no station's, unless they change nothing. `lon` only fills a blank. */
+export function draftOfPaste(draft: Draft, pasted: Harmonics, lon: string): Partial<Draft> {
+  const site = siteOf(draft);
+  const isUnchanged = site && sameHarmonics(site, pasted);
+  return {
+    ...draftHarmonics(pasted),
+    lon: draft.lon || lon,
+    ...(!isUnchanged && { station: null }),
+  };
 }
 
 export function draftHarmonics({

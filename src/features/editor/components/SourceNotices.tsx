@@ -22,7 +22,7 @@ export function SourceNotices() {
       {isEstimated(datum) && (
         <Banner
           lead="The datum is estimated."
-          message="Heights may be 0.4 m from your chart's. Match your tide table to correct them."
+          message="Heights may differ from your chart's. Match your tide table to correct them."
           onPress={() => open("match")}
         />
       )}

@@ -41,11 +41,8 @@ export function readColumns(table: Table, { amplitude, phase }: Partial<Columns>
   const { text, rows, sample } = table;
   const constituents = rows.map((row) => readRow(row, sample, { amplitude, phase }));
   const stated = statedAnswers(text, labelOf(sample, amplitude), labelOf(sample, phase));
-  return {
-    constituents,
-    stated,
-    doubts: doubtsAbout(table, constituents, Math.max(amplitude, phase)),
-  };
+  const doubts = doubtsAbout(table, constituents, Math.max(amplitude, phase));
+  return { constituents, stated, doubts };
 }
 
 const labelOf = (row: Row, column: number) =>
@@ -84,6 +81,7 @@ function linesUp(row: Row, sample: Row, column: number): boolean {
 
 /** A speed in degrees an hour as tables give it: as it is, in cycles an hour or a day, or a period. */
 const speedForms = (speed: number) => [speed, speed / 360, speed / 15, 360 / speed];
+const decimalsIn = (cell: string) => cell.replace(",", ".").split(".")[1]?.length ?? 0;
 
 /** What is probably a mistake, but only the user can tell. */
 function doubtsAbout({ text, rows }: Table, read: Constituent[], lastColumn: number): string[] {
@@ -93,21 +91,17 @@ function doubtsAbout({ text, rows }: Table, read: Constituent[], lastColumn: num
         (form) => Math.abs(wave[key] / form - 1) < 0.01,
       ),
     );
-  const lastCells = rows.map((row) => cellAt(row, lastColumn));
-  const [last = 0, ...above] = lastCells
-    .map((cell) => cell.split(/[.,]/)[1]?.length ?? 0)
-    .reverse();
+  const phases = new Set(read.map(({ phaseDeg }) => Math.abs(phaseDeg)));
+  const [last = "", ...above] = rows.map((row) => cellAt(row, lastColumn)).reverse();
+  const isShort = above.length > 1 && above.every((cell) => decimalsIn(cell) > decimalsIn(last));
 
-  return Object.entries({
-    "The table has no M2, which is the main tide almost everywhere.": !read.some(
-      ({ name, amplitude }) => name === "M2" && amplitude > 0,
-    ),
-    "One of these columns looks like the constituents' speeds.":
-      read.length > 1 && (holdsSpeeds("amplitude") || holdsSpeeds("phaseDeg")),
-    "The phases all look too small to be in degrees.":
-      new Set(read.map(({ phaseDeg }) => phaseDeg)).size > 3 &&
-      read.every(({ phaseDeg }) => Math.abs(phaseDeg) <= 2 * Math.PI),
-    "The last number looks cut off.":
-      above.length > 1 && last < Math.min(...above) && text.endsWith(lastCells.at(-1)!),
-  }).flatMap(([doubt, holds]) => (holds ? doubt : []));
+  const lacksM2 = !read.some(({ name, amplitude }) => name === "M2" && amplitude > 0);
+  const hasSpeeds = read.length > 1 && (holdsSpeeds("amplitude") || holdsSpeeds("phaseDeg"));
+  const hasRadians = phases.size > 3 && Math.max(...phases) <= 2 * Math.PI;
+  return [
+    lacksM2 && "The table has no M2, which is the main tide almost everywhere.",
+    hasSpeeds && "One of these columns looks like the constituents' speeds.",
+    hasRadians && "The phases all look too small to be in degrees.",
+    isShort && text.endsWith(last) && "The last number looks cut off.",
+  ].filter((doubt) => doubt !== false);
 }

@@ -44,10 +44,9 @@ export function readTable(pasted: string): Table {
     pasted.includes("{") && pasted.includes('":') ? noaaTable(pasted) : pasted,
   );
   const entries = entriesIn(text);
-  const first = entries.find(({ cells }) => isRow(cells));
+  const likely = entries.filter(({ cells }) => isRow(cells));
   // Titles above the headings may say anything.
-  const top = entries.findLast(({ line, text }) => line < (first?.line ?? 0) && isHeader(text));
-  const lastRow = entries.findLast(({ cells }) => isRow(cells))?.cells ?? [];
+  const top = entries.findLast(({ line, text }) => line < (likely[0]?.line ?? 0) && isHeader(text));
 
   const rows: Row[] = [];
   let skipped = 0;
@@ -55,7 +54,7 @@ export function readTable(pasted: string): Table {
   for (const entry of entries.filter(({ line }) => line > (top?.line ?? 0))) {
     if (COMMENT.test(entry.text)) continue;
     const { line, cells } = entry;
-    const nameAt = findName(entry, lastRow);
+    const nameAt = findName(entry, likely);
     const name = nameIn(cells[nameAt]);
     if (rows.some((row) => row.name === name)) {
       throw refusalAt(line, `${name} is listed twice. Paste one station at a time.`);
@@ -73,13 +72,17 @@ export function readTable(pasted: string): Table {
 }
 
 /** Which cell names an entry's constituent, or −1 for a title, a rule or a footnote. */
-function findName({ line, text, cells }: Entry, usualRow: string[]): number {
+function findName({ line, text, cells }: Entry, likelyRows: Entry[]): number {
+  const usualRow = likelyRows.at(-1)?.cells ?? [];
   const hasValues = cells.filter(isNumber).length >= 2;
   const usualCell = cells.length >= usualRow.length ? cells[usualRow.findIndex(nameIn)] : undefined;
   if (hasValues && usualCell !== undefined && SPOILT_NAME.test(usualCell)) {
     throw refusalAt(line, "the constituent's name is missing or misspelt.");
   }
-  const nameAt = hasValues ? cells.findIndex(isAnyName) : -1;
+  // A station's code, such as "MA15", looks like a name, but is in every row.
+  const isCode = (cell: string) =>
+    !nameIn(cell) && likelyRows.every((row) => row.cells.includes(cell));
+  const nameAt = hasValues ? cells.findIndex((cell) => isAnyName(cell) && !isCode(cell)) : -1;
   const startsRow = (cell: string, at: number) => nameIn(cell) && isNumber(cells[at + 1]);
   if (nameAt < 0 ? MENTION.test(text) : cells.findLastIndex(startsRow) > nameAt + 1) {
     throw refusalAt(

@@ -104,6 +104,7 @@ test.each([
   "M2 0.62 m 141.5 °\nK1 0.3 m 12.8º",
   "M2 ٠٫٦٢ ١٤١٫٥\nK1 ०.३ १२.८",
   "M2 0.62 141.5 K1 0.3 12.8",
+  "Station,Name,Amp,Phase\nMA15,M2,0.62,141.5\nMA15,K1,0.3,12.8",
   "A basin of 900 m²\n,M2,0.62,141.5,,\n,K1,0.3,12.8,,",
   "# name phase amp\nM2 141.5 0.62\n# S2 was too weak\nK1 12.8 0.3",
   "Name Phase Amplitude\nM2\t141.5\t0.62\nK1\t12.8\t0.3",
@@ -154,7 +155,10 @@ test.each([
   ["Z0 = 2.1 m", "Amplitude (cm);Phase", { unit: "cm" }],
   ["Mean 2014-2018", "Amplitude;Phase", {}],
 ])("%j above %j states %j", (title, headings, stated) => {
-  expect(read(title, `Name;${headings}`, "M2;0,62;141,5").stated).toEqual({ ...NOTHING_STATED, ...stated });
+  expect(read(title, `Name;${headings}`, "M2;0,62;141,5").stated).toEqual({
+    ...NOTHING_STATED,
+    ...stated,
+  });
 });
 
 test("a unit in the cells is the table's unit", () => {

@@ -3,9 +3,8 @@ import { useState } from "react";
 import { Refusal } from "@/core/failures";
 import { countOf } from "@/core/text/numbers";
 import { CONSTITUENT_NAMES } from "@/core/tides/engine";
-import { sameHarmonics } from "@/core/tides/harmonics";
 import { useEditor } from "@/features/editor/components/EditorStack";
-import { draftHarmonics, siteOf } from "@/features/editor/draft";
+import { draftOfPaste } from "@/features/editor/draft";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ErrorText } from "@/ui/form/Field";
@@ -26,7 +25,8 @@ type Said = {
   about?: Table;
   columns?: Partial<Columns>;
   answers?: Partial<Answers>;
-  isDone?: true;
+  /** Questions left unanswered are errors only after a try at using the table. */
+  hasTried?: true;
 };
 
 export function PasteScreen() {
@@ -54,18 +54,15 @@ export function PasteScreen() {
   }
 
   async function apply() {
-    setSaid({ ...said, isDone: true });
+    setSaid({ ...said, hasTried: true });
     if (!answers || !harmonics) return;
     const message = reading.doubts.join(" ");
     const question = { title: "Is this table right?", message, confirmLabel: "Use it anyway" };
     if (message && !(await confirm(question))) return;
-    const lon = portLon || answers.lon;
-    const current = siteOf(form.getValues());
-    const credit = current && sameHarmonics(current, harmonics) ? {} : { station: null };
-    await finish(() => fill({ ...draftHarmonics(harmonics), lon, ...credit }));
+    await finish(() => fill(draftOfPaste(form.getValues(), harmonics, answers.lon)));
   }
 
-  const isPointed = said.isDone || (columns.amplitude && columns.phase);
+  const isPointed = said.hasTried || (columns.amplitude && columns.phase);
   return (
     <Screen title="Paste constants" footer={<Button label="Use these constants" onPress={apply} />}>
       <ScrollBody>
@@ -74,9 +71,7 @@ export function PasteScreen() {
             label="Table of constants"
             placeholder={"Name  Amplitude  Phase\nM2  0.576  208.2\nS2  0.137  216.2"}
             help="From a web page, a program or a spreadsheet. It replaces the port's whole list."
-            error={
-              tableRefusal?.message ?? (said.isDone && !table ? "Paste a table first" : undefined)
-            }
+            error={said.hasTried && !text.trim() ? "Paste a table first" : tableRefusal?.message}
             keyboard="verbatim"
             multiline
             value={text}
@@ -96,7 +91,7 @@ export function PasteScreen() {
               />
               <ErrorText
                 message={isPointed ? columnRefusal?.message : undefined}
-                scrollsIntoView={said.isDone}
+                scrollsIntoView={said.hasTried}
               />
               {reading && <Tag icon="active" tone="water" text={summaryOf(table)} />}
               {reading?.doubts.map((doubt) => (
@@ -109,7 +104,7 @@ export function PasteScreen() {
           <Section title="Units">
             <UnitQuestions
               answers={answers}
-              refusal={said.isDone && refusal instanceof AnswerRefusal ? refusal : undefined}
+              refusal={said.hasTried && refusal instanceof AnswerRefusal ? refusal : undefined}
               onAnswer={(more) => setSaid({ ...said, answers: { ...said.answers, ...more } })}
             />
           </Section>
