@@ -13,13 +13,17 @@ async function loadAndKeep() {
   return loaded;
 }
 
+const reportFailure = (error: unknown) => showFailure("Couldn't read the stations", error);
+
 /** The catalogue, which is loaded only when wanted, and only after the screen has been drawn. */
 export function useCatalogue(isWanted = true): Catalogue | undefined {
   const [catalogue, setCatalogue] = useState(() => loaded);
 
   useEffect(() => {
     if (!isWanted || catalogue) return;
-    loadAndKeep().then(setCatalogue, (error) => showFailure("Couldn't read the stations", error));
+    // On a phone import() runs the module at once, which would hold up the splash screen's exit.
+    const timer = setTimeout(() => loadAndKeep().then(setCatalogue, reportFailure));
+    return () => clearTimeout(timer);
   }, [isWanted, catalogue]);
 
   return catalogue;
