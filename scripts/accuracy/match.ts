@@ -6,6 +6,7 @@ import { dateAt } from "@/core/time/portTime";
 import { DAY_MS, HOUR_MS, isWithin } from "@/core/time/span";
 import { reviewTable } from "@/features/editor/match/doubts";
 import { fitToTable } from "@/features/editor/match/fitToTable";
+import { outcomeOf } from "@/features/editor/match/outcome";
 import type { Station } from "@/features/ports/port";
 import { findStation } from "@/features/stations/catalogue";
 import { appModel } from "../stations/tide/errors";
@@ -54,7 +55,7 @@ export function reportMatch(folder: string) {
   ];
   printTable("Correct days that are doubted, and slips that are pointed out", rows);
   printTarget(
-    "No correct day is doubted",
+    "No correct tide is doubted",
     rows.every((row) => row.Doubted === 0),
   );
 }
@@ -124,6 +125,7 @@ function doubtRow(port: Station, tableName: string, table: readonly Turn[]) {
     Table: tableName,
     Days: days.length,
     Doubted: reviews.filter(({ doubts, isAtOdds }) => doubts.length > 0 || isAtOdds).length,
+    "Range or clock questioned": days.filter((day) => outcomeOf(port, day).oddity).length,
     ...Object.fromEntries(caught),
   };
 }

@@ -15,7 +15,7 @@ import { ChartKey, MatchChart, SERIES, type Comparison } from "./MatchChart";
 type Props = Comparison & { format: TideFormat };
 
 // Three columns of "12:45 pm" must fit the narrowest phone.
-const CELL_MAX_SCALE = 1.2;
+const CELL_MAX_SCALE = 1.1;
 
 /** The table beside the port before and after, day by day on the table's own clock. */
 export function MatchedDays({ format, ...comparison }: Props) {
@@ -76,7 +76,7 @@ function TideRow({ tide, dropped, before, after, format }: Props & { tide: Turn 
       <Text variant="label" tone={TIDE_TONES[tide.type]}>
         {title}
       </Text>
-      <Row>
+      <Row style={{ alignItems: "flex-end" }}>
         {cells.map(({ series, text }) => (
           <Text
             key={series}

@@ -19,7 +19,7 @@ export function Changes({ outcome, format, z0Before }: Props & { z0Before: numbe
     "High water": describeDelay(outcome.laterMs.high),
     "Low water": describeDelay(outcome.laterMs.low),
     Range: describeScale(outcome.scale),
-    "Mean sea level (Z0)": describeRise(outcome.harmonics.z0 - z0Before, format),
+    "Mean sea level": describeRise(outcome.harmonics.z0 - z0Before, format),
   };
 
   return (
