@@ -7,23 +7,76 @@ test("with the phone in Sydney, Home shows San Francisco's day and tide", async 
   await app.start();
 
   await expect(app.text("Mon 18 Jan · 10:42 · UTC−8")).toBeVisible();
-  await expect(app.part("current-tide")).toHaveText(/^0\.95mabove MLLW.Falling$/);
+  await expect(app.part("current-tide")).toHaveText(/^0\.95m.Falling$/);
+  await expect(app.button("above MLLW")).toBeVisible();
   await expect(app.part("next-low")).toHaveText("Next low−0.16 m14:24in 3 h 42 min");
   await expect(app.part("next-high")).toHaveText("Next high1.31 m21:24in 10 h 42 min");
-  await expect(app.part("sky")).toContainText("Waxing gibbous85% lit · 11.0 days");
+  await expect(app.part("sky")).toHaveText(
+    "Waxing gibbous85% lit · 11.0 days oldSunrise 07:23Sunset 17:18",
+  );
   await expect(page.getByRole("slider")).toHaveAccessibleName(
     "Tide curve. Low 0.77 m at 00:39. High 1.89 m at 07:10. Low −0.16 m at 14:24. High 1.31 m at 21:24.",
   );
 });
 
-test("all of Home fits between a 390×844 phone's status bar and home bar", async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize({ width: 390, height: 844 - 47 - 34 });
-  await app.start();
+for (const [width, height, insets, locale] of [
+  [390, 844, { top: 47, bottom: 34 }, "en-US"],
+  [375, 667, { top: 20, bottom: 0 }, "en-GB"],
+]) {
+  test.describe(() => {
+    test.use({ viewport: { width, height }, locale });
 
+    test(`all of Home fits inside the insets of a ${width}×${height} phone`, async ({ app }) => {
+      await app.setInsets(insets);
+      await app.start();
+      await app.chartsSettled();
+
+      await expect(app.button(/^Sample data/)).toBeInViewport({ ratio: 1 });
+    });
+  });
+}
+
+test("with a level set, Home still fits 390×844", async ({ app }) => {
+  await app.setInsets({ top: 47, bottom: 34 });
+  await app.start({ link: "/level" });
+  await app.tap("Use the height now");
+  await app.tap("Save");
+
+  await expect(app.part("level-now")).toBeVisible();
   await expect(app.button(/^Sample data/)).toBeInViewport({ ratio: 1 });
+});
+
+for (const [width, height] of [
+  [1180, 820],
+  [820, 1180],
+  [768, 1024],
+]) {
+  test(`a ${width}×${height} tablet shows the week beside all of Home`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    await app.startAsPro();
+    await app.chartsSettled();
+
+    await expect(app.part("forecast-day")).toHaveCount(7);
+    await expect(app.button(/^Sample data/)).toBeInViewport({ ratio: 1 });
+    expect(await layoutFaults(page)).toEqual([]);
+  });
+}
+
+test("tomorrow is one tap away, and today's page has Home's moon", async ({ app, page }) => {
+  await app.start({ at: "2027-01-19T07:00:00Z" });
+  const moon = await app.part("sky").textContent();
+
+  await app.tap("Tomorrow's tides");
+  await expect(app.part("tide-chart")).toContainText("08:04");
+
+  await page.goto("/forecast/2027-01-18");
+  await expect(app.part("sky")).toHaveText(moon);
+});
+
+test("on the evening before the clocks change, Home names both offsets", async ({ app }) => {
+  await app.start({ at: "2027-03-14T07:00:00Z" });
+
+  await expect(app.text("Sat 13 Mar · 23:00 · UTC−8, then UTC−7")).toBeVisible();
 });
 
 test("summer time is applied and named", async ({ app }) => {
@@ -81,16 +134,53 @@ test("around a turn, Home says that it is now", async ({ app, page }) => {
   await expect(app.text("Low water now")).toBeHidden();
 });
 
-test("dragging along the curve reads it out, and then gives way to now", async ({ app, page }) => {
+test("a drag reads the curve and lands on a turn, and a forgotten reading gives way", async ({
+  app,
+  page,
+}) => {
   await app.start();
   const finger = await fingerOn(page.getByRole("slider"));
   await finger.press(0.3);
   await finger.move(0.4);
-  await finger.move(14.42 / 24);
-  await expect(app.part("reading")).toHaveText("14:25 · −0.16 m");
+  await finger.move(14.5 / 24);
+  await expect(app.part("reading")).toHaveText("14:24 · −0.16 m");
 
   await finger.lift();
+  await expect(app.button("Back to now")).toBeVisible();
+  await page.clock.fastForward("00:30");
   await expect(app.part("now-marker")).toHaveText("Now");
+});
+
+test("a hold reads the curve under the finger, until the user goes back to now", async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  const finger = await fingerOn(page.getByRole("slider"));
+  const dotOf = (marker) => app.part(marker).getByTestId("dot").boundingBox();
+  const { x, y } = await dotOf("now-marker");
+
+  await finger.press(0.75);
+  await expect(app.part("reading")).toContainText("18:00");
+  await finger.move(10.7 / 24);
+  await expect
+    .poll(() => dotOf("reading"))
+    .toMatchObject({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
+
+  await finger.lift();
+  await app.tap("Back to now");
+  await expect(app.part("reading")).toHaveCount(0);
+});
+
+test("a reading doesn't follow a change of port", async ({ app, page }) => {
+  await app.start();
+  await page.getByRole("slider").click();
+  await expect(app.part("reading")).toContainText("12:00");
+
+  await app.tap("Ports");
+  await app.tap("Boston");
+  await expect(app.heading("Boston")).toBeVisible();
+  await expect(app.part("reading")).toHaveCount(0);
 });
 
 test("a finger that moves up the curve scrolls the page instead", async ({ app, page }) => {
@@ -151,7 +241,7 @@ test.describe("on the smallest phone, in feet and 12-hour times", () => {
       await app.moveToNewPort("Edge Case", fields);
 
       await expect(app.part("tide-chart")).toContainText(label);
-      await expect(app.text(/· slight$/)).toHaveCount(name === "slight turns" ? 2 : 0);
+      await expect(app.text(/barely changes$/)).toHaveCount(name === "slight turns" ? 2 : 0);
       await app.chartsSettled();
       expect(await layoutFaults(page)).toEqual([]);
     });

@@ -25,7 +25,7 @@ export function SkyCard({ moon, sun, formatTime }: Props) {
 
   return (
     <Card testID="sky" style={[styles.card, isSunBeside && styles.halves]}>
-      <Row accessible gap={10} style={isSunBeside && fill}>
+      <Row accessible gap={10} style={[styles.moon, isSunBeside && fill]}>
         <MoonFace moon={moon} size={42} />
         <Column fill>
           <Text variant="strong">
@@ -58,6 +58,7 @@ function describeSun({ events, periods }: Sunlight, formatTime: Props["formatTim
 const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: 10, paddingLeft: 10, paddingRight: 12 },
   halves: { flexDirection: "row", alignItems: "center" },
+  moon: { alignItems: "flex-start" },
   sunBeside: { alignItems: "flex-end", gap: 1, paddingTop: 1 },
   sunBelow: {
     flexDirection: "row",

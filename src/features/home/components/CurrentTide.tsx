@@ -15,7 +15,12 @@ export function CurrentTide({ now: { height, trend, turning }, format, isTall }:
   return (
     <Spread accessible testID="current-tide" style={[styles.tide, isTall && styles.tall]}>
       <Row testID="current-height" gap={6} style={onBaseline}>
-        <Text variant="display" maxScale={figureScale} tabular style={styles.height}>
+        <Text
+          variant="display"
+          maxScale={figureScale}
+          tabular
+          style={[styles.height, isTall && styles.tallHeight]}
+        >
           {format.heightValue(height)}
         </Text>
         <Text variant="figure" tone="quiet" maxScale={figureScale}>
@@ -41,7 +46,8 @@ export function CurrentTide({ now: { height, trend, turning }, format, isTall }:
 
 const styles = StyleSheet.create({
   tide: { paddingHorizontal: 4, paddingTop: 4 },
-  tall: { paddingTop: 48 },
+  tall: { marginTop: "auto" },
+  tallHeight: { fontSize: 84, lineHeight: 90 },
   height: { letterSpacing: -2 },
   trend: { alignItems: "flex-end" },
 });

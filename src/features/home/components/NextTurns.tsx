@@ -26,7 +26,7 @@ export function NextTurns({ port, turns, format, isTall }: Props) {
           key={turn.type}
           accessible
           testID={`next-${turn.type}`}
-          style={[styles.card, sideBySide && fill]}
+          style={[styles.card, sideBySide && fill, isTall && styles.roomy]}
         >
           <NextTurn turn={turn} isNarrow={isNarrow} format={format} />
           {/* Where one exact minute would mislead, this is the time to plan by. */}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   pair: { gap: 8 },
   sideBySide: { flexDirection: "row" },
   card: { gap: 0, paddingVertical: 10, paddingHorizontal: 12 },
+  roomy: { gap: 4, paddingVertical: 18, paddingHorizontal: 18 },
   stacked: { flexDirection: "column", alignItems: "flex-start" },
   top: { columnGap: 4 },
   stand: { marginTop: "auto", paddingTop: 6 },

@@ -18,6 +18,8 @@ import { usePalette } from "@/ui/Themed";
 const BESIDE_NAME = 184;
 const LETTER_WIDTH = 12.5;
 
+const unbroken = (text: string) => text.replaceAll(" ", "\u00a0");
+
 type Props = {
   port: Port;
   /** The latest time on Home, which may be on a later day and so in another offset. */
@@ -29,10 +31,10 @@ export function PortHeading({ port, lastShownMs, format }: Props) {
   const today = useToday(port);
   const { fromMs, toMs } = portDay(port, today);
   const portTime = [
-    useDates().short(today),
-    format.time(useNow()),
+    unbroken(useDates().short(today)),
+    unbroken(format.time(useNow())),
     formatOffsetOver(port, { fromMs, toMs: Math.max(toMs, lastShownMs + 1) }),
-  ].join(" · ");
+  ].join("\u00a0· ");
   // A long name has its line to itself, and Tomorrow moves down beside the date.
   const isNameShort = useFits(BESIDE_NAME + port.name.length * LETTER_WIDTH);
   const tomorrow = <TomorrowLink date={shiftDate(today, 1)} />;
@@ -55,7 +57,7 @@ export function PortHeading({ port, lastShownMs, format }: Props) {
         {isNameShort && tomorrow}
       </Row>
       <Row style={styles.dateLine}>
-        <Text variant="detail" tone="quiet" tabular style={fill}>
+        <Text variant="detail" tone="quiet" tabular maxScale={1.4} style={fill}>
           {portTime}
         </Text>
         {!isNameShort && tomorrow}

@@ -27,7 +27,7 @@ export function TideSummary({ isTall = false }: { isTall?: boolean }) {
   const timesAhead = [...now.nextTurns, level?.crossing].map((next) => next?.timeMs ?? nowMs);
 
   return (
-    <Column style={styles.summary}>
+    <Column style={[styles.summary, isTall && styles.tall]}>
       <PortHeading port={port} lastShownMs={Math.max(...timesAhead)} format={format} />
       {hasTide(port) && (
         <>
@@ -36,7 +36,7 @@ export function TideSummary({ isTall = false }: { isTall?: boolean }) {
             <DatumLink datum={port.datum} />
             {!level && <SetLevelLink />}
           </Spread>
-          <Column gap={8}>
+          <Column gap={8} style={styles.ahead}>
             <NextTurns port={port} turns={now.nextTurns} format={format} isTall={isTall} />
             {level && (
               <LevelCard testID="level-now" text={level.text} detail={level.crossing?.countdown} />
@@ -67,6 +67,8 @@ function DatumLink({ datum }: { datum: string | null }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER },
+  tall: { flexGrow: 1, paddingRight: 4, paddingBottom: GUTTER },
+  ahead: { marginTop: "auto" },
   // A link is a thumb high, and its spare height tucks under the figure.
   links: { marginTop: -10, columnGap: 0 },
   datum: { flexShrink: 1, paddingHorizontal: 4 },

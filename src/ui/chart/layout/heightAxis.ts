@@ -1,6 +1,6 @@
 import { formatDecimal } from "@/core/text/numbers";
 import { toMetres, type HeightUnit } from "@/core/tides/heights";
-import type { Box } from "./geometry";
+import { clamp, curveBand, type Box, type Interval } from "./geometry";
 import { EDGE_MARGIN, ifClear, LINE_SPACING, measureLines, type Label } from "./label";
 import type { Plot } from "./scales";
 
@@ -20,7 +20,7 @@ const STEPS = [0.01, 0.1, 1, 10, 100, 1000].flatMap((decade) => [
 const STEPS_TRIED = 6;
 
 const BEST_COUNT = 4;
-const COSTS = { tickFromBest: 1, unlabelledTick: 1.4, oddHeights: 0.7 };
+const COSTS = { tickFromBest: 1, unlabelledTick: 1.4, oddHeights: 1, waterOffScale: 3 };
 
 // All of a scale's labels go the same way: on one side, and in their lines or standing on them.
 const PLACINGS = [
@@ -65,6 +65,7 @@ export function gutterFor({ ticks }: HeightScale): number {
 
 /** The best scale that has an unbroken run of two labels or more down one side, if any has. */
 export function placeHeightScale(scales: HeightScale[], plot: Plot, taken: readonly Box[]) {
+  const water = curveBand(plot.points, [0, plot.width]);
   const placings = scales.flatMap(({ ticks, cost }) =>
     PLACINGS.map(({ isRight, rise, cost: placingCost }) => {
       const labels = longestRun(
@@ -78,10 +79,17 @@ export function placeHeightScale(scales: HeightScale[], plot: Plot, taken: reado
         }),
       );
       const gaps = (ticks.length - labels.length) * COSTS.unlabelledTick;
-      return { ticks, labels, cost: cost + gaps + placingCost };
+      const offScale = shareOffScale(water, labels) * COSTS.waterOffScale;
+      return { ticks, labels, cost: cost + placingCost + gaps + offScale };
     }),
   );
   return placings.filter(({ labels }) => labels.length >= 2).sort(byCost)[0];
+}
+
+/** How much of the water's range lies above the highest label or below the lowest. */
+function shareOffScale(water: Interval, labels: Label[]): number {
+  const ys = labels.map(({ top }) => clamp(top, ...water));
+  return 1 - (Math.max(...ys) - Math.min(...ys)) / (water[1] - water[0]);
 }
 
 function byCost(first: { cost: number }, second: { cost: number }): number {
