@@ -26,25 +26,19 @@ for (const [width, height, insets, locale] of [
   test.describe(() => {
     test.use({ viewport: { width, height }, locale });
 
-    test(`all of Home fits inside the insets of a ${width}×${height} phone`, async ({ app }) => {
+    test(`all of Home fits a ${width}×${height} phone, with a level too`, async ({ app }) => {
       await app.setInsets(insets);
       await app.start();
-      await app.chartsSettled();
+      await expect(app.button(/^Sample data/)).toBeInViewport({ ratio: 1 });
 
+      await app.tap("Set a water level");
+      await app.fill({ "Level in metres": "1.2" });
+      await app.tap("Save");
+      await expect(app.part("level-now")).toBeVisible();
       await expect(app.button(/^Sample data/)).toBeInViewport({ ratio: 1 });
     });
   });
 }
-
-test("with a level set, Home still fits 390×844", async ({ app }) => {
-  await app.setInsets({ top: 47, bottom: 34 });
-  await app.start({ link: "/level" });
-  await app.tap("Use the height now");
-  await app.tap("Save");
-
-  await expect(app.part("level-now")).toBeVisible();
-  await expect(app.button(/^Sample data/)).toBeInViewport({ ratio: 1 });
-});
 
 for (const [width, height] of [
   [1180, 820],
@@ -89,13 +83,13 @@ for (const [date, hours, offsets] of [
   ["2027-03-14", 23, "UTC−8, then UTC−7"],
   ["2027-11-07", 25, "UTC−7, then UTC−8"],
 ]) {
-  test(`${date} is drawn as ${hours} hours`, async ({ app, page }) => {
+  test(`${date} is drawn as ${hours} hours`, async ({ app }) => {
     await app.start({ at: `${date}T20:00:00Z`, link: `/forecast/${date}` });
     const noon = await app.part("tide-chart").getByText("12", { exact: true }).boundingBox();
 
     expect((noon.x + noon.width / 2) / 390).toBeCloseTo((hours - 12) / hours, 2);
     await expect(app.part("hour")).toHaveCount(hours);
-    await expect(page.getByText(offsets)).toBeVisible();
+    await expect(app.text(new RegExp(offsets))).toBeVisible();
   });
 }
 

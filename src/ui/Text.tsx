@@ -3,29 +3,10 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
 import { usePageMetrics } from "./Page";
-import type { Tone } from "./theme";
+import { TYPE, type Tone, type Variant } from "./theme";
 import { usePalette } from "./Themed";
 
 export const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
-
-type TypeStyle = { font: keyof typeof FONTS; size: number; leading: number; maxScale: number };
-
-// Type that is already large grows less with the system's text size, so that it still fits.
-export const TYPE = {
-  display: { font: "Inter_700Bold", size: 64, leading: 68, maxScale: 1 },
-  headline: { font: "Inter_700Bold", size: 30, leading: 37, maxScale: 1.3 },
-  figure: { font: "Inter_700Bold", size: 26, leading: 32, maxScale: 1.6 },
-  title: { font: "Inter_700Bold", size: 23, leading: 29, maxScale: 1.5 },
-  heading: { font: "Inter_700Bold", size: 17, leading: 23, maxScale: 2 },
-  strong: { font: "Inter_600SemiBold", size: 16, leading: 22, maxScale: 2 },
-  body: { font: "Inter_400Regular", size: 16, leading: 23, maxScale: 2 },
-  label: { font: "Inter_600SemiBold", size: 15, leading: 20, maxScale: 2 },
-  detail: { font: "Inter_400Regular", size: 15, leading: 20, maxScale: 2 },
-  caption: { font: "Inter_600SemiBold", size: 13, leading: 17, maxScale: 2 },
-  small: { font: "Inter_400Regular", size: 13, leading: 17, maxScale: 2 },
-} satisfies Record<string, TypeStyle>;
-
-export type Variant = keyof typeof TYPE;
 
 type Props = TextProps & {
   variant?: Variant;

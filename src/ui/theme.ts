@@ -11,7 +11,6 @@ const light = {
   warning: "#6B4300",
   warningFill: "#FFF1D6",
   danger: "#B3261E",
-  night: "#DFE6EC",
   moonLit: "#F3F0E6",
   moonDark: "#22384A",
   scrim: "#07141F99",
@@ -48,7 +47,6 @@ const dark: Palette = {
   warning: "#F4CF86",
   warningFill: "#33260B",
   danger: "#FF9C8F",
-  night: "#01060B",
   moonLit: "#EDEAE0",
   moonDark: "#2C4557",
   scrim: "#000000B3",
@@ -82,7 +80,6 @@ const red: Palette = {
   warning: "#E8781A",
   warningFill: "#220A00",
   danger: "#E8781A",
-  night: "#150302",
   moonLit: "#E0482A",
   moonDark: "#3A0E07",
   scrim: "#000000CC",
@@ -134,6 +131,26 @@ export const APPEARANCE_NAMES: Record<Appearance, string> = {
   dark: "Dark",
   red: "Red night",
 };
+
+type Font = "Inter_400Regular" | "Inter_600SemiBold" | "Inter_700Bold";
+type TypeStyle = { font: Font; size: number; leading: number; maxScale: number };
+
+// Type that is already large grows less with the system's text size, so that it still fits.
+export const TYPE = {
+  display: { font: "Inter_700Bold", size: 64, leading: 68, maxScale: 1 },
+  headline: { font: "Inter_700Bold", size: 30, leading: 37, maxScale: 1.3 },
+  figure: { font: "Inter_700Bold", size: 26, leading: 32, maxScale: 1.6 },
+  title: { font: "Inter_700Bold", size: 23, leading: 29, maxScale: 1.5 },
+  heading: { font: "Inter_700Bold", size: 17, leading: 23, maxScale: 2 },
+  strong: { font: "Inter_600SemiBold", size: 16, leading: 22, maxScale: 2 },
+  body: { font: "Inter_400Regular", size: 16, leading: 23, maxScale: 2 },
+  label: { font: "Inter_600SemiBold", size: 15, leading: 20, maxScale: 2 },
+  detail: { font: "Inter_400Regular", size: 15, leading: 20, maxScale: 2 },
+  caption: { font: "Inter_600SemiBold", size: 13, leading: 17, maxScale: 2 },
+  small: { font: "Inter_400Regular", size: 13, leading: 17, maxScale: 2 },
+} satisfies Record<string, TypeStyle>;
+
+export type Variant = keyof typeof TYPE;
 
 export const GUTTER = 16;
 export const TOUCH_SIZE = 44;

@@ -44,11 +44,6 @@ export function moonAt(timeMs: number): MoonState {
   };
 }
 
-/** The moon in the middle of a day. */
-export function moonOn({ fromMs, toMs }: Span): MoonState {
-  return moonAt((fromMs + toMs) / 2);
-}
-
 /** A day's moon, the same on every screen: as it is now for today, and at midday for any other. */
 export function moonOfDay(day: Span, nowMs: number): MoonState {
   return moonAt(isWithin(day, nowMs) ? nowMs : (day.fromMs + day.toMs) / 2);

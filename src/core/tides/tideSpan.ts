@@ -16,7 +16,7 @@ import {
 
 export type TideSite = Harmonics & PortClock & { lat: number; lon: number };
 
-export type Turn = TideEvent & { isSlight: boolean; light: Light; isDark: boolean };
+export type Turn = TideEvent & { isSlight: boolean; light: Light };
 
 type Prediction = { site: TideSite; curve: TideCurve; turns: Turn[]; sun: Sunlight };
 
@@ -36,8 +36,7 @@ export function tidesOver(site: TideSite, span: Span): TideSpan {
   const { curve, events } = predictTides(site, span.fromMs - DAY_MS, span.toMs + DAY_MS);
   const turns = events.flatMap((event, index) => {
     if (!isWithin(span, event.timeMs)) return [];
-    const light = lightAt(sun, event.timeMs);
-    return { ...event, isSlight: isSlightTurn(events, index), light, isDark: light === "dark" };
+    return { ...event, isSlight: isSlightTurn(events, index), light: lightAt(sun, event.timeMs) };
   });
   return tidesWithin({ site, curve, turns, sun }, span);
 }
@@ -79,8 +78,8 @@ export function wantedSpans(harmonics: Harmonics, level: Level, { fromMs, toMs }
   return windows.filter(({ side }) => side === level.side);
 }
 
-/** How close to a turn's height the water counts as standing near it. */
-export const STAND_METRES = 0.1;
+// How close to a turn's height the water counts as standing near it.
+const STAND_METRES = 0.1;
 
 const STAND_STEP_MS = 5 * MINUTE_MS;
 const STAND_REACH_MS = 6 * HOUR_MS;

@@ -9,8 +9,7 @@ import { ChartReader } from "./ChartReader";
 import { labelScale } from "./layout/label";
 import { layoutChart, type ChartLayout, type ChartSubject } from "./layout/layoutChart";
 
-type Props = Omit<ChartSubject, "level"> & {
-  level: ChartSubject["level"] | number;
+type Props = ChartSubject & {
   /** Takes the screen's spare height. */
   grows?: boolean;
   /** For a screen with no gutters, on which the sea runs on below the chart. */
@@ -23,16 +22,12 @@ type Props = Omit<ChartSubject, "level"> & {
 
 /** A chart that grows starts shorter, so that all of Home fits a phone. */
 export function useChartHeight(grows = false): number {
-  return Math.round((grows ? 215 : 280) * labelScale(usePageMetrics().textScale));
+  return Math.round((grows ? 210 : 280) * labelScale(usePageMetrics().textScale));
 }
 
 /** The tide curve between sky and sea, edge to edge. Place it directly in a screen's body. */
 export function TideChart(props: Props) {
-  const { tides, extent, format, marked, grows, endsInSea, selection, onRead } = props;
-  const level =
-    typeof props.level === "number"
-      ? ({ height: props.level, side: "above" } as const)
-      : props.level;
+  const { tides, extent, format, level, marked, grows, endsInSea, selection, onRead } = props;
   const { pageWidth, textScale } = usePageMetrics();
   const minHeight = useChartHeight(grows);
   const overhang = pageWidth < MAX_PAGE_WIDTH ? GUTTER : 0;

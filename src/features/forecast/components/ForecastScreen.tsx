@@ -40,7 +40,7 @@ export function ForecastScreen() {
 }
 
 /** Forecast without its screen, to stand beside Home on a tablet. `height` is its parent's. */
-export function ForecastPane({ height = 0 }: { height?: number }) {
+export function ForecastPane({ height }: { height: number }) {
   const forecast = useForecast();
   const { frame, action, footer } = useSurround(forecast);
 

@@ -2,8 +2,7 @@ import type { MoonState } from "@/core/sky/moon";
 import type { PlainDate } from "@/core/time/plainDate";
 import type { Box, Point } from "@/ui/chart/layout/geometry";
 import { measureLines, SIDE_PADDING } from "@/ui/chart/layout/label";
-import { TYPE, type Variant } from "@/ui/Text";
-import type { Tone } from "@/ui/theme";
+import { TYPE, type Tone, type Variant } from "@/ui/theme";
 
 export type Space = {
   width: number;

@@ -8,8 +8,7 @@ import { formatDate } from "@/core/time/plainDate";
 import { isWithin } from "@/core/time/span";
 import { WEEK_DAYS } from "@/features/pro/limits";
 import { clamp, type Box, type Interval } from "@/ui/chart/layout/geometry";
-import { TYPE } from "@/ui/Text";
-import { TOUCH_SIZE } from "@/ui/theme";
+import { TOUCH_SIZE, TYPE } from "@/ui/theme";
 import { speakTurn } from "../dayRows";
 import { daylightLowOf, rangeOf, type BestLows } from "../highlights";
 import {

@@ -45,7 +45,7 @@ export function CurrentTide({ now: { height, trend, turning }, format, isTall }:
 }
 
 const styles = StyleSheet.create({
-  tide: { paddingHorizontal: 4, paddingTop: 4 },
+  tide: { paddingHorizontal: 4 },
   tall: { marginTop: "auto" },
   tallHeight: { fontSize: 84, lineHeight: 90 },
   height: { letterSpacing: -2 },

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ForecastPane } from "@/features/forecast/components/ForecastScreen";
+import { clamp } from "@/ui/chart/layout/geometry";
 import { fill } from "@/ui/Flex";
 import { Pane, usePageMetrics } from "@/ui/Page";
 import { Screen } from "@/ui/Screen";
@@ -15,6 +16,8 @@ import { TideSummary } from "./TideSummary";
 const WEEK_WIDTH = 390;
 const SUMMARY_WIDTH = 340;
 const WIDE_CHART_WIDTH = 560;
+const WEEK_HEIGHT = 735;
+const SEASCAPE_HEIGHT = 400;
 
 // The share of a tablet's width that the week takes, where that is more than it needs.
 const WEEK_SHARE = 0.44;
@@ -55,60 +58,53 @@ function HomeColumn({ width, children }: PropsWithChildren<{ width: number }>) {
 type Widths = { homeWidth: number; weekWidth: number };
 
 function BesideWeek({ homeWidth, weekWidth }: Widths) {
-  const { top, bottom } = useSafeAreaInsets();
   const { page, line } = usePalette();
-  const frame = {
-    paddingTop: top + 8,
-    paddingBottom: bottom,
-    backgroundColor: page,
-    borderColor: line,
-  };
+  const frame = { paddingTop: useSafeAreaInsets().top, backgroundColor: page, borderColor: line };
 
   return (
     <View style={[fill, styles.sideBySide]}>
       <HomeColumn width={homeWidth}>
         <TideSummary />
       </HomeColumn>
-      <View style={[styles.divided, frame, { width: weekWidth }]}>
-        <Week width={weekWidth - 1} />
+      <View style={[styles.divided, frame]}>
+        <Week width={weekWidth} height={useSafeHeight()} />
       </View>
     </View>
   );
 }
 
 function SummaryAndWeek({ homeWidth, weekWidth }: Widths) {
+  const height = clamp(useSafeHeight() - SEASCAPE_HEIGHT, WEEK_HEIGHT / 2, WEEK_HEIGHT);
+
   return (
-    <View style={[styles.sideBySide, styles.upperPart]}>
+    <View style={styles.sideBySide}>
       <Pane width={homeWidth}>
-        <View style={fill}>
-          <TideSummary isTall />
-        </View>
+        <TideSummary isTall />
       </Pane>
-      <View style={{ width: weekWidth }}>
-        <Week width={weekWidth} />
-      </View>
+      <Week width={weekWidth} height={height} />
     </View>
   );
 }
 
-/** Fills the height that it is given, and scrolls inside it. */
-function Week({ width }: { width: number }) {
+function Week({ width, height }: { width: number; height: number }) {
   return (
-    <View style={fill}>
-      <View style={StyleSheet.absoluteFill}>
-        <Pane width={width}>
-          <BelowTheFold>
-            <ForecastPane />
-          </BelowTheFold>
-        </Pane>
-      </View>
+    <View style={{ width, height }}>
+      <Pane width={width}>
+        <BelowTheFold>
+          <ForecastPane height={height} />
+        </BelowTheFold>
+      </Pane>
     </View>
   );
+}
+
+function useSafeHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom;
 }
 
 const styles = StyleSheet.create({
   grown: { flexGrow: 1 },
   sideBySide: { flexDirection: "row" },
   divided: { borderLeftWidth: 1 },
-  upperPart: { minHeight: 640, paddingTop: 8 },
 });

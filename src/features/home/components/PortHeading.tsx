@@ -81,6 +81,6 @@ function TomorrowLink({ date }: { date: PlainDate }) {
 
 const styles = StyleSheet.create({
   nameLine: { paddingLeft: 4, paddingTop: 2, zIndex: 1 },
-  dateLine: { paddingLeft: 4, marginTop: -6 },
+  dateLine: { paddingLeft: 4, marginTop: -6, marginBottom: 4 },
   pill: { height: 34, paddingLeft: 14, paddingRight: 8, borderRadius: RADIUS.pill },
 });

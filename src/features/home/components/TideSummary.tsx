@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { hasTide } from "@/core/tides/engine";
 import { tideNow } from "@/core/tides/tideNow";
-import { LevelCard, SetLevelLink } from "@/features/level/components/LevelLinks";
+import { LevelLink } from "@/features/level/components/LevelLink";
 import { levelNow } from "@/features/level/levelNow";
 import { useActivePort } from "@/features/ports/activePort";
 import { aboveDatum } from "@/features/ports/port";
 import { useTideFormat } from "@/features/settings/hooks/useSettings";
+import { StationNotice } from "@/features/stations/components/StationNotice";
 import { useNow } from "@/ui/Clock";
 import { Column, Row, shrink, Spread } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
@@ -29,19 +30,15 @@ export function TideSummary({ isTall = false }: { isTall?: boolean }) {
   return (
     <Column style={[styles.summary, isTall && styles.tall]}>
       <PortHeading port={port} lastShownMs={Math.max(...timesAhead)} format={format} />
+      <StationNotice port={port} />
       {hasTide(port) && (
         <>
           <CurrentTide now={now} format={format} isTall={isTall} />
           <Spread style={styles.links}>
             <DatumLink datum={port.datum} />
-            {!level && <SetLevelLink />}
+            <LevelLink now={level} />
           </Spread>
-          <Column gap={8} style={styles.ahead}>
-            <NextTurns port={port} turns={now.nextTurns} format={format} isTall={isTall} />
-            {level && (
-              <LevelCard testID="level-now" text={level.text} detail={level.crossing?.countdown} />
-            )}
-          </Column>
+          <NextTurns port={port} turns={now.nextTurns} format={format} isTall={isTall} />
         </>
       )}
     </Column>
@@ -67,9 +64,8 @@ function DatumLink({ datum }: { datum: string | null }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER },
-  tall: { flexGrow: 1, paddingRight: 4, paddingBottom: GUTTER },
-  ahead: { marginTop: "auto" },
+  tall: { flex: 1, paddingRight: 4, paddingBottom: GUTTER },
   // A link is a thumb high, and its spare height tucks under the figure.
   links: { marginTop: -10, columnGap: 0 },
-  datum: { flexShrink: 1, paddingHorizontal: 4 },
+  datum: { flexShrink: 1, paddingHorizontal: 4, paddingBottom: 4 },
 });

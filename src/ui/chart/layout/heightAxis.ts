@@ -58,9 +58,9 @@ export function heightScales(
     .sort(byCost);
 }
 
-/** The width of a margin that holds a scale's labels clear of the curve. */
-export function gutterFor({ ticks }: HeightScale): number {
-  return Math.max(...ticks.map(({ width }) => width)) + 2 * EDGE_MARGIN + 1;
+/** The width of a margin that holds these labels clear of the curve. */
+export function gutterFor(labels: { width: number }[]): number {
+  return Math.max(...labels.map(({ width }) => width)) + 2 * EDGE_MARGIN + 1;
 }
 
 /** The best scale that has an unbroken run of two labels or more down one side, if any has. */

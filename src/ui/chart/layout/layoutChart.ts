@@ -62,7 +62,7 @@ export function layoutChart(
   const top = PILL_LANE;
   const bottom = height - extent.axisLines * fontSize * LINE_SPACING - 2 * AXIS_PADDING;
 
-  const level = subject.level && levelOver(tides, subject.level);
+  const level = subject.level && levelOver(tides, subject.level, format, fontSize);
   const room = turnLabelRoom(fontSize);
   const shown = [tides.lowest, tides.highest, ...(level?.isInView ? [level.height] : [])];
   const yAt = linearScale(heightDomain(shown), [bottom - room, top + room]);
@@ -78,21 +78,21 @@ export function layoutChart(
 
     // Each kind of label gives way to those before it.
     const labels = placeTurnLabels(turns, plot, format);
+    const scale = placeHeightScale(scales, plot, labels);
+    if (scale) labels.push(...scale.labels);
     if (level && !extent.isCrowded)
       labels.push(...placeCrossingLabels(level, plot, format, labels));
-    const scale = placeHeightScale(scales, plot, labels);
-    labels.push(...(scale?.labels ?? []));
-    if (level) labels.push(...placeLevelTag(level, plot, format, labels));
-    return { plot, labels, ticks: scale?.ticks };
+    const tag = level && placeLevelTag(level, plot, labels);
+    if (tag) labels.push(tag);
+    const showsLevel = !level || level.isInView || tag;
+    return { plot, labels, ticks: scale?.ticks ?? [], isReadable: scale && showsLevel };
   }
 
   // The curve runs edge to edge, unless that leaves the heights no room.
   const edgeToEdge = extent.isCrowded ? undefined : arrangeFrom(0);
-  const {
-    plot,
-    labels,
-    ticks = [],
-  } = edgeToEdge?.ticks ? edgeToEdge : arrangeFrom(gutterFor(scales[0]!));
+  const { plot, labels, ticks } = edgeToEdge?.isReadable
+    ? edgeToEdge
+    : arrangeFrom(gutterFor([...scales[0]!.ticks, ...(level ? [level.tag] : [])]));
   const { left, xAt, points } = plot;
   const axis = extent.axis(tides, plot, format);
 

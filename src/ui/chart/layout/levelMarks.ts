@@ -1,6 +1,6 @@
 import type { TideFormat } from "@/core/tides/tideFormat";
 import { wantedSpans, type Level, type TideSpan } from "@/core/tides/tideSpan";
-import { clamp, collide, type Box, type Interval } from "./geometry";
+import { clamp, type Box, type Interval } from "./geometry";
 import {
   EDGE_MARGIN,
   ifClear,
@@ -15,7 +15,7 @@ import type { Plot } from "./scales";
 export type ChartLevel = ReturnType<typeof levelOver>;
 
 /** The user's level as one chart sees it. */
-export function levelOver(tides: TideSpan, level: Level) {
+export function levelOver(tides: TideSpan, level: Level, format: TideFormat, fontSize: number) {
   const { site, fromMs, toMs, lowest, highest } = tides;
   const windows = wantedSpans(site, level, tides);
   const crossings = windows
@@ -25,7 +25,10 @@ export function levelOver(tides: TideSpan, level: Level) {
   // Making room for a far-off level would flatten the curve, so an arrow points to it instead.
   const reach = (highest - lowest) / 2;
   const isInView = level.height >= lowest - reach && level.height <= highest + reach;
-  return { ...level, windows, crossings, isInView, arrow: level.height > highest ? "↑" : "↓" };
+  const arrow = level.height > highest ? "↑" : "↓";
+  // The spaces pad the tag.
+  const tag = measureLines([` ${isInView ? "" : arrow}${format.height(level.height)} `], fontSize);
+  return { ...level, windows, crossings, isInView, tag };
 }
 
 // Where a crossing's time may go, nearest first: to either side, and points or lines away.
@@ -59,36 +62,21 @@ export function placeCrossingLabels(
   return inFull.length === level.crossings.length ? inFull : place(format.digits, SMALLEST_FONT);
 }
 
-const SEARCH_STEP = 8;
+const TAG_STEP = 12;
 
-/** The level's tag goes at an end of its line, or in the first clear place, or over the curve. */
-export function placeLevelTag(
-  level: ChartLevel,
-  plot: Plot,
-  format: TideFormat,
-  taken: readonly Box[],
-): Label[] {
-  // The spaces pad the tag.
-  const text = ` ${level.isInView ? "" : level.arrow}${format.height(level.height)} `;
-  const tag = { ...measureLines([text], plot.fontSize), kind: "level", ground: "sea" } as const;
-  // A tag with no line to sit on may move further, to clear the turns' labels.
-  const tops = (level.isInView ? [0, -0.6, 0.6] : [0, -2.5, 2.5, -4.5, 4.5]).map((lines) => {
-    const y = clamp(plot.yAt(level.height), plot.top + tag.height / 2, plot.bottom - tag.height);
-    return clamp(y + (lines - 0.5) * tag.height, plot.top, plot.bottom - tag.height - 1);
-  });
-  const [start, end] = [plot.left + EDGE_MARGIN, Math.floor(plot.width) - EDGE_MARGIN - tag.width];
-  const along = Array.from(
-    { length: (end - start) / SEARCH_STEP },
-    (_, step) => start + step * SEARCH_STEP,
+/** The level's height, on a tag in the first clear place along its line. */
+export function placeLevelTag(level: ChartLevel, plot: Plot, taken: readonly Box[]) {
+  const { height } = level.tag;
+  const top = clamp(plot.yAt(level.height) - height / 2, plot.top + 2, plot.bottom - height - 1);
+  // A tag with no line to sit on may move further.
+  const shifts = level.isInView ? [0, -0.6, 0.6] : [0, -1.5, 1.5, -3, 3, -4.5, 4.5];
+  const places = shifts.flatMap((lines) =>
+    Array.from({ length: plot.width / TAG_STEP }, (_, step) => ({
+      left: EDGE_MARGIN + step * TAG_STEP,
+      top: top + lines * height,
+    })),
   );
-  const places = tops.flatMap((top) => [end, ...along].map((left) => ({ left, top })));
-
-  const label =
-    firstClear(tag, places, plot, taken) ??
-    places
-      .map((place) => ({ ...tag, ...place }))
-      .find((box) => !taken.some((other) => collide(box, other)));
-  return label ? [label] : [];
+  return firstClear({ ...level.tag, kind: "level" }, places, plot, taken);
 }
 
 function firstClear(
@@ -126,7 +114,7 @@ export function traceLevel(level: ChartLevel, plot: Plot, labels: readonly Box[]
   return {
     barGround,
     dashGround,
-    barPath: bars.map(([left, right]) => `M${left} ${y}H${right}`).join(""),
+    barPath: bars.map((bar) => horizontalRule(y, bar, labels)).join(""),
     dashPath: horizontalRule(y, [plot.left, plot.width], [...labels, ...barBoxes]),
   };
 }

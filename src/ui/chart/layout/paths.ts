@@ -36,5 +36,5 @@ function piecesOf([start, end]: Interval, gaps: Interval[]): Interval[] {
     reached = Math.max(reached, gapEnd);
   }
   pieces.push([reached, end]);
-  return pieces.filter((piece) => piece[1] - piece[0] >= SHORTEST_PIECE);
+  return pieces.filter((piece) => piece[1] - piece[0] >= Math.min(SHORTEST_PIECE, end - start));
 }
