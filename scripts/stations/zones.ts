@@ -1,4 +1,3 @@
-import type { ZoneMatch } from "@/features/search/zoneSearch";
 import { countryAliases, joinWords } from "./places";
 
 // Intl still lists these zones under names that IANA has replaced.
@@ -30,7 +29,7 @@ const LETTERS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
 type LocaleWithZones = Intl.Locale & { timeZones?: string[] };
 
 /** Every country's zones, from the time zone data in Node, by city. */
-export function buildZones(): (ZoneMatch & { aliases: string })[] {
+export function buildZones() {
   const countryNames = new Intl.DisplayNames("en", { type: "region" });
 
   return LETTERS.flatMap((first) => LETTERS.map((second) => first + second))

@@ -1,51 +1,32 @@
-import { formatWhole } from "@/core/text/numbers";
-import { formatPosition } from "@/features/ports/portText";
-import { SearchScreen } from "@/features/search/SearchScreen";
-import { useAttempt } from "@/services/useStored";
-import { Loaded } from "@/ui/Loaded";
-import { Placard } from "@/ui/Placard";
-import { draftOf } from "../draft";
+import { useDeferredValue, useState } from "react";
+import { PlaceResults } from "@/features/search/components/PlaceResults";
+import { FIND_A_PLACE, SearchField } from "@/features/search/components/SearchField";
+import { loadStation } from "@/features/stations/loadStation";
+import { goBack } from "@/ui/navigation";
+import { Screen } from "@/ui/Screen";
+import { useAction } from "@/ui/useAction";
 import { useEditor } from "./EditorStack";
 
-// Thousands of stations, which no other screen should pay to load.
-const loadCatalogue = () => import("@/features/stations/catalogue");
-
 export function StationScreen() {
-  const { fill } = useEditor();
-  const loading = useAttempt(loadCatalogue);
-  const catalogue = loading.status === "ready" ? loading.data : undefined;
+  const { fillFromStation, open } = useEditor();
+  const { run } = useAction();
+  const [query, setQuery] = useState("");
 
-  const search = (query: string) =>
-    (catalogue?.searchStations(query) ?? []).map((match) => ({
-      id: match.stationId,
-      title: match.name,
-      detail: `${match.place}\n${formatPosition(match)} · ${match.datum}`,
-    }));
-
-  function pick(stationId: string) {
-    const station = catalogue?.stationById(stationId);
-    if (station) fill({ ...draftOf(station), station });
-  }
-
-  const renderEmpty = (query: string) => (
-    <Loaded what="the stations" from={loading}>
-      {({ STATION_COUNT }) => (
-        <Placard
-          icon="search"
-          title={query ? "No station found" : `${formatWhole(STATION_COUNT)} stations`}
-          message="If your harbour isn't here, pick the nearest station and then match it to your tide table."
-        />
-      )}
-    </Loaded>
-  );
+  const pick = (stationId: string, nextStep?: "match") =>
+    run(async () => {
+      void fillFromStation((await loadStation(stationId))!);
+      goBack();
+      if (nextStep) open(nextStep);
+    }, "Couldn't read the station");
 
   return (
-    <SearchScreen
-      title="Find a station"
-      fieldLabel="Name, region or country"
-      search={search}
-      onPick={pick}
-      renderEmpty={renderEmpty}
-    />
+    <Screen title="Find a station">
+      <SearchField label={FIND_A_PLACE} query={query} onChange={setQuery} autoFocus />
+      <PlaceResults
+        query={useDeferredValue(query)}
+        onPick={pick}
+        onMatch={(stationId) => pick(stationId, "match")}
+      />
+    </Screen>
   );
 }

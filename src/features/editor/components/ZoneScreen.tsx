@@ -1,46 +1,94 @@
-import { Refusal } from "@/core/failures";
-import { SearchScreen } from "@/features/search/SearchScreen";
-import { searchZones } from "@/features/search/zoneSearch";
+import { useLocales } from "expo-localization";
+import { useDeferredValue, useState } from "react";
+import { formatOffset } from "@/core/time/clockText";
+import { SearchField } from "@/features/search/components/SearchField";
+import { describeOffsets, parseOffset } from "@/features/search/offsetText";
+import type { ZoneMatch } from "@/features/search/zoneSearch";
+import { useAttempt } from "@/services/useStored";
+import { CardFlatList } from "@/ui/CardFlatList";
+import { useNow } from "@/ui/Clock";
+import { useFormExit } from "@/ui/form/useFormExit";
+import { ListRow } from "@/ui/ListRow";
+import { Loaded } from "@/ui/Loaded";
 import { Placard } from "@/ui/Placard";
-import { draftZone, FIXED_OFFSET } from "../draft";
+import { Screen } from "@/ui/Screen";
+import { draftZone, FIXED_OFFSET, type Draft } from "../draft";
 import { useEditor } from "./EditorStack";
 
-const NO_ZONE = { id: FIXED_OFFSET, title: FIXED_OFFSET, detail: "No summer time" };
-
-function search(query: string) {
-  const zones = searchZones(query).map(({ timeZone, city, place }) => ({
-    id: timeZone,
-    title: city,
-    detail: `${place} · ${timeZone.replaceAll("_", " ")}`,
-  }));
-  const wantsNoZone = FIXED_OFFSET.toLowerCase().startsWith(query.trim().toLowerCase());
-  return wantsNoZone ? [NO_ZONE, ...zones] : zones;
-}
-
-const renderEmpty = () => (
-  <Placard
-    icon="search"
-    title="No time zone found"
-    message="Try the country, or a large city on the same clock."
-  />
-);
+// Zones are found by thousands of towns, which the editor shouldn't pay to load.
+const loadZones = () => import("@/features/search/zoneSearch");
 
 export function ZoneScreen() {
-  const { fill } = useEditor();
-
-  function pick(id: string) {
-    const clock = id === NO_ZONE.id ? { timeZone: null } : draftZone(id);
-    if (!clock) throw new Refusal("This phone doesn't know that time zone. Pick a nearby one.");
-    fill(clock);
-  }
+  const loading = useAttempt(loadZones);
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed.trim());
 
   return (
-    <SearchScreen
-      title="Time zone"
-      fieldLabel="City or country"
-      search={search}
-      onPick={pick}
-      renderEmpty={renderEmpty}
+    <Screen title="Time zone">
+      <SearchField label="Town, country or time zone" query={typed} onChange={setTyped} autoFocus />
+      <Loaded what="the time zones" from={loading}>
+        {(zones) => <ZoneList zones={zones} query={query} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+type Props = { zones: Awaited<ReturnType<typeof loadZones>>; query: string };
+
+function ZoneList({ zones, query }: Props) {
+  const { fill } = useEditor();
+  const { finish } = useFormExit(false);
+  const [{ regionCode }] = useLocales();
+  const year = new Date(useNow()).getUTCFullYear();
+  const pick = (clock: Partial<Draft>) => finish(() => fill(clock));
+
+  const typedOffset = parseOffset(query);
+  const offersNoZone =
+    typedOffset !== undefined || FIXED_OFFSET.toLowerCase().startsWith(query.toLowerCase());
+  const matches = zones.searchZones(query, regionCode);
+
+  const noZone =
+    typedOffset === undefined ? (
+      <ListRow
+        title={FIXED_OFFSET}
+        detail="No summer time"
+        onPress={() => pick({ timeZone: null })}
+      />
+    ) : (
+      <ListRow
+        title={FIXED_OFFSET}
+        detail={`${formatOffset(typedOffset)} all year`}
+        onPress={() => pick({ timeZone: null, tzOffsetMin: String(typedOffset) })}
+      />
+    );
+
+  const renderZone = ({ timeZone, name, where, alias }: ZoneMatch) => (
+    <ListRow
+      title={name}
+      detail={[
+        where,
+        [describeOffsets(timeZone, year), alias?.replaceAll("_", " ")].filter(Boolean).join(" · "),
+      ]
+        .filter(Boolean)
+        .join("\n")}
+      onPress={() => pick({ ...draftZone(timeZone) })}
+    />
+  );
+
+  return (
+    <CardFlatList
+      subject={query}
+      cards={[{ data: offersNoZone ? [FIXED_OFFSET, ...matches] : matches }]}
+      renderRow={(row: ZoneMatch | typeof FIXED_OFFSET) =>
+        row === FIXED_OFFSET ? noZone : renderZone(row)
+      }
+      empty={
+        <Placard
+          icon="search"
+          title="No time zone found"
+          message="Try the country, a large town on the same clock, or an offset such as UTC+1."
+        />
+      }
     />
   );
 }

@@ -1,76 +1,90 @@
 import { router } from "expo-router";
-import { useMemo, type ComponentProps } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useServices } from "@/services/services";
+import { isPortAvailable } from "@/features/pro/limits";
+import { useSettings } from "@/features/settings/hooks/useSettings";
 import { IconButton } from "@/ui/Button";
-import { tapLightly } from "@/ui/feedback";
-import { fill, Row } from "@/ui/Flex";
-import { goHome } from "@/ui/navigation";
-import { useAsk } from "@/ui/overlays/Questions";
-import { useAction } from "@/ui/useAction";
-import { activatePort } from "../activePort";
-import { useDeletePort } from "../hooks/useDeletePort";
+import { CARD_PADDING } from "@/ui/Card";
+import { Column, fill, Row } from "@/ui/Flex";
+import { Icon } from "@/ui/Icon";
+import { useFits } from "@/ui/Page";
+import { Tappable } from "@/ui/Tappable";
+import { Text } from "@/ui/Text";
+import { RADIUS } from "@/ui/theme";
+import { usePalette } from "@/ui/Themed";
+import type { PortListActions } from "../hooks/usePortListActions";
 import type { Port } from "../port";
+import { describePlace } from "../portText";
 import { PortSummary } from "./PortSummary";
 
-const EDIT = { label: "Edit", value: "edit" } as const;
-const DELETE = { label: "Delete", value: "delete", kind: "danger" } as const;
+/** A port in the list, with Pro's menu on a long press and on a button. */
+export function PortRow({ port, actions }: { port: Port; actions: PortListActions }) {
+  const { isPro, activePortId } = useSettings();
+  const { skyDay } = usePalette();
+  if (!isPortAvailable(port, isPro)) return <LockedPort port={port} />;
 
-type PortListActions = ReturnType<typeof usePortListActions>;
-
-export function usePortListActions() {
-  const { database } = useServices();
-  const ask = useAsk();
-  const askToDelete = useDeletePort();
-  const { run } = useAction();
-
-  return {
-    activate: ({ id }: Port) =>
-      run(async () => {
-        await activatePort(database, id);
-        tapLightly();
-        goHome();
-      }, "Couldn't change the port"),
-
-    async showMenu(port: Port) {
-      const answers = port.isBundled ? [EDIT] : [EDIT, DELETE];
-      const choice = await ask<"edit" | "delete">({ title: port.name, answers });
-      if (choice === "edit") router.navigate({ pathname: "/ports/[id]", params: { id: port.id } });
-      if (choice === "delete") await askToDelete(port);
-    },
-  };
-}
-
-type Props = Omit<ComponentProps<typeof PortSummary>, "onActivate"> & { actions: PortListActions };
-
-/** A port in the list, with Pro's long press and Edit button. */
-export function PortRow({ actions, ...props }: Props) {
-  const { port, isPro } = props;
-  const longPress = useMemo(
-    () =>
-      Gesture.LongPress()
-        .runOnJS(true)
-        .onStart(() => actions.showMenu(port)),
-    [actions, port],
-  );
-
-  const summary = <PortSummary {...props} onActivate={() => actions.activate(port)} />;
-  if (!isPro) return summary;
+  const isActive = port.id === activePortId;
+  const showMenu = () => actions.showMenu(port);
+  const longPress = Gesture.LongPress().enabled(isPro).runOnJS(true).onStart(showMenu);
 
   return (
-    <Row gap={0}>
+    <Row gap={0} style={[isActive && { backgroundColor: skyDay }, !isPro && styles.withoutMenu]}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <View collapsable={false} style={fill}>
-          {summary}
+          <PortSummary
+            port={port}
+            isActive={isActive}
+            hasMenu={isPro}
+            onActivate={() => actions.activate(port)}
+          />
         </View>
       </GestureDetector>
-      <IconButton
-        icon="edit"
-        tone="quiet"
-        label={`Edit ${port.name}`}
-        onPress={() => router.navigate({ pathname: "/ports/[id]", params: { id: port.id } })}
-      />
+      {isPro && (
+        <IconButton
+          icon="more"
+          tone="quiet"
+          label={`Options for ${port.name}`}
+          onPress={showMenu}
+        />
+      )}
     </Row>
   );
 }
+
+function LockedPort({ port }: { port: Port }) {
+  const backgroundColor = usePalette().page;
+  const hasRoomForWord = useFits(260);
+  const place = describePlace(port);
+
+  return (
+    <Tappable
+      testID="port"
+      label={`${port.name}, ${place}, locked`}
+      onPress={() => router.navigate("/upgrade")}
+      style={styles.locked}
+    >
+      <Column fill>
+        <Text variant="strong" tone="quiet">
+          {port.name}
+        </Text>
+        <Text variant="detail" tone="quiet">
+          {place}
+        </Text>
+      </Column>
+      <Row gap={4} style={[styles.lock, { backgroundColor }]}>
+        <Icon name="lock" size={18} />
+        {hasRoomForWord && (
+          <Text variant="label" tone="water">
+            Pro
+          </Text>
+        )}
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  withoutMenu: { paddingRight: CARD_PADDING },
+  locked: { flexDirection: "row", alignItems: "center", gap: 8, padding: CARD_PADDING },
+  lock: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: 6 },
+});

@@ -1,83 +1,113 @@
-import { router } from "expo-router";
-import { StyleSheet } from "react-native";
-import { hasTide, heightAt, trendAt } from "@/core/tides/engine";
-import { formatHeight, type HeightUnit } from "@/core/tides/heights";
-import { TIDE_TONES } from "@/core/tides/tideFormat";
-import { isPortAvailable } from "@/features/pro/limits";
+import { StyleSheet, View } from "react-native";
+import { logFailure } from "@/core/failures";
+import { hasTide, heightAt, predictTides, trendAt } from "@/core/tides/engine";
+import { TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
+import { LOOK_AHEAD_MS } from "@/core/tides/tideNow";
+import { formatOffset } from "@/core/time/clockText";
+import { dateAt, offsetAt } from "@/core/time/portTime";
+import { useTideFormat } from "@/features/settings/hooks/useSettings";
 import { CARD_PADDING } from "@/ui/Card";
 import { Sparkline } from "@/ui/chart/Sparkline";
 import { useNow } from "@/ui/Clock";
-import { Column, Row, shrink } from "@/ui/Flex";
+import { fill, Row, shrink } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
-import { useFits } from "@/ui/Page";
+import { useFits, usePageMetrics } from "@/ui/Page";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import type { Port } from "../port";
-import { describePlace } from "../portText";
 
-type Props = {
-  port: Port;
-  isActive: boolean;
-  isPro: boolean;
-  unit: HeightUnit;
-  onActivate: () => void;
-};
+const READING_WIDTH = 84;
+const UNREADABLE = "Couldn't work out its tide";
 
-/** A port's name and its tide now, or its lock. */
-export function PortSummary({ port, isActive, isPro, unit, onActivate }: Props) {
+type Props = { port: Port; isActive: boolean; hasMenu: boolean; onActivate: () => void };
+
+/** A port's name, its next turn and its tide now. */
+export function PortSummary({ port, isActive, hasMenu, onActivate }: Props) {
   const nowMs = useNow();
-  const isLocked = !isPortAvailable(port, isPro);
-  const isOneLine = useFits(isPro ? 350 : 310) || isLocked;
+  const format = useTideFormat(port);
+  const isOneLine = useFits(280);
+  const hasRoomForCurve = useFits(hasMenu ? 360 : 320);
+  const readingWidth = READING_WIDTH * usePageMetrics().textScale;
+  const line = isOneLine && [styles.line, hasRoomForCurve && styles.aroundCurve];
+  const reading = isOneLine && [styles.reading, { minWidth: readingWidth }];
 
-  const detail = hasTide(port) ? describePlace(port) : "No harmonic data";
-  const showsTide = hasTide(port) && !isLocked;
-  const height = formatHeight(heightAt(port, nowMs), unit);
-  const trend = trendAt(port, nowMs);
-  const spoken = [
-    port.name,
-    detail,
-    showsTide && `${height} and ${trend}`,
-    isActive && "active",
-    isLocked && "locked",
-  ];
+  const tide = hasTide(port) ? glanceAt(port, nowMs, format) : undefined;
+  const lack = hasTide(port) ? UNREADABLE : "No harmonic data";
+  const spoken = tide
+    ? `${tide.height}, ${TURN_NAMES[tide.turn]} ${tide.time} ${tide.offset}, ${tide.trend} now`
+    : lack;
 
   return (
     <Tappable
       testID="port"
-      label={spoken.filter(Boolean).join(", ")}
-      onPress={isLocked ? () => router.navigate("/upgrade") : onActivate}
+      label={`${port.name}, ${spoken}${isActive ? ", active" : ""}`}
+      onPress={onActivate}
       // The row's long press opens a menu, and must not count as a tap as well.
-      onLongPress={isPro ? () => {} : undefined}
-      style={[styles.port, isOneLine && styles.oneLine, isPro && styles.besideEdit]}
+      onLongPress={hasMenu ? () => {} : undefined}
+      style={styles.port}
     >
-      <Column fill={isOneLine}>
-        <Row gap={5}>
-          <Text variant="heading" tone={isLocked ? "quiet" : "text"} style={shrink}>
+      <View style={line}>
+        <Row gap={5} fill={isOneLine}>
+          <Text variant="strong" style={shrink}>
             {port.name}
           </Text>
           {isActive && <Icon name="active" size={20} />}
         </Row>
-        <Text variant="detail" tone="quiet">
-          {detail}
+        {tide && (
+          <Row gap={2} style={reading}>
+            <Text variant="strong" tabular>
+              {tide.height}
+            </Text>
+            <Icon name={tide.trend} size={18} tone={TIDE_TONES[tide.trend]} />
+          </Row>
+        )}
+      </View>
+      <View style={line}>
+        <Text variant="detail" tone="quiet" tabular style={isOneLine && fill}>
+          {tide && (
+            <Text variant="label" tone={TIDE_TONES[tide.turn]}>
+              {TURN_NAMES[tide.turn]}{" "}
+            </Text>
+          )}
+          {tide?.time ?? lack}
         </Text>
-      </Column>
-      {isLocked && <Icon name="lock" tone="quiet" />}
-      {showsTide && (
-        <Row gap={4}>
-          <Sparkline harmonics={port} nowMs={nowMs} />
-          <Text variant="strong" tabular style={styles.height}>
-            {height}
+        {tide && (
+          <Text variant="detail" tone="quiet" style={reading}>
+            {tide.offset}
           </Text>
-          <Icon name={trend} size={20} tone={TIDE_TONES[trend]} />
-        </Row>
+        )}
+      </View>
+      {tide && hasRoomForCurve && (
+        <View style={[styles.curve, { right: readingWidth }]}>
+          <Sparkline harmonics={port} nowMs={nowMs} />
+        </View>
       )}
     </Tappable>
   );
 }
 
+// The list is where a damaged port is left, mended or deleted, so it must outlive one.
+function glanceAt(port: Port, nowMs: number, format: TideFormat) {
+  try {
+    const { type, timeMs } = predictTides(port, nowMs, nowMs + LOOK_AHEAD_MS).events[0]!;
+    return {
+      height: format.height(heightAt(port, nowMs)),
+      trend: trendAt(port, nowMs),
+      turn: type,
+      time: format.timeSeenFrom(dateAt(port, nowMs), timeMs),
+      offset: formatOffset(offsetAt(port, timeMs)),
+    };
+  } catch (error) {
+    logFailure(UNREADABLE, error);
+    return undefined;
+  }
+}
+
 const styles = StyleSheet.create({
-  port: { gap: 6, padding: CARD_PADDING },
-  oneLine: { flexDirection: "row", alignItems: "center" },
-  besideEdit: { paddingRight: 0 },
-  height: { minWidth: 66, textAlign: "right" },
+  port: { padding: CARD_PADDING, paddingRight: 0 },
+  line: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
+  aroundCurve: { gap: 62 },
+  reading: { justifyContent: "flex-end", textAlign: "right" },
+  // It stands in the gap of both lines.
+  curve: { position: "absolute", paddingRight: 6 },
 });

@@ -1,44 +1,92 @@
 import { router } from "expo-router";
+import { useDeferredValue, useState } from "react";
+import { foldText } from "@/core/text/foldText";
 import { UpgradeButton } from "@/features/pro/components/Locked";
 import { MAX_PORTS } from "@/features/pro/limits";
+import { PlaceResults } from "@/features/search/components/PlaceResults";
+import { FIND_A_PLACE, SearchField } from "@/features/search/components/SearchField";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { useStored } from "@/services/useStored";
 import { Button } from "@/ui/Button";
+import { CardList } from "@/ui/Card";
 import { CardFlatList } from "@/ui/CardFlatList";
 import { Loaded } from "@/ui/Loaded";
 import { showToast } from "@/ui/overlays/Toasts";
 import { Screen } from "@/ui/Screen";
-import { NEW_PORT_ID } from "../port";
+import { Section } from "@/ui/Section";
+import { usePortListActions } from "../hooks/usePortListActions";
+import { NEW_PORT_ID, type Port } from "../port";
 import { PORTS_FULL } from "../portActions";
 import { readPorts } from "../portQueries";
-import { PortRow, usePortListActions } from "./PortRow";
+import { PortRow } from "./PortRow";
+
+const MOST_OWN_MATCHES = 3;
 
 export function PortsScreen() {
-  const { isPro, unit, activePortId } = useSettings();
-  const ports = useStored(readPorts);
-  const actions = usePortListActions();
+  const { isPro } = useSettings();
+  const stored = useStored(readPorts);
+  const ports = stored.status === "ready" ? stored.data : [];
+  const topId = ports[0]?.id;
+  const actions = usePortListActions(topId);
+  const renderPort = (port: Port) => <PortRow key={port.id} port={port} actions={actions} />;
 
-  const isFull = ports.status === "ready" && ports.data.length >= MAX_PORTS;
-  const add = () =>
-    isFull ? showToast(PORTS_FULL, "error") : router.navigate(`/ports/${NEW_PORT_ID}`);
-  const footer = isPro ? (
-    <Button icon="add" label="Add custom port" onPress={add} />
-  ) : (
-    <UpgradeButton label="Unlock every port" />
-  );
+  const [typed, setTyped] = useState("");
+  const [wantsSearch, setWantsSearch] = useState(false);
+  // Deferred, so that drawing the results never holds up the next keystroke.
+  const query = useDeferredValue(typed.trim());
+  const isSearching = query !== "";
+  const ownMatches = isSearching ? findOwn(ports, query) : [];
+
+  function matchStation(station: string) {
+    if (!isPro) return router.navigate("/upgrade");
+    const params = { id: NEW_PORT_ID, station };
+    router.navigate({ pathname: "/ports/[id]/match", params }, { withAnchor: true });
+  }
 
   return (
-    <Screen title="Ports" footer={footer}>
-      <Loaded what="your ports" from={ports}>
-        {(loaded) => (
-          <CardFlatList
-            items={loaded}
-            renderRow={(port) => (
-              <PortRow {...{ port, isPro, unit, actions }} isActive={port.id === activePortId} />
-            )}
-          />
-        )}
-      </Loaded>
+    <Screen title="Ports" footer={!isSearching && <Footer isFull={ports.length >= MAX_PORTS} />}>
+      <SearchField
+        label={FIND_A_PLACE}
+        query={typed}
+        onChange={setTyped}
+        onFocus={() => setWantsSearch(true)}
+      />
+      {!isSearching && (
+        <Loaded what="your ports" from={stored}>
+          {(data) => <CardFlatList cards={[{ data }]} renderRow={renderPort} subject={topId} />}
+        </Loaded>
+      )}
+      {(wantsSearch || isSearching) && (
+        <PlaceResults
+          query={query}
+          isHidden={!isSearching}
+          onPick={(id) => router.navigate({ pathname: "/station", params: { id } })}
+          onMatch={matchStation}
+          header={
+            ownMatches.length > 0 ? (
+              <Section title="Your ports">
+                <CardList>{ownMatches.map(renderPort)}</CardList>
+              </Section>
+            ) : undefined
+          }
+        />
+      )}
     </Screen>
   );
+}
+
+function findOwn(ports: readonly Port[], query: string): Port[] {
+  const wordStart = ` ${foldText(query)}`;
+  return ports
+    .filter(({ name }) => ` ${foldText(name)}`.includes(wordStart))
+    .slice(0, MOST_OWN_MATCHES);
+}
+
+function Footer({ isFull }: { isFull: boolean }) {
+  const { isPro } = useSettings();
+  if (!isPro) return <UpgradeButton label="Unlock every port" />;
+
+  const add = () =>
+    isFull ? showToast(PORTS_FULL, "error") : router.navigate(`/ports/${NEW_PORT_ID}`);
+  return <Button icon="add" label="Add custom port" onPress={add} />;
 }

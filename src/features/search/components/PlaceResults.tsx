@@ -1,0 +1,92 @@
+import { useLocales } from "expo-localization";
+import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+import { formatWhole } from "@/core/text/numbers";
+import { useAttempt } from "@/services/useStored";
+import { CardFlatList } from "@/ui/CardFlatList";
+import { Loaded } from "@/ui/Loaded";
+import { Placard } from "@/ui/Placard";
+import type { Place } from "../place";
+import { readingsOf } from "../readings";
+import { ListAdvice, NothingFound, OpenedHeading, OthersHeading } from "./ResultNotes";
+import { ResultRow } from "./ResultRow";
+
+// Thousands of towns and stations, which no screen should pay for until its user searches.
+const loadPlaces = () => import("../findPlaces");
+
+type Props = {
+  query: string;
+  onPick: (stationId: string) => void;
+  /** The nearest station is far off, and the user would match it to a tide table. */
+  onMatch: (stationId: string) => void;
+  /** Matches of the screen's own, which come first. */
+  header?: ReactElement;
+};
+
+/** While hidden, it gets the search ready. */
+export function PlaceResults({ isHidden, ...props }: Props & { isHidden?: boolean }) {
+  const loading = useAttempt(loadPlaces);
+  if (isHidden) return null;
+
+  return (
+    <Loaded what="the places" from={loading}>
+      {(places) => <Results {...props} places={places} />}
+    </Loaded>
+  );
+}
+
+type ResultsProps = Props & { places: Awaited<ReturnType<typeof loadPlaces>> };
+
+function Results({ places, query, onPick, onMatch, header }: ResultsProps) {
+  const [{ regionCode }] = useLocales();
+  const [choice, setChoice] = useState<{ query: string; place: Place }>();
+  if (choice && choice.query !== query) setChoice(undefined);
+  const { opened, others, isGuess } = places.findPlaces(query, regionCode, choice?.place);
+
+  function choose(place: Place) {
+    Keyboard.dismiss();
+    if (place.kind === "station") onPick(place.stationId);
+    else setChoice({ query, place });
+  }
+
+  const empty =
+    readingsOf(query).length > 0 ? (
+      <NothingFound />
+    ) : (
+      <Placard
+        icon="search"
+        title={`${formatWhole(places.STATION_COUNT)} stations`}
+        message="Type a town, a harbour, a county or a position to see the nearest."
+      />
+    );
+
+  return (
+    <CardFlatList
+      subject={choice ?? query}
+      header={header}
+      cards={[
+        {
+          data: opened?.rows ?? [],
+          above: opened && <OpenedHeading {...opened} isGuess={isGuess && !choice} />,
+          below: opened && <ListAdvice {...opened} onMatch={onMatch} />,
+        },
+        {
+          data: others.rows,
+          above: <OthersHeading isGuess={isGuess} isFirst={!opened} />,
+          below: <ListAdvice {...others} onMatch={onMatch} />,
+        },
+      ]}
+      renderRow={({ place, ...found }) => (
+        <ResultRow
+          {...found}
+          place={place}
+          quality={
+            place.kind === "station" ? places.findStation(place.stationId)?.quality : undefined
+          }
+          onPress={() => choose(place)}
+        />
+      )}
+      empty={header ? undefined : empty}
+    />
+  );
+}
