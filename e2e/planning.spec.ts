@@ -225,7 +225,7 @@ test("the week's curve reads out a day and time, and shows that day below", asyn
   await page.touchscreen.tap(saturday.x + saturday.width / 2, saturday.y - 80);
 
   await expect(app.part("reading")).toHaveText("Sat 12:00 · 2.00 m");
-  await expect(app.text("Sat 23 Jan")).toBeVisible();
+  await expect(app.button("Saturday 23 Jan")).toBeVisible();
   await expect(app.part("tide-chart").last()).toContainText("18:14");
 });
 

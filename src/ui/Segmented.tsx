@@ -36,7 +36,12 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
             value === props.value && chosenStyle,
           ]}
         >
-          <Text variant="label" tone={value === props.value ? "water" : "text"} style={centredText}>
+          <Text
+            variant="label"
+            tone={value === props.value ? "water" : "text"}
+            maxScale={1.5}
+            style={centredText}
+          >
             {label}
           </Text>
         </Tappable>

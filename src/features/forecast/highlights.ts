@@ -5,8 +5,8 @@ import type { PlainDate } from "@/core/time/plainDate";
 import { isWithin } from "@/core/time/span";
 import { WEEK_DAYS } from "@/features/pro/limits";
 
-// Metres. Ranges that differ by less would print the same.
-const NOTICEABLE_RANGE = 0.01;
+// Metres. Heights that differ by less may print the same.
+const NOTICEABLE = 0.01;
 
 /** How a turn's light is told. Daylight goes without saying. */
 export const LIGHT_WORDS = {
@@ -25,7 +25,7 @@ export function rangeOf({ highest, lowest }: TideDay): number {
 export function extremeRanges(days: readonly TideDay[]): { largest?: TideDay; smallest?: TideDay } {
   const ranges = days.map(rangeOf);
   const [smallest, largest] = [Math.min(...ranges), Math.max(...ranges)];
-  if (days.length < WEEK_DAYS || largest - smallest < NOTICEABLE_RANGE) return {};
+  if (days.length < WEEK_DAYS || largest - smallest < NOTICEABLE) return {};
   return { largest: days[ranges.indexOf(largest)], smallest: days[ranges.indexOf(smallest)] };
 }
 
@@ -74,13 +74,9 @@ export function explainBestLow(
     days.flatMap(({ turns }) => turns),
     "low",
   );
-  const light = lowest && LIGHT_WORDS[lowest.light];
+  const headline = best ? `${title}: ${describe(best)}` : title;
+  if (!lowest || (best && best.height - lowest.height < NOTICEABLE)) return { headline };
 
-  return {
-    headline: best ? `${title}: ${describe(best)}` : title,
-    aside:
-      lowest && lowest !== best
-        ? `The lowest of all, ${describe(lowest)}, ${light ? `is ${light}` : "has passed"}.`
-        : undefined,
-  };
+  const reason = lowest.light === "day" ? "has passed" : `is ${LIGHT_WORDS[lowest.light]}`;
+  return { headline, aside: `The lowest of all, ${describe(lowest)}, ${reason}.` };
 }

@@ -10,6 +10,7 @@ import { useAnnouncement } from "@/ui/feedback";
 import { centredText, Row, shrink } from "@/ui/Flex";
 import { DatePicker } from "@/ui/form/DatePicker";
 import { Icon } from "@/ui/Icon";
+import { useFits } from "@/ui/Page";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import { RADIUS } from "@/ui/theme";
@@ -26,6 +27,8 @@ export function DatePager({ page, onChange }: Props) {
   const today = useToday(useActivePort());
   const name = namePage(page, today, useDates());
   const { card } = usePalette();
+  const isAway = isPro && !isTodaysPage(page, today);
+  const hasRoomForIcon = useFits(380) || !isAway;
   const [isPicking, setPicking] = useState(false);
   const [openedOn] = useState(page);
   useAnnouncement(page === openedOn ? undefined : name);
@@ -57,13 +60,13 @@ export function DatePager({ page, onChange }: Props) {
             onPress={() => setPicking(true)}
             style={styles.date}
           >
-            <Icon name="calendar" size={20} />
+            {hasRoomForIcon && <Icon name="calendar" size={20} />}
             {title}
           </Tappable>
         ) : (
           title
         )}
-        {isPro && !isTodaysPage(page, today) && (
+        {isAway && (
           <Tappable
             label="Go to today"
             onPress={() => onChange(today)}

@@ -9,7 +9,7 @@ import { useTimeColumns } from "./TurnColumns";
 
 /** The curve as figures, for reading it without a gesture. */
 export function HourlyHeights({ day, format }: { day: TideDay; format: TideFormat }) {
-  const { grid, column } = useTimeColumns();
+  const { grid, column, isOneAcross } = useTimeColumns();
   const hourCount = Math.ceil((day.toMs - day.fromMs) / HOUR_MS);
   const hours = Array.from({ length: hourCount }, (_, hour) => day.fromMs + hour * HOUR_MS);
 
@@ -19,7 +19,7 @@ export function HourlyHeights({ day, format }: { day: TideDay; format: TideForma
         const offset = offsetIfRepeated(day, timeMs);
         return (
           <Text key={timeMs} testID="hour" variant="detail" tone="quiet" tabular style={column}>
-            {`${format.time(timeMs)}\n`}
+            {`${format.time(timeMs)}${isOneAcross ? "  " : "\n"}`}
             <Text variant="label" tabular>
               {format.heightValue(heightOnCurve(day.curve, timeMs))}
             </Text>

@@ -30,8 +30,8 @@ export function MonthCalendar({ open, layout }: { open: PlainDate[]; layout: Mon
       <View>
         <Drawing figure={layout} moonSize={12}>
           <Path d={paths.best} fill={palette.warningFill} />
-          <Path d={paths.water} fill={palette.stripWater} />
           <Path d={paths.rule} stroke={palette.line} />
+          <Path d={paths.water} fill={palette.stripWater} />
           <Path
             d={paths.line + paths.today}
             fill="none"

@@ -7,14 +7,14 @@ import { Text } from "@/ui/Text";
 import { LIGHT_WORDS } from "../highlights";
 
 export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideFormat }) {
-  const { grid, column } = useTimeColumns();
+  const { grid, column, isOneAcross } = useTimeColumns();
 
   return (
     <View style={grid}>
       {turns.map(({ type, timeMs, height, light }) => {
         const { digits, period } = format.timeParts(timeMs);
         return (
-          <View key={timeMs} style={column}>
+          <View key={timeMs} style={[column, isOneAcross && styles.sideBySide]}>
             <Text variant="label" tone={TIDE_TONES[type]}>
               {TURN_NAMES[type]}
             </Text>
@@ -42,8 +42,10 @@ const WIDTH_FOR_FOUR = { "24h": 300, "12h": 360 };
 /** Styles for a grid of times in a card: four across where they fit, and otherwise two or one. */
 export function useTimeColumns() {
   const widthForFour = WIDTH_FOR_FOUR[useHourStyle()];
-  const twoOrOne = useFits(widthForFour * 0.55) ? styles.half : styles.whole;
-  return { grid: styles.grid, column: useFits(widthForFour) ? styles.quarter : twoOrOne };
+  const isOneAcross = !useFits(widthForFour * 0.55);
+  const twoOrOne = isOneAcross ? styles.whole : styles.half;
+  const column = useFits(widthForFour) ? styles.quarter : twoOrOne;
+  return { grid: styles.grid, column, isOneAcross };
 }
 
 const styles = StyleSheet.create({
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   quarter: { width: "25%" },
   half: { width: "50%" },
   whole: { width: "100%" },
+  sideBySide: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 12 },
 });

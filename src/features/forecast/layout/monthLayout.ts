@@ -124,13 +124,16 @@ function drawWeek(cells: readonly Cell[], domain: Interval, band: number) {
   const box = { left, top: top + band, width: cells.length * width, height: height - 2 * band };
   const days = cells.map(({ day }) => day);
   const { line, water, pointAt } = drawStrip(days, { box, domain, margin: 3, segmentsPerDay: 24 });
+  const midnights = cells
+    .slice(1)
+    .map((cell) => `M${Math.round(cell.box.left) - 0.5} ${top}v${height}`);
   const outline = (cell: Box) =>
     rectangle({ left: cell.left + 1, top: top + 1, width: width - 2, height: height - 2 });
 
   return {
     line,
     water,
-    rule: `M0 ${top + 0.5}H${WEEK_DAYS * width}`,
+    rule: `M0 ${top + 0.5}H${WEEK_DAYS * width}${midnights.join("")}`,
     best: cells.map((cell) => (cell.isBest ? rectangle(cell.box) : "")).join(""),
     today: cells.map((cell) => (cell.isToday ? outline(cell.box) : "")).join(""),
     lows: cells.map(({ low }) => (low ? disc(pointAt(low), DOT_RADIUS) : "")).join(""),
