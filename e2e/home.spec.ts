@@ -1,5 +1,6 @@
 import { App } from "./support/App";
 import { layoutFaults } from "./support/inspect";
+import { openStation, WEYMOUTH } from "./support/stations";
 import { expect, test } from "./support/test";
 import { fingerOn } from "./support/touch";
 
@@ -14,6 +15,7 @@ test("with the phone in Sydney, Home shows San Francisco's day and tide", async 
   await expect(app.part("sky")).toHaveText(
     "Waxing gibbous85% lit · 11.0 days oldSunrise 07:23Sunset 17:18",
   );
+  await expect(app.part("tide-chart")).toContainText("0 m1 m2 m");
   await expect(page.getByRole("slider")).toHaveAccessibleName(
     "Tide curve. Low 0.77 m at 00:39. High 1.89 m at 07:10. Low −0.16 m at 14:24. High 1.31 m at 21:24.",
   );
@@ -71,6 +73,17 @@ test("on the evening before the clocks change, Home names both offsets", async (
   await app.start({ at: "2027-03-14T07:00:00Z" });
 
   await expect(app.text("Sat 13 Mar · 23:00 · UTC−8, then UTC−7")).toBeVisible();
+});
+
+test("where times are rough, Home also says how long the water stands near each turn", async ({
+  app,
+}) => {
+  await app.startAsPro();
+  await openStation(app, WEYMOUTH);
+  await app.tap("Use this port");
+
+  await expect(app.part("next-high")).toContainText(/Near high\s\d\d:\d[05] to \d\d:\d[05]$/);
+  await expect(app.part("next-low")).toContainText(/Near low\s\d\d:\d[05] to \d\d:\d[05]$/);
 });
 
 test("summer time is applied and named", async ({ app }) => {

@@ -83,7 +83,7 @@ function NextTurn({
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: 8, marginTop: "auto" },
+  pair: { gap: 8 },
   sideBySide: { flexDirection: "row" },
   card: { gap: 0, paddingVertical: 10, paddingHorizontal: 12 },
   roomy: { gap: 4, paddingVertical: 18, paddingHorizontal: 18 },

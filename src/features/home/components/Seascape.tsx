@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { moonOfDay } from "@/core/sky/moon";
 import { hasTide } from "@/core/tides/engine";
 import { tidesOn } from "@/core/tides/tideSpan";
@@ -12,12 +12,17 @@ import { SkyCard } from "@/ui/sky/SkyCard";
 import { GUTTER } from "@/ui/theme";
 import { OnSea, usePalette } from "@/ui/Themed";
 
+// Points. On a screen shorter than this Home may scroll, and the warning goes before the moon.
+const SHORT_SCREEN = 740;
+
 /** Today's curve, and in the deep water under it the moon and where the tides come from. */
 export function Seascape() {
   const port = useActivePort();
   const format = useTideFormat(port);
   const day = tidesOn(port, useToday(port));
   const moon = moonOfDay(day, useNow());
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const notices = <PortNotices port={port} />;
 
   return (
     <>
@@ -36,8 +41,9 @@ export function Seascape() {
         ]}
       >
         <OnSea>
+          {isShort && notices}
           <SkyCard moon={moon} sun={day.sun} formatTime={format.time} />
-          <PortNotices port={port} />
+          {!isShort && notices}
         </OnSea>
       </View>
     </>

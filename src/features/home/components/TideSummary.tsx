@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { hasTide } from "@/core/tides/engine";
 import { tideNow } from "@/core/tides/tideNow";
-import { LevelLink } from "@/features/level/components/LevelLink";
+import { LevelCard, SetLevelLink } from "@/features/level/components/LevelLinks";
 import { levelNow } from "@/features/level/levelNow";
 import { useActivePort } from "@/features/ports/activePort";
 import { aboveDatum } from "@/features/ports/port";
@@ -36,9 +36,14 @@ export function TideSummary({ isTall = false }: { isTall?: boolean }) {
           <CurrentTide now={now} format={format} isTall={isTall} />
           <Spread style={styles.links}>
             <DatumLink datum={port.datum} />
-            <LevelLink now={level} />
+            {!level && <SetLevelLink />}
           </Spread>
-          <NextTurns port={port} turns={now.nextTurns} format={format} isTall={isTall} />
+          <Column gap={8} style={styles.ahead}>
+            <NextTurns port={port} turns={now.nextTurns} format={format} isTall={isTall} />
+            {level && (
+              <LevelCard testID="level-now" text={level.text} detail={level.crossing?.countdown} />
+            )}
+          </Column>
         </>
       )}
     </Column>
@@ -65,7 +70,8 @@ function DatumLink({ datum }: { datum: string | null }) {
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER },
   tall: { flex: 1, paddingRight: 4, paddingBottom: GUTTER },
+  ahead: { marginTop: "auto" },
   // A link is a thumb high, and its spare height tucks under the figure.
   links: { marginTop: -10, columnGap: 0 },
-  datum: { flexShrink: 1, paddingHorizontal: 4, paddingBottom: 4 },
+  datum: { flexShrink: 1, paddingHorizontal: 4 },
 });

@@ -1,19 +1,16 @@
-import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { PlainDate } from "@/core/time/plainDate";
 import { useActivePort } from "@/features/ports/activePort";
 import type { WaterLevel } from "@/features/ports/port";
 import { openDates } from "@/features/pro/limits";
 import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
-import { CARD_PADDING, CardList, useCardStyle } from "@/ui/Card";
+import { CARD_PADDING, CardList } from "@/ui/Card";
 import { useDates, useToday } from "@/ui/Clock";
 import { shrink, Spread } from "@/ui/Flex";
 import { Section } from "@/ui/Section";
-import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
-import type { Tone } from "@/ui/theme";
 import { listWindows, wantedWindowsOn } from "../wantedWindows";
-import { LevelLink } from "./LevelLink";
+import { LevelCard, SetLevelLink } from "./LevelLinks";
 
 /** A level's windows, a row to each date. */
 export function LevelWindows({ dates, level }: { dates: PlainDate[]; level: WaterLevel }) {
@@ -24,9 +21,14 @@ export function LevelWindows({ dates, level }: { dates: PlainDate[]; level: Wate
     <Section title={format.level(level)}>
       <CardList>
         {dates.map((date) => (
-          <View key={date} accessible testID="level-day">
-            <WindowsRow lead={nameDayAndDate(date, today)} windows={windowsOn(date, level)} />
-          </View>
+          <Spread key={date} accessible testID="level-day" style={styles.day}>
+            <Text variant="strong" style={shrink}>
+              {nameDayAndDate(date, today)}
+            </Text>
+            <Text tabular style={[shrink, styles.windows]}>
+              {windowsOn(date, level)}
+            </Text>
+          </Spread>
         ))}
       </CardList>
     </Section>
@@ -37,33 +39,10 @@ export function LevelWindows({ dates, level }: { dates: PlainDate[]; level: Wate
 export function DayLevel({ date }: { date: PlainDate }) {
   const { level } = useActivePort();
   const { format, windowsOn } = useWindows();
-  const cardStyle = useCardStyle();
-  if (level === null) return <LevelLink now={null} />;
+  if (level === null) return <SetLevelLink />;
 
-  const [lead, windows] = [format.level(level), windowsOn(date, level)];
   return (
-    <Tappable
-      testID="level-windows"
-      label={`${lead}, ${windows}`}
-      accessibilityHint="Changes the level"
-      onPress={() => router.navigate("/level")}
-      style={[cardStyle, styles.card]}
-    >
-      <WindowsRow lead={lead} tone="level" windows={windows} />
-    </Tappable>
-  );
-}
-
-function WindowsRow({ lead, tone, windows }: { lead: string; tone?: Tone; windows: string }) {
-  return (
-    <Spread style={styles.row}>
-      <Text variant="strong" tone={tone} style={shrink}>
-        {lead}
-      </Text>
-      <Text tabular style={[shrink, styles.windows]}>
-        {windows}
-      </Text>
-    </Spread>
+    <LevelCard testID="level-windows" text={format.level(level)} detail={windowsOn(date, level)} />
   );
 }
 
@@ -79,7 +58,6 @@ function useWindows() {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  row: { alignItems: "flex-start", paddingHorizontal: CARD_PADDING, paddingVertical: 11 },
+  day: { alignItems: "flex-start", paddingHorizontal: CARD_PADDING, paddingVertical: 11 },
   windows: { marginLeft: "auto", textAlign: "right" },
 });

@@ -18,17 +18,21 @@ export function collide(first: Box, second: Box): boolean {
   return meet(across(first), across(second)) && meet(down(first), down(second));
 }
 
-// Room for the curve's stroke and the dots on it.
-const CURVE_CLEARANCE = 7;
+/** Room round the curve for its stroke alone, and for a dot on it too. */
+export const CLEARANCE = { stroke: 2.5, dot: 7 };
 
 /** The band of y that evenly spaced points occupy over a stretch of x, with room around it. */
-export function curveBand(points: readonly Point[], [left, right]: Interval): Interval {
+export function curveBand(
+  points: readonly Point[],
+  [left, right]: Interval,
+  clearance: number,
+): Interval {
   const start = points[0]!.x;
   const spacing = points[1]!.x - start;
-  const first = Math.max(Math.ceil((left - CURVE_CLEARANCE / 2 - start) / spacing), 0);
-  const end = Math.max(Math.ceil((right + CURVE_CLEARANCE / 2 - start) / spacing), 0);
+  const first = Math.max(Math.floor((left - start) / spacing), 0);
+  const end = right < start ? 0 : Math.ceil((right - start) / spacing) + 1;
   const ys = points.slice(first, end).map(({ y }) => y);
-  return [Math.min(...ys) - CURVE_CLEARANCE, Math.max(...ys) + CURVE_CLEARANCE];
+  return [Math.min(...ys) - clearance, Math.max(...ys) + clearance];
 }
 
 /** The left edges of a row of labels, each as near to its centre as the others and the ends allow. */

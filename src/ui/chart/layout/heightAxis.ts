@@ -1,6 +1,6 @@
 import { formatDecimal } from "@/core/text/numbers";
 import { toMetres, type HeightUnit } from "@/core/tides/heights";
-import { clamp, curveBand, type Box, type Interval } from "./geometry";
+import { clamp, CLEARANCE, curveBand, type Box, type Interval } from "./geometry";
 import { EDGE_MARGIN, ifClear, LINE_SPACING, measureLines, type Label } from "./label";
 import type { Plot } from "./scales";
 
@@ -65,7 +65,7 @@ export function gutterFor(labels: { width: number }[]): number {
 
 /** The best scale that has an unbroken run of two labels or more down one side, if any has. */
 export function placeHeightScale(scales: HeightScale[], plot: Plot, taken: readonly Box[]) {
-  const water = curveBand(plot.points, [0, plot.width]);
+  const water = curveBand(plot.points, [0, plot.width], CLEARANCE.stroke);
   const placings = scales.flatMap(({ ticks, cost }) =>
     PLACINGS.map(({ isRight, rise, cost: placingCost }) => {
       const labels = longestRun(

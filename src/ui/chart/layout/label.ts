@@ -1,5 +1,5 @@
 import type { Tone } from "@/ui/theme";
-import { across, clamp, collide, curveBand, down, meet, type Box } from "./geometry";
+import { across, clamp, CLEARANCE, collide, curveBand, down, meet, type Box } from "./geometry";
 import type { Plot } from "./scales";
 
 /** Each kind of label's colour, by what lies behind it. The level's is on a tag of its own. */
@@ -62,7 +62,9 @@ export function ifClear(
   if (top < plot.top || bottom > plot.bottom) return undefined;
   if (taken.some((box) => collide(box, label))) return undefined;
 
-  const curve = curveBand(plot.points, [left, right]);
+  // The marker seldom passes the heights, which keep to the ends of the day.
+  const clearance = label.kind === "height" ? CLEARANCE.stroke : CLEARANCE.dot;
+  const curve = curveBand(plot.points, [left, right], clearance);
   if (meet([top, bottom], curve)) return undefined;
   // The gutter has the colour of deep water, so a label is either wholly in it or wholly out.
   if (left < plot.left) return right <= plot.left ? { ...label, ground: "sea" } : undefined;

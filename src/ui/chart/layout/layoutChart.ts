@@ -2,6 +2,7 @@ import { mostExtreme } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import type { Level, TideSpan, Turn } from "@/core/tides/tideSpan";
 import { MINUTE_MS } from "@/core/time/span";
+import type { Box, Point } from "./geometry";
 import { gutterFor, heightScales, placeHeightScale } from "./heightAxis";
 import { labelScale, LINE_SPACING, SMALLEST_FONT } from "./label";
 import { levelOver, placeCrossingLabels, placeLevelTag, traceLevel } from "./levelMarks";
@@ -63,7 +64,7 @@ export function layoutChart(
   const bottom = height - extent.axisLines * fontSize * LINE_SPACING - 2 * AXIS_PADDING;
 
   const level = subject.level && levelOver(tides, subject.level, format, fontSize);
-  const room = turnLabelRoom(fontSize);
+  const room = turnLabelRoom({ top, bottom, fontSize });
   const shown = [tides.lowest, tides.highest, ...(level?.isInView ? [level.height] : [])];
   const yAt = linearScale(heightDomain(shown), [bottom - room, top + room]);
   const scales = heightScales({ top, bottom, fontSize, yAt }, format.unit);
@@ -76,33 +77,34 @@ export function layoutChart(
     const points = traceCurve(tides, { xAt, yAt }, extent.segments);
     const plot: Plot = { width, left, top, bottom, fontSize, xAt, yAt, points };
 
-    // Each kind of label gives way to those before it.
-    const labels = placeTurnLabels(turns, plot, format);
-    const scale = placeHeightScale(scales, plot, labels);
-    if (scale) labels.push(...scale.labels);
-    if (level && !extent.isCrowded)
-      labels.push(...placeCrossingLabels(level, plot, format, labels));
-    const tag = level && placeLevelTag(level, plot, labels);
-    if (tag) labels.push(tag);
-    const showsLevel = !level || level.isInView || tag;
-    return { plot, labels, ticks: scale?.ticks ?? [], isReadable: scale && showsLevel };
+    const dots = turns.map(({ type, timeMs, height }) => ({
+      type,
+      x: xAt(timeMs),
+      y: yAt(height),
+    }));
+    const turnLabels = placeTurnLabels(turns, plot, format);
+    const scale = placeHeightScale(scales, plot, [...turnLabels, ...dots.map(boxRoundDot)]);
+    return { plot, dots, scale, labels: [...turnLabels, ...(scale?.labels ?? [])] };
   }
 
   // The curve runs edge to edge, unless that leaves the heights no room.
   const edgeToEdge = extent.isCrowded ? undefined : arrangeFrom(0);
-  const { plot, labels, ticks } = edgeToEdge?.isReadable
+  const { plot, dots, scale, labels } = edgeToEdge?.scale
     ? edgeToEdge
-    : arrangeFrom(gutterFor([...scales[0]!.ticks, ...(level ? [level.tag] : [])]));
-  const { left, xAt, points } = plot;
+    : arrangeFrom(gutterFor([...scales[0]!.ticks, ...(level?.isInView ? [level.tag] : [])]));
+  const { left, points } = plot;
+
+  // The level's labels take what room is left. Its screens also say it in words.
+  if (level && !extent.isCrowded) labels.push(...placeCrossingLabels(level, plot, format, labels));
+  const tag = level && placeLevelTag(level, plot, labels);
+  if (tag) labels.push(tag);
+
   const axis = extent.axis(tides, plot, format);
 
-  const rules = ticks.map(({ y }) => horizontalRule(y, [left, width], labels));
+  const rules = (scale?.ticks ?? []).map(({ y }) => horizontalRule(y, [left, width], labels));
   const dividers = axis.dividers.map((x) => `M${x} ${top}V${height}`);
   const dotsAt = (type: Turn["type"]) =>
-    turns
-      .filter((turn) => turn.type === type)
-      .map((turn) => ellipse({ x: xAt(turn.timeMs), y: yAt(turn.height) }, DOT_RADIUS))
-      .join("");
+    dots.flatMap((dot) => (dot.type === type ? ellipse(dot, DOT_RADIUS) : [])).join("");
   const curvePath = polyline(points);
   return {
     ...plot,
@@ -120,5 +122,14 @@ export function layoutChart(
     timeAt: linearScale([left, width], [tides.fromMs, tides.toMs]),
     readingStepMs: extent.readingStepMs,
     strokeWidth: extent.strokeWidth,
+  };
+}
+
+function boxRoundDot({ x, y }: Point): Box {
+  return {
+    left: x - DOT_RADIUS,
+    top: y - DOT_RADIUS,
+    width: 2 * DOT_RADIUS,
+    height: 2 * DOT_RADIUS,
   };
 }

@@ -1,14 +1,22 @@
 import { principalTurns, type TideEvent } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
-import { curveBand, spreadApart } from "./geometry";
+import { CLEARANCE, curveBand, spreadApart } from "./geometry";
 import { EDGE_MARGIN, LINE_SPACING, measureLines, SMALLEST_FONT, type Label } from "./label";
 import type { Plot } from "./scales";
 
+type Frame = Pick<Plot, "top" | "bottom" | "fontSize">;
+
 const LARGER_THAN_AXES = 15 / 13;
+const ROOMY_PLOT_EMS = 15;
+
+/** Larger than the axes' labels, unless that would squash the curve. */
+function turnFontSize({ top, bottom, fontSize }: Frame): number {
+  return bottom - top < ROOMY_PLOT_EMS * fontSize ? fontSize : fontSize * LARGER_THAN_AXES;
+}
 
 /** The room that turn labels need above the highest water and below the lowest. */
-export function turnLabelRoom(axisFontSize: number): number {
-  return 2 * axisFontSize * LARGER_THAN_AXES * LINE_SPACING + 8;
+export function turnLabelRoom(frame: Frame): number {
+  return 2 * turnFontSize(frame) * LINE_SPACING + CLEARANCE.dot + 1;
 }
 
 /**
@@ -30,7 +38,7 @@ export function placeTurnLabels(turns: readonly TideEvent[], plot: Plot, format:
   const ifFitting = (rows: Measured[][]) => (rows.every(fits) ? rows : undefined);
 
   const rows =
-    ifFitting(rowsOf(turns, plot.fontSize * LARGER_THAN_AXES)) ??
+    ifFitting(rowsOf(turns, turnFontSize(plot))) ??
     ifFitting(rowsOf(turns, SMALLEST_FONT)) ??
     ifFitting(rowsOf(turns, SMALLEST_FONT, format.digits)) ??
     rowsOf(principalTurns(turns), SMALLEST_FONT);
@@ -47,7 +55,7 @@ function placeRow(row: Measured[], plot: Plot): Label[] {
 
   return row.map(({ turn, ...size }, index) => {
     const left = lefts[index]!;
-    const [above, below] = curveBand(plot.points, [left, left + size.width]);
+    const [above, below] = curveBand(plot.points, [left, left + size.width], CLEARANCE.dot);
     return turn.type === "high"
       ? { ...size, kind: "turn", ground: "sky", left, top: above - size.height }
       : { ...size, kind: "turn", ground: "sea", left, top: below };
