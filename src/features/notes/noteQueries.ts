@@ -35,14 +35,6 @@ export async function readNoteIds(sql: Sql): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Those of the notes that exist, in the order that they were added. */
-export function readNotesById(sql: Sql, ids: readonly string[]) {
-  return sql.getAllAsync<Note>(
-    `SELECT * FROM notes WHERE id IN (${ids.map(() => "?").join(", ")}) ORDER BY rowid`,
-    [...ids],
-  );
-}
-
 /** How many notes each of the dates has. Those with none are left out. */
 export async function countNotesByDate(sql: Sql, portId: string, dates: readonly PlainDate[]) {
   const rows = await sql.getAllAsync<{ forDate: PlainDate; count: number }>(

@@ -41,6 +41,7 @@ export function DatePicker(props: Props) {
   const [shown, setShown] = useState(nearestTo(selected ?? today));
   const [isListingYears, setListingYears] = useState(false);
   const [year, firstYear, lastYear] = [yearOf(shown), yearOf(firstDate), yearOf(lastDate)];
+  const january = `${year}-01-01`;
 
   function showYear(wanted: number) {
     setShown(nearestTo(shiftMonth(shown, (wanted - year) * MONTHS)));
@@ -119,19 +120,23 @@ export function DatePicker(props: Props) {
             <IconButton icon="close" label="Cancel" onPress={onClose} />
           </Row>
         </Spread>
-        <Row gap={0} style={[wrap, styles.choices, { backgroundColor: palette.page }]}>
-          {isListingYears
-            ? Array.from({ length: lastYear - firstYear + 1 }, (_, at) => yearCell(firstYear + at))
-            : Array.from({ length: MONTHS }, (_, at) => monthCell(shiftMonth(`${year}-01-01`, at)))}
-        </Row>
-        {!isListingYears && (
-          <MonthGrid
-            month={shown}
-            selected={selected}
-            today={today}
-            canPick={(date) => nearestTo(date) === date}
-            onPick={pick}
-          />
+        {isListingYears ? (
+          <Row gap={0} style={wrap}>
+            {Array.from({ length: lastYear - firstYear + 1 }, (_, at) => yearCell(firstYear + at))}
+          </Row>
+        ) : (
+          <>
+            <Row gap={0} style={[wrap, styles.months, { backgroundColor: palette.page }]}>
+              {Array.from({ length: MONTHS }, (_, at) => monthCell(shiftMonth(january, at)))}
+            </Row>
+            <MonthGrid
+              month={shown}
+              selected={selected}
+              today={today}
+              canPick={(date) => nearestTo(date) === date}
+              onPick={pick}
+            />
+          </>
         )}
       </View>
     </Dialog>
@@ -141,5 +146,5 @@ export function DatePicker(props: Props) {
 const styles = StyleSheet.create({
   // Out to the dialog's edges, so that seven thumb-sized days fit the smallest phone.
   calendar: { gap: 6, marginHorizontal: 2 - DIALOG_PADDING, marginVertical: -8 },
-  choices: { marginHorizontal: 4, borderRadius: TOUCH_SIZE / 2 },
+  months: { marginHorizontal: 4, borderRadius: TOUCH_SIZE / 2 },
 });

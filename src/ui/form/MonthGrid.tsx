@@ -82,6 +82,7 @@ export function CalendarCell({ label, text, isSelected, isToday, perRow, ...pres
       label={isSelected ? `${label}, selected` : label}
       style={[
         styles.cell,
+        // Just under a full share, or rounding could push the last onto the next row.
         perRow !== undefined && { flexGrow: 0, flexBasis: `${99.9 / perRow}%` },
         isToday && { borderColor: water },
         isSelected && { backgroundColor: water },

@@ -15,7 +15,7 @@ import { useFormExit } from "@/ui/form/useFormExit";
 import { ListRow } from "@/ui/ListRow";
 import { useConfirm } from "@/ui/overlays/Questions";
 import { Screen } from "@/ui/Screen";
-import { ScrollBody } from "@/ui/ScrollBody";
+import { BelowTheFold, ScrollBody } from "@/ui/ScrollBody";
 import { useShowsTides } from "../hooks/useNotes";
 import { NOTE_LIMIT, noteFormSchema, type NoteFields } from "../note";
 import { flushCard } from "./NoteCard";
@@ -77,17 +77,19 @@ export function NoteForm({ title, port, initial, save, remove }: Props) {
             onClear={() => date.onChange(null)}
           />
         </Card>
-        {date.value !== null && port.id === activePort.id && <TidesOfTheDay date={date.value} />}
-        {remove && (
-          <Button
-            kind="danger"
-            icon="delete"
-            label="Delete note"
-            onPress={async () => {
-              if (await confirm(question)) await finish(remove, "Couldn't delete the note");
-            }}
-          />
-        )}
+        <BelowTheFold>
+          {date.value !== null && port.id === activePort.id && <TidesOfTheDay date={date.value} />}
+          {remove && (
+            <Button
+              kind="danger"
+              icon="delete"
+              label="Delete note"
+              onPress={async () => {
+                if (await confirm(question)) await finish(remove, "Couldn't delete the note");
+              }}
+            />
+          )}
+        </BelowTheFold>
       </ScrollBody>
     </Screen>
   );

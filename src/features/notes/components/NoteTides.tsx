@@ -55,6 +55,6 @@ export function NoteTides({ date }: { date: PlainDate }) {
 
 const styles = StyleSheet.create({
   strip: { gap: 4, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
-  turns: { flexWrap: "wrap" },
+  turns: { flexWrap: "wrap", rowGap: 10 },
   turn: { flexGrow: 1 },
 });

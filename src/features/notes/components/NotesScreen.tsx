@@ -41,7 +41,7 @@ export function NotesScreen() {
             contentContainerStyle={bodyPadding}
             ItemSeparatorComponent={Gap}
             ListEmptyComponent={NoNotes}
-            initialNumToRender={7}
+            initialNumToRender={5}
             windowSize={7}
             onEndReachedThreshold={1}
             // Doubling keeps the total read proportional to how far the user scrolls.
