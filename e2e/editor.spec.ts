@@ -2,6 +2,11 @@ import type { App } from "./support/App";
 import { importSampleData } from "./support/backups";
 import { expect, test } from "./support/test";
 
+async function edit(app: App, port: string) {
+  await app.tap(`Options for ${port}`);
+  await app.answer("Edit");
+}
+
 async function pickStation(app: App, name: string) {
   await app.tap("Find a station");
   await app.page.locator("input:focus").fill(name);
@@ -60,7 +65,7 @@ test("constituents are added and removed, and none may appear twice", async ({ a
 test("a zone fills in its offset, and typing an offset makes it fixed", async ({ app }) => {
   await app.tap("Add custom port");
   await app.tap("Time zone: Australia/Sydney");
-  await app.fill({ "City or country": "india" });
+  await app.fill({ "Town, country or time zone": "india" });
   await app.tap("Kolkata");
   await expect(app.field("Offset (minutes)")).toHaveValue("330");
   await expect(app.text(/^Standard time is UTC\+5:30/)).toBeVisible();
@@ -70,10 +75,10 @@ test("a zone fills in its offset, and typing an offset makes it fixed", async ({
 });
 
 test("leaving asks first only when something has changed", async ({ app }) => {
-  await app.tap("Edit Boston");
+  await edit(app, "Boston");
   await app.field("Name").waitFor();
   await app.tap("Back");
-  await app.tap("Edit Boston");
+  await edit(app, "Boston");
   await app.fill({ Name: "Boston Harbor" });
   await app.tap("Back");
   await app.answer("Keep editing");
@@ -81,7 +86,7 @@ test("leaving asks first only when something has changed", async ({ app }) => {
 
   await app.tap("Back");
   await app.answer("Discard");
-  await expect(app.button("Edit Boston")).toBeVisible();
+  await expect(app.button("Options for Boston")).toBeVisible();
 });
 
 test("a new Z0 asks about the level and ends the banner, and a reset brings the banner back", async ({
@@ -92,7 +97,7 @@ test("a new Z0 asks about the level and ends the banner, and a reset brings the 
   await app.fill({ "Level in metres": "1.2" });
   await app.tap("Save");
   await app.tap("Ports");
-  await app.tap("Edit San Francisco");
+  await edit(app, "San Francisco");
   await app.fill({ "Z0 (m)": "1.951" });
   await app.tap("Save");
   await app.answer("Keep the level");
@@ -101,7 +106,7 @@ test("a new Z0 asks about the level and ends the banner, and a reset brings the 
   await expect(app.button(/^Sample data/)).toHaveCount(0);
 
   await app.tap("Ports");
-  await app.tap("Edit San Francisco");
+  await edit(app, "San Francisco");
   await app.tap("Reset to bundled");
   await app.answer("Reset");
   await app.tap("San Francisco");
@@ -117,7 +122,7 @@ test("a double tap on Save adds one port, and on Delete removes one", async ({ a
     await expect(app.button(name)).toHaveCount(1);
   }
 
-  await app.tap("Edit First Cove");
+  await edit(app, "First Cove");
   await app.button("Delete port").dblclick();
   await app.dialog().getByRole("button", { name: "Delete" }).dblclick();
   await expect(app.part("port")).toHaveCount(9);
@@ -136,7 +141,7 @@ test("the 51st port is refused, by button and by link", async ({ app, page }) =>
 });
 
 test("a double tap on a remove button takes one constituent", async ({ app }) => {
-  await app.tap("Edit Boston");
+  await edit(app, "Boston");
   await app.button("Remove S2").dblclick({ delay: 40 });
 
   await expect(app.button(/^Remove /)).toHaveCount(9);
@@ -168,10 +173,10 @@ test("a station's constants, changed and changed back over two saves, are its ow
   const z0 = await app.field("Z0 (m)").inputValue();
   await app.fill({ Name: "Wharf", "Z0 (m)": "5" });
   await app.tap("Save");
-  await app.tap("Edit Wharf");
+  await edit(app, "Wharf");
   await app.fill({ "Z0 (m)": z0 });
   await app.tap("Save");
-  await app.button("Edit Wharf").waitFor();
+  await app.button("Options for Wharf").waitFor();
 
   await page.goto("/settings");
   expect(JSON.parse(await app.exportBackup()).ports).toContainEqual(
@@ -185,7 +190,7 @@ test("picking a zone leaves the errors of fields that are still wrong", async ({
   await app.tap("Save");
   await expect(app.text("Offset must be a number")).toBeVisible();
   await app.tap(/^Time zone/);
-  await app.fill({ "City or country": "india" });
+  await app.fill({ "Town, country or time zone": "india" });
   await app.tap("Kolkata");
 
   await expect(app.text("Name can't be empty")).toBeVisible();

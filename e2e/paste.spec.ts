@@ -84,7 +84,8 @@ test("another table is asked about afresh, and one with no M2 is questioned", as
 test("pasted constants don't keep the credit of those that they replace", async ({ app, page }) => {
   await app.startAsPro();
   await app.tap("Ports");
-  await app.tap("Edit Boston");
+  await app.tap("Options for Boston");
+  await app.answer("Edit");
   await expect(app.text(/^Station data: NOAA/)).toBeVisible();
   await app.tap("Paste constants");
   await app.fill({ "Table of constants": "Z0 = 2\nName,Amp (m),Phase (GMT)\nM2,0.5,100" });
@@ -92,7 +93,7 @@ test("pasted constants don't keep the credit of those that they replace", async 
   await expect(app.field("Z0 (m)")).toHaveValue("2");
   await expect(app.text(/^Station data/)).toHaveCount(0);
   await app.tap("Save");
-  await app.button("Edit Boston").waitFor();
+  await app.button("Options for Boston").waitFor();
 
   await page.goto("/settings");
   expect(JSON.parse(await app.exportBackup()).ports).toContainEqual(

@@ -8,7 +8,8 @@ tour("the port editor", { start: "pro" }, async (app, see) => {
   await see("editor-errors", app.text("Name can't be empty"));
   await app.tap("Back");
 
-  await app.tap("Edit Tokyo");
+  await app.tap("Options for Tokyo");
+  await app.answer("Edit");
   await see("editor", app.part("tide-chart"));
   await app.fill({ Name: LONG_NAME, "K1 phase (°)": "360" });
   await app.tap("Save");

@@ -77,14 +77,3 @@ export function nameDay(date: PlainDate, today: PlainDate): string {
   if (date === shiftDate(today, 1)) return "Tomorrow";
   return formatDate(date, "weekday");
 }
-
-/** The date's month as six weeks from Monday, with null for the days of other months. */
-export function monthWeeks(date: PlainDate): (PlainDate | null)[][] {
-  const month = firstOfMonth(date);
-  return Array.from({ length: 6 }, (_, week) =>
-    Array.from({ length: 7 }, (_, weekday) => {
-      const day = shiftDate(month, week * 7 + weekday - ((weekdayOf(month) + 6) % 7));
-      return firstOfMonth(day) === month ? day : null;
-    }),
-  );
-}

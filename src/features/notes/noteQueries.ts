@@ -29,12 +29,6 @@ export function readAllNotes(sql: Sql) {
   return sql.getAllAsync<Note>("SELECT * FROM notes ORDER BY rowid", []);
 }
 
-/** Every note's id, in the order that they were added. */
-export async function readNoteIds(sql: Sql): Promise<string[]> {
-  const rows = await sql.getAllAsync<{ id: string }>("SELECT id FROM notes ORDER BY rowid", []);
-  return rows.map(({ id }) => id);
-}
-
 /** How many notes each of the dates has. Those with none are left out. */
 export async function countNotesByDate(sql: Sql, portId: string, dates: readonly PlainDate[]) {
   const rows = await sql.getAllAsync<{ forDate: PlainDate; count: number }>(

@@ -5,6 +5,7 @@ import { fill, Row } from "../Flex";
 import { Icon, type IconName } from "../Icon";
 import { usePageMetrics } from "../Page";
 import { useKeepInSight } from "../ScrollBody";
+import { Segmented, type ChoiceProps } from "../Segmented";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
 import { RADIUS } from "../theme";
@@ -16,6 +17,8 @@ export type FieldProps = {
   spokenLabel?: string;
   help?: string;
   error?: string;
+  /** For a field that no focus will bring into view. */
+  scrollsToError?: boolean;
   /** In a FieldRow: the least width at the default text size, below which the field wraps. */
   minWidth?: number;
   /** In a table, which shows the label over the column and the error under the row. */
@@ -37,7 +40,7 @@ export function Field(props: Props) {
     <View ref={view} collapsable={false} style={[styles.field, inRow]}>
       {!isCell && <Text variant="label">{label}</Text>}
       {children}
-      {!isCell && <ErrorText message={error} scrollsIntoView={grows} />}
+      {!isCell && <ErrorText message={error} scrollsIntoView={props.scrollsToError || grows} />}
       {help !== undefined && (
         <Text variant="detail" tone="quiet">
           {help}
@@ -89,6 +92,15 @@ export function ButtonField({ text, icon, onPress, beside, ...field }: ButtonFie
         </Tappable>
         {beside}
       </Row>
+    </Field>
+  );
+}
+
+/** A field whose few choices are all in view. */
+export function ChoiceField<Value extends string>(props: FieldProps & ChoiceProps<Value>) {
+  return (
+    <Field {...props}>
+      <Segmented {...props} />
     </Field>
   );
 }

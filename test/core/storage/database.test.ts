@@ -1,5 +1,5 @@
 import { addNote } from "@/features/notes/noteActions";
-import { readNoteIds } from "@/features/notes/noteQueries";
+import { readAllNotes } from "@/features/notes/noteQueries";
 import { addPort, deletePort } from "@/features/ports/portActions";
 import { chooseUnit, readSettings, writeSettings } from "@/features/settings/settingsRow";
 import { dump, notesOf } from "../../support/contents";
@@ -80,7 +80,7 @@ describe("a watcher", () => {
   test("whose query fails is told, and the write still counts as saved", async () => {
     const { sqlite, database } = await install();
     const listener = jest.fn();
-    database.watch(readNoteIds, listener);
+    database.watch(readAllNotes, listener);
     sqlite.failWhen = (statement) => statement.includes("FROM notes");
 
     await chooseUnit(database, "ft");

@@ -7,7 +7,8 @@ import { renderApp, settle, tap, type } from "../../support/renderApp";
 
 async function renameBoston(services = {}) {
   const app = await renderApp("/ports", { settings: { isPro: true }, ...services });
-  await tap("Edit Boston");
+  await tap("Options for Boston");
+  await tap("Edit");
   await type("Name", "Boston Harbor");
   return { ...app, savedName: async () => (await app.database.read(readPorts))[1].name };
 }
@@ -21,7 +22,7 @@ test("a failed save is told and keeps what was typed, so that saving again works
 
   sqlite.failWhen = null;
   await tap("Save");
-  expect(screen.getByRole("button", { name: "Edit Boston Harbor" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Options for Boston Harbor" })).toBeVisible();
 });
 
 test("an editor left open when Pro is revoked keeps its text, but can't save", async () => {
@@ -44,7 +45,7 @@ test("the system's way back asks before it drops changes", async () => {
   expect(screen.getByText("Discard your changes?")).toBeVisible();
 
   await tap("Discard");
-  expect(screen.getByRole("button", { name: "Edit Boston" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Options for Boston" })).toBeVisible();
 });
 
 test("numbers get a keyboard with a minus, and names the platform's own picker", async () => {

@@ -2,10 +2,9 @@ import { formatOffset } from "@/core/time/clockText";
 import { useEditor } from "@/features/editor/components/EditorStack";
 import { draftSchema } from "@/features/editor/draft";
 import { Card } from "@/ui/Card";
-import { ErrorText, Field } from "@/ui/form/Field";
+import { ChoiceField } from "@/ui/form/Field";
 import { SelectField } from "@/ui/form/SelectField";
 import { TextField } from "@/ui/form/TextField";
-import { Segmented } from "@/ui/Segmented";
 import { isNumber } from "../cells";
 import type { Columns } from "../columns";
 import { OWN_MERIDIAN, type AnswerRefusal, type Answers } from "../convertConstants";
@@ -28,14 +27,13 @@ export function ColumnQuestions({ row, columns, onPoint }: ColumnProps) {
   );
 
   return (["amplitude", "phase"] as const).map((quantity) => (
-    <Field key={quantity} label={`${row.name}'s ${quantity} is`}>
-      <Segmented
-        label={`${row.name}'s ${quantity} is`}
-        options={options}
-        value={String(columns[quantity])}
-        onChange={(column) => onPoint({ ...columns, [quantity]: Number(column) })}
-      />
-    </Field>
+    <ChoiceField
+      key={quantity}
+      label={`${row.name}'s ${quantity} is`}
+      options={options}
+      value={String(columns[quantity])}
+      onChange={(column) => onPoint({ ...columns, [quantity]: Number(column) })}
+    />
   ));
 }
 
@@ -57,21 +55,16 @@ export function UnitQuestions({ answers, refusal, onAnswer }: Props) {
   const { form } = useEditor();
   const portOffset = draftSchema.shape.tzOffsetMin.safeParse(form.getValues("tzOffsetMin")).data;
   const zones = [...NAMED_ZONES.keys(), String(portOffset ?? 0), ...WHOLE_HOURS, answers.phaseZone];
-  const errorOf = (answer: keyof Answers) => (
-    <ErrorText message={refusal?.answer === answer ? refusal.message : undefined} scrollsIntoView />
-  );
+  const fieldFor = <Answer extends keyof Answers>(answer: Answer) => ({
+    value: answers[answer],
+    onChange: (value: Answers[Answer]) => onAnswer({ [answer]: value }),
+    error: refusal?.answer === answer ? refusal.message : undefined,
+    scrollsToError: true,
+  });
 
   return (
     <Card>
-      <Field label="Amplitudes are in">
-        <Segmented
-          label="Amplitudes are in"
-          options={UNITS}
-          value={answers.unit}
-          onChange={(unit) => onAnswer({ unit })}
-        />
-      </Field>
-      {errorOf("unit")}
+      <ChoiceField {...fieldFor("unit")} label="Amplitudes are in" options={UNITS} />
       <SelectField
         label="Phases are in"
         help="Check the source: the wrong choice puts tides hours out. NOAA's page looks the same either way, and Japan uses the station's own meridian."
@@ -79,28 +72,22 @@ export function UnitQuestions({ answers, refusal, onAnswer }: Props) {
           value,
           label: NAMED_ZONES.get(value) ?? `Local, ${formatOffset(Number(value))}`,
         }))}
-        value={answers.phaseZone}
-        onChange={(phaseZone) => onAnswer({ phaseZone })}
+        {...fieldFor("phaseZone")}
       />
-      {errorOf("phaseZone")}
       {answers.phaseZone === OWN_MERIDIAN && (
         <TextField
           label="The station's longitude"
           help="West is minus."
           keyboard="number"
-          value={answers.lon}
-          onChange={(lon) => onAnswer({ lon })}
+          {...fieldFor("lon")}
         />
       )}
-      {errorOf("lon")}
       <TextField
         label={`Mean sea level (Z0), in ${answers.unit ?? "the same unit"}`}
         help="Above the chart datum. On NOAA's datums page, it is MSL minus MLLW."
         keyboard="number"
-        value={answers.z0}
-        onChange={(z0) => onAnswer({ z0 })}
+        {...fieldFor("z0")}
       />
-      {errorOf("z0")}
     </Card>
   );
 }
