@@ -1,81 +1,78 @@
-import { foldText } from "@/core/text/foldText";
-import type { Area } from "@/features/stations/stationRow";
-import corrections from "./corrections.json";
-import { isFromTicon, kilometresBetween, toStation, type Gauge } from "./gauges";
-import { fullName, shorten, siteOf, tellApart } from "./names";
-import { countryOf, placeAliases, regionOf, withShoreZone } from "./places";
-import { writeRow } from "./rows";
+import { Refusal } from "@/core/failures";
+import type { CatalogueStation, Retirement } from "@/features/stations/station";
+import { audit } from "./audit";
+import type { Town } from "./audit/nameChecks";
+import { staleDecisions } from "./audit/staleDecisions";
+import { correctGauge, namingOf, toCandidate, type Candidate } from "./candidates";
+import type { Decisions } from "./decisions";
+import { offeredGauges, type Gauge } from "./gauges";
+import { listEachHarbourOnce } from "./harbours";
+import { traceHistory, type LedgerLine } from "./history";
+import { usefulAliases } from "./naming/names";
+import { tellApart } from "./naming/namesakes";
+import { onOneClock } from "./offsetClocks";
+import type { StationTide } from "./tide/computeTide";
 
-// Namesakes this close are one harbour, recorded by two networks.
-const SAME_HARBOUR_KM = 7;
+type Sources = {
+  gauges: readonly Gauge[];
+  towns: readonly Town[];
+  decisions: Decisions;
+  ledger: readonly LedgerLine[];
+  /** Refuses a gauge whose tide can't be shipped. */
+  tideOf: (gauge: Gauge) => StationTide;
+};
 
-export function buildCatalogue(gauges: readonly Gauge[]) {
-  const named = groupNamesakes(gauges.map((gauge) => withShoreZone(gauge, gauges)))
-    .map(dropRepeats)
-    .flatMap((group) =>
-      group.map((gauge) => {
-        const namesakes = group.filter((other) => other !== gauge);
-        return { gauge, name: tellApart(shorten(fullName(gauge)), gauge, namesakes) };
-      }),
-    )
-    .sort(
-      (first, second) =>
-        first.name.localeCompare(second.name, "en") ||
-        countryOf(first.gauge).localeCompare(countryOf(second.gauge), "en"),
-    );
+/** The stations and their history. They are fit to ship only if there are no `problems`. */
+export function buildCatalogue({ gauges, towns, decisions, ledger, tideOf }: Sources) {
+  const offered = offeredGauges(gauges);
+  const gaugesById = new Map(gauges.map((gauge) => [gauge.id, gauge]));
+  const leftOut = new Map<string, Retirement>();
+  const withdraw = (id: string, reason: string) => leftOut.set(id, { kind: "withdrawn", reason });
+  const merge = (id: string, stationId: string) => leftOut.set(id, { kind: "merged", stationId });
+  for (const [id, reason] of Object.entries(decisions.dropped)) withdraw(id, reason);
+  for (const [id, { sameAs }] of Object.entries(decisions.corrections))
+    if (sameAs) merge(id, sameAs);
 
-  const areas: Area[] = [];
-  const areaIndexes = new Map<string, number>();
-  const indexOf = (area: Area) => {
-    const key = JSON.stringify(area);
-    if (!areaIndexes.has(key)) areaIndexes.set(key, areas.push(area) - 1);
-    return areaIndexes.get(key)!;
-  };
+  const candidates = offered
+    .filter(({ id }) => !leftOut.has(id))
+    .map((gauge) => correctGauge(gauge, decisions))
+    .flatMap((gauge) => {
+      try {
+        const reference = gauge.offsets && gaugesById.get(gauge.offsets.reference);
+        const candidate = toCandidate(gauge, tideOf(onOneClock(gauge, reference)), decisions);
+        return reference
+          ? { ...candidate, referenceName: namingOf(reference, decisions).name }
+          : candidate;
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        withdraw(gauge.id, error.message);
+        return [];
+      }
+    });
 
-  const rows = named.map(({ gauge, name }) => {
-    const place = { region: regionOf(gauge), country: countryOf(gauge) };
-    const station = toStation(gauge, { name, ...place });
-    const { timeZone, tzOffsetMin, datum } = station;
-    const area = {
-      ...place,
-      timeZone,
-      tzOffsetMin,
-      datum,
-      countryCode: gauge.country_code,
-      codes: placeAliases(gauge),
-    };
-    const aliases = [fullName(gauge), siteOf(gauge) ?? ""].filter((alias) => !name.includes(alias));
-    return writeRow({ ...station, ...area, aliases }, indexOf(area));
-  });
-  const trueNames = Object.entries(corrections.namesById);
-  const misnamed = trueNames.map(([id]) => {
-    const releasedName = gauges.find((gauge) => gauge.id === id)!.name;
-    return [
-      id,
-      [{ name: releasedName, namedFor: trueNames.find(([, name]) => name === releasedName)![0] }],
-    ];
-  });
-  return { areas, rows, merged: {}, withdrawn: {}, former: Object.fromEntries(misnamed) };
+  const harbours = listEachHarbourOnce(candidates);
+  for (const [id, stationId] of harbours.merged) merge(id, stationId);
+
+  const named = tellApart(harbours.stations);
+  const stations = named.map(finish).sort(byName);
+  const history = traceHistory(ledger, { stations, leftOut }, decisions);
+  const problems = [
+    ...staleDecisions(offered, decisions, ledger),
+    ...audit(named, towns, decisions.accepted),
+    ...history.problems,
+  ];
+  return { ...history, stations, leftOut, problems };
 }
 
-function groupNamesakes(gauges: readonly Gauge[]): Gauge[][] {
-  const groups = new Map<string, Gauge[]>();
-  for (const gauge of gauges) {
-    const key = [foldText(shorten(fullName(gauge))), regionOf(gauge), countryOf(gauge)].join();
-    groups.set(key, [...(groups.get(key) ?? []), gauge]);
-  }
-  return [...groups.values()];
+function finish({ gauge, sites, ...station }: Candidate): CatalogueStation {
+  const { name, aliases, region, country } = station;
+  return { ...station, aliases: usefulAliases(aliases, `${name} ${region} ${country}`) };
 }
 
-/** Keeps every agency's gauge, with its official datum, and TICON's best for other harbours. */
-function dropRepeats(namesakes: readonly Gauge[]): Gauge[] {
-  const kept = namesakes.filter((gauge) => !isFromTicon(gauge));
-  const bestFirst = namesakes
-    .filter(isFromTicon)
-    .sort((first, second) => (second.quality?.score ?? 0) - (first.quality?.score ?? 0));
-
-  for (const gauge of bestFirst) {
-    if (kept.every((other) => kilometresBetween(gauge, other) > SAME_HARBOUR_KM)) kept.push(gauge);
-  }
-  return kept;
+function byName(first: CatalogueStation, second: CatalogueStation): number {
+  return (
+    first.name.localeCompare(second.name, "en") ||
+    first.country.localeCompare(second.country, "en") ||
+    first.region.localeCompare(second.region, "en")
+  );
 }

@@ -1,5 +1,6 @@
 import type { Seed } from "@/features/ports/seeds";
-import { toStation, type Gauge } from "./gauges";
+import type { CatalogueStation } from "@/features/stations/station";
+import type { Gauge } from "./gauges";
 
 const BUNDLED = [
   ["san-francisco", "San Francisco", "California", "noaa/9414290"],
@@ -12,14 +13,16 @@ const BUNDLED = [
   ["gold-coast", "Gold Coast", "Queensland", "ticon/gold_coast_southport-60051-aus-bom"],
 ] as const;
 
-export function buildSeeds(gauges: readonly Gauge[]): Seed[] {
-  return BUNDLED.map(([seedKey, name, region, stationId]) => {
-    const gauge = gauges.find(({ id }) => id === stationId);
-    if (!gauge) throw new Error(`The database has no usable station ${stationId} for ${name}`);
-    return {
-      seedKey,
-      gaugeName: gauge.name,
-      ...toStation(gauge, { name, region, country: gauge.country }),
-    };
+export function isBundled({ id }: Gauge): boolean {
+  return BUNDLED.some(([, , , stationId]) => stationId === id);
+}
+
+export function buildSeeds(stations: readonly CatalogueStation[]): Seed[] {
+  return BUNDLED.map(([seedKey, name, region, id]) => {
+    const station = stations.find(({ stationId }) => stationId === id);
+    if (!station) throw new Error(`The catalogue has no station ${id} for ${name}`);
+
+    const { aliases, countryCode, ...fields } = station;
+    return { seedKey, ...fields, name, region, gaugeName: station.name };
   });
 }
