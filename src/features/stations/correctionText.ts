@@ -6,6 +6,7 @@ import { predictedPartner } from "@/core/tides/pairTurns";
 import { formatDuration, formatOffset } from "@/core/time/clockText";
 import { DAY_MS, MINUTE_MS } from "@/core/time/span";
 import type { Port, Station } from "@/features/ports/port";
+import { formatDistance } from "@/features/search/placeText";
 import type { Correction } from "./corrections";
 
 export function describeCorrection(port: Port, correction: Correction, unit: HeightUnit) {
@@ -40,7 +41,8 @@ function describeChanges(port: Port, corrected: Port, station: Station, unit: He
       `Heights will read ${formatSize(rise, unit)} ${rise > 0 ? "higher" : "lower"}.`,
     changes("datum") && `The datum becomes ${corrected.datum}.`,
     !sameConstituents(port, corrected) && describeShift(meanShiftMs(port, corrected)),
-    movedKm > 0 && `Its position moves ${movedKm < 1 ? "a little" : `${Math.round(movedKm)} km`}.`,
+    movedKm > 0 &&
+      `Its position moves ${movedKm < 1 ? "a little" : formatDistance(movedKm, unit)}.`,
     changes("timeZone") &&
       `Its clock becomes ${corrected.timeZone ?? formatOffset(corrected.tzOffsetMin)}.`,
   );

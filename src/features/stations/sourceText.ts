@@ -1,10 +1,12 @@
-import { bearingDeg, compassPoint, distanceKm, type Position } from "@/core/geo";
+import { bearingDeg, distanceKm, type Position } from "@/core/geo";
 import type { Harmonics } from "@/core/tides/engine";
 import { sameConstituents } from "@/core/tides/harmonics";
+import type { HeightUnit } from "@/core/tides/heights";
 import { formatOffset } from "@/core/time/clockText";
 import { zoneOffsetAt } from "@/core/time/zones";
 import type { Port, PortFields } from "@/features/ports/port";
 import { formatPosition } from "@/features/ports/portText";
+import { describeCourse, isCloseBy } from "@/features/search/placeText";
 import { weaknessOf, type KnownStation, type Source, type Weakness } from "./source";
 import { ROUGH_MINUTES } from "./station";
 
@@ -19,14 +21,14 @@ export function nameGauge({ name, quality }: KnownStation): string {
 }
 
 /** "England, United Kingdom". */
-export function nameArea({ region, country }: KnownStation): string {
+function nameArea({ region, country }: KnownStation): string {
   return region && region !== country ? `${region}, ${country}` : country;
 }
 
-export function locateGauge(station: KnownStation, port: Position): string {
-  const km = Math.round(distanceKm(port, station));
-  const away = `${km} km ${compassPoint(bearingDeg(port, station))} of this port`;
-  return [nameArea(station), formatPosition(station), ...(km > 0 ? [away] : [])].join("\n");
+export function locateGauge(station: KnownStation, port: Position, unit: HeightUnit): string {
+  const course = { km: distanceKm(port, station), bearingDeg: bearingDeg(port, station) };
+  const away = isCloseBy(course) ? [] : [`${describeCourse(course, unit)} of this port`];
+  return [nameArea(station), formatPosition(station), ...away].join("\n");
 }
 
 const WEAKNESSES: Record<Weakness, Fact> = {

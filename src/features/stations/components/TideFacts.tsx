@@ -25,6 +25,7 @@ import { WarningCard } from "./WarningCard";
 
 /** The body of "About these tides", for a saved port and for a search result alike. */
 export function TideFacts({ subject, source }: { subject: Subject; source: Source }) {
+  const { unit } = useSettings();
   const { station } = source;
   const credit = creditFor(subject.stationId);
 
@@ -39,7 +40,7 @@ export function TideFacts({ subject, source }: { subject: Subject; source: Sourc
           <ListRow
             icon="place"
             title={`${subject.isCalibrated ? "Started from the " : ""}${nameGauge(station)}`}
-            detail={locateGauge(station, subject)}
+            detail={locateGauge(station, subject, unit)}
           />
         )}
         <ListRow icon="ruler" {...explainDatum(subject.datum)} />
