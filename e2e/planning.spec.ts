@@ -21,7 +21,7 @@ test("What is the tide on a beach date in June? Five taps", async ({ app }) => {
 
   await app.tap("Forecast");
   await app.tap("Pick a date");
-  await app.tap("June 2027");
+  await app.tap("Jun 2027");
   await app.tap("Wednesday 9 June 2027");
   await app.tap(/^Wednesday 9 Jun\./);
 

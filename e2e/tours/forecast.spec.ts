@@ -49,7 +49,7 @@ tour("Forecast on a diurnal tide, over a clock change", { start: "pro" }, async 
   await app.dialog().getByRole("radio", { name: "Pensacola" }).click();
   await app.tap("Pick a date");
   await app.tap("Next year");
-  await app.tap("November 2028");
+  await app.tap("Nov 2028");
   await app.tap(/^Monday,? (?:6 November|November 6)/);
   await app.tap("Previous week");
   await seeEveryView(app, see, "diurnal");

@@ -15,7 +15,7 @@ export type ChoiceProps<Value extends string> = {
 /** One choice among a few, all in view. */
 export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
   const palette = usePalette();
-  const chosenStyle = { backgroundColor: palette.card };
+  const chosenStyle = { backgroundColor: palette.card, borderColor: palette.fieldLine };
 
   return (
     <View
@@ -30,12 +30,9 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
           label={label}
           aria-checked={value === props.value}
           onPress={() => props.onChange(value)}
-          style={[
-            styles.segment,
-            { borderColor: palette.line },
-            value === props.value && chosenStyle,
-          ]}
+          style={styles.segment}
         >
+          {value === props.value && <View style={[styles.chosen, chosenStyle]} />}
           <Text
             variant="label"
             tone={value === props.value ? "water" : "text"}
@@ -50,14 +47,19 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
   );
 }
 
+const GAP = 3;
+
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS.control },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    paddingHorizontal: 6,
-    borderRadius: RADIUS.control,
-    // In the track's colour, so that the gap around the chosen one is part of its target.
-    borderWidth: 3,
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 9 },
+  // Inside its segment, so that the gap around it is part of the target. Its edge is what shows it at night.
+  chosen: {
+    position: "absolute",
+    top: GAP,
+    right: GAP,
+    bottom: GAP,
+    left: GAP,
+    borderRadius: RADIUS.control - GAP,
+    borderWidth: 1,
   },
 });

@@ -123,7 +123,8 @@ function drawWeek(cells: readonly Cell[], domain: Interval, band: number) {
   const { left, top, width, height } = cells[0]!.box;
   const box = { left, top: top + band, width: cells.length * width, height: height - 2 * band };
   const days = cells.map(({ day }) => day);
-  const { line, water, pointAt } = drawStrip(days, { box, domain, margin: 3, segmentsPerDay: 24 });
+  const margins = { top: 2, bottom: 3 };
+  const { line, water, pointAt } = drawStrip(days, { box, domain, margins, segmentsPerDay: 24 });
   const midnights = cells
     .slice(1)
     .map((cell) => `M${Math.round(cell.box.left) - 0.5} ${top}v${height}`);

@@ -12,20 +12,20 @@ export type Frame = {
   box: Box;
   domain: Interval;
   /** Kept clear above the highest water and below the lowest. */
-  margin: number;
+  margins: { top: number; bottom: number };
   segmentsPerDay: number;
 };
 
 /** A small curve of consecutive days, with the water filled down to the foot of its box. */
 export function drawStrip(
   days: readonly TideDay[],
-  { box, domain, margin, segmentsPerDay }: Frame,
+  { box, domain, margins, segmentsPerDay }: Frame,
 ) {
   const { curve, fromMs } = days[0]!;
   const { toMs } = days.at(-1)!;
   const bottom = box.top + box.height;
   const xAt = linearScale([fromMs, toMs], across(box));
-  const yAt = linearScale(domain, [bottom - margin, box.top + margin]);
+  const yAt = linearScale(domain, [bottom - margins.bottom, box.top + margins.top]);
   const segments = days.length * segmentsPerDay;
   const line = polyline(traceCurve({ curve, fromMs, toMs }, { xAt, yAt }, segments));
 

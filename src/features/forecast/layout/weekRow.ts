@@ -68,13 +68,10 @@ type Setting = { domain: Interval; scale: number; nowMs: number };
 /** A row's shapes. */
 export function drawRow(row: DayRow, box: Box, { domain, scale, nowMs }: Setting) {
   const { day, turns, bestLow, windows = [] } = row;
-  const margin = LINE_HEIGHT * scale + DOT_RADIUS;
-  const { line, water, xAt, pointAt } = drawStrip([day], {
-    box,
-    domain,
-    margin,
-    segmentsPerDay: 48,
-  });
+  const labels = LINE_HEIGHT * scale;
+  const margins = { top: labels + DOT_RADIUS - 1, bottom: labels + RING_RADIUS };
+  const frame = { box, domain, margins, segmentsPerDay: 48 };
+  const { line, water, xAt, pointAt } = drawStrip([day], frame);
 
   const shade = (...lights: Light[]) =>
     day.sun.periods
