@@ -44,3 +44,8 @@ tour("backups", { start: "free" }, async (app, see) => {
   await app.tap("Import");
   await see("import-level-question", app.dialog());
 });
+
+tour("sharing", { start: "free", path: "/forecast" }, async (app, see) => {
+  await app.tap("Share or print");
+  await see("share-or-print", app.dialog());
+});

@@ -1,4 +1,5 @@
 import { SLIGHT_TURN, TURN_NAMES } from "@/core/tides/tideFormat";
+import { offsetIfRepeated } from "@/features/forecast/clockChange";
 import { listWindows } from "@/features/level/wantedWindows";
 import type { SheetDay, TideSheet } from "./tideSheet";
 
@@ -19,12 +20,13 @@ export function sheetText(sheet: TideSheet): string {
 function linesOf(day: SheetDay, { days, port, format }: TideSheet) {
   const turns = day.turns.map(({ type, timeMs, height, isSlight }) => {
     const line = `${TURN_NAMES[type]} ${format.time(timeMs)}, ${format.height(height)}`;
-    return isSlight ? `${line} (${SLIGHT_TURN})` : line;
+    const remarks = [offsetIfRepeated(day, timeMs), isSlight && SLIGHT_TURN].filter(Boolean);
+    return remarks.length > 0 ? `${line} (${remarks.join(", ")})` : line;
   });
 
   return [
     days.length > 1 && day.name,
-    day.clockChange && `Clocks change: ${day.clockChange}`,
+    day.clockChange,
     turns.join("\n") || "No high or low water",
     port.level && `${format.level(port.level)}: ${listWindows(day.windows)}`,
   ];

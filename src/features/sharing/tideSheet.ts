@@ -3,17 +3,17 @@ import { moonOfDay } from "@/core/sky/moon";
 import { hasTide } from "@/core/tides/engine";
 import { UNIT_NAMES } from "@/core/tides/heights";
 import type { TideFormat } from "@/core/tides/tideFormat";
-import { tidesOnEach, type TideDay } from "@/core/tides/tideSpan";
+import { tidesOnEach } from "@/core/tides/tideSpan";
 import { formatOffsetOver } from "@/core/time/clockText";
 import type { DateFormat } from "@/core/time/dateFormat";
-import { formatDate, monthDates, shiftDate, type PlainDate } from "@/core/time/plainDate";
-import { dateAt, offsetAt } from "@/core/time/portTime";
+import { formatDate, type PlainDate } from "@/core/time/plainDate";
+import { dateAt } from "@/core/time/portTime";
+import { describeClockChange } from "@/features/forecast/clockChange";
+import { pageAt, type Extent } from "@/features/forecast/paging";
 import { wantedWindowsOn } from "@/features/level/wantedWindows";
 import { aboveDatum, type Port } from "@/features/ports/port";
 import { describeCredit } from "@/features/ports/portText";
-import { isDateOpen, openDates, WEEK_DAYS } from "@/features/pro/limits";
-
-export type Extent = "day" | "week" | "month";
+import { openDates, WEEK_DAYS } from "@/features/pro/limits";
 
 type Request = {
   port: Port;
@@ -31,12 +31,11 @@ export type TideSheet = ReturnType<typeof composeSheet>;
 export type SheetDay = TideSheet["days"][number];
 
 /** Leaves out the days that the tier locks, and refuses when there is no tide to give. */
-export function composeSheet(request: Request) {
-  const { port, nowMs, isPro, format, dates } = request;
+export function composeSheet({ port, extent, date, nowMs, isPro, format, dates }: Request) {
   if (!hasTide(port)) throw new Refusal(`No harmonic data for ${port.name}`);
 
   const today = dateAt(port, nowMs);
-  const open = datesAsked(request).filter((date) => isDateOpen(date, today, isPro));
+  const { open } = pageAt(extent, date, { today, isPro });
   if (open.length === 0) throw new Refusal("These dates need Ebbmark Pro");
 
   const { lastDate } = openDates(today, isPro);
@@ -44,7 +43,7 @@ export function composeSheet(request: Request) {
     ...day,
     name: dates.short(day.date),
     moon: moonOfDay(day, nowMs),
-    clockChange: clockChangeOn(day),
+    clockChange: describeClockChange(day),
     windows: port.level
       ? wantedWindowsOn(port, port.level, { date: day.date, lastDate }, format)
       : [],
@@ -62,23 +61,9 @@ export function composeSheet(request: Request) {
   };
 }
 
-function datesAsked({ extent, date }: Request): PlainDate[] {
-  if (extent === "month") return monthDates(date);
-  return Array.from({ length: extent === "week" ? WEEK_DAYS : 1 }, (_, days) =>
-    shiftDate(date, days),
-  );
-}
-
 /** "Mon 18 Jan 2027", "18–24 Jan 2027" or "January 2027". */
 function namePeriod(period: PlainDate[], dates: DateFormat): string {
   const first = period[0]!;
   if (period.length > WEEK_DAYS) return formatDate(first, "monthYear");
   return period.length === 1 ? dates.withYear(first) : dates.rangeWithYear(first, period.at(-1)!);
-}
-
-/** "UTC−8, then UTC−7", on a day when the clocks change. */
-function clockChangeOn({ site, fromMs, toMs }: TideDay): string | undefined {
-  // From just before midnight, since some clocks change on the stroke of it.
-  const changes = offsetAt(site, fromMs - 1) !== offsetAt(site, toMs - 1);
-  return changes ? formatOffsetOver(site, { fromMs: fromMs - 1, toMs }) : undefined;
 }

@@ -71,9 +71,14 @@ Station data: NOAA, Public domain`);
 
     expect(head).toContain("Mar 27 – Apr 2, 2027\nTimes in UTC, then UTC+1\nHeights in feet");
     expect(saturday).toMatch(/^Sat Mar 27\nHigh 3:00 am, 9.84 ft\n/);
-    expect(sunday).toMatch(/^Sun Mar 28\nClocks change: UTC, then UTC\+1\nHigh 4:00 am/);
+    expect(sunday).toMatch(/^Sun Mar 28\nClocks go forward to UTC\+1\nHigh 4:00 am/);
     expect(rest).toHaveLength(6);
   });
+});
+
+test("a message tells the repeated hour apart", () => {
+  const port = { ...solarCove, timeZone: "America/Los_Angeles" };
+  expect(sheetText(sheetOf(port, "day", "2027-11-07"))).toContain("Low 01:00, 1.00 m (UTC−8)");
 });
 
 describe("a printed month", () => {
@@ -87,13 +92,17 @@ describe("a printed month", () => {
   });
 
   test.each([
-    ["America/Los_Angeles", "2027-11-07", "Sun 7 Nov: UTC−7, then UTC−8"],
-    ["America/Santiago", "2027-09-05", "Sun 5 Sep: UTC−4, then UTC−3"],
+    [
+      "America/Los_Angeles",
+      "2027-11-07",
+      "Sun 7 Nov: Clocks go back to UTC−8. The 01:00 low is UTC−8",
+    ],
+    ["America/Santiago", "2027-09-05", "Sun 5 Sep: Clocks go forward to UTC−3"],
   ])("marks the one day on which the clocks of %s change", (timeZone, date, footnote) => {
     const sheet = sheetOf({ ...solarCove, timeZone }, "month", date);
 
     expect(printedRows(sheet).filter((row) => row.startsWith("*"))).toHaveLength(1);
-    expect(sheetPage(sheet)).toContain(`* Clocks change on ${footnote}.`);
+    expect(sheetPage(sheet)).toContain(`* ${footnote}.`);
   });
 
   test.each([

@@ -1,4 +1,5 @@
 import type { PlainDate } from "@/core/time/plainDate";
+import type { Extent } from "@/features/forecast/paging";
 import { useActivePort } from "@/features/ports/activePort";
 import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
 import { useServices } from "@/services/services";
@@ -8,7 +9,7 @@ import { useAsk } from "@/ui/overlays/Questions";
 import { showFailure } from "@/ui/overlays/Toasts";
 import { sheetPage } from "../page/sheetPage";
 import { sheetText, titleOf } from "../sheetText";
-import { composeSheet, type Extent, type TideSheet } from "../tideSheet";
+import { composeSheet, type TideSheet } from "../tideSheet";
 
 /** A header's control for the active port's tides: a day is sent, a month printed, a week either. */
 export function ShareButton({ extent, date }: { extent: Extent; date: PlainDate }) {

@@ -53,7 +53,7 @@ function sunCell({ sun }: SheetDay, format: TideFormat) {
 }
 
 const LEVEL_PIXELS = 9.5;
-const LEVEL_LINE_CHARACTERS = 36;
+const LEVEL_LINE_CHARACTERS = 34;
 
 /** Never more than two lines, in smaller type if need be, so that the page's height is known. */
 function levelCell({ windows }: SheetDay) {

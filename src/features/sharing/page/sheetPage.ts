@@ -1,7 +1,8 @@
+import { offsetIfRepeated } from "@/features/forecast/clockChange";
 import { describePlace } from "@/features/ports/portText";
 import { WEEK_DAYS } from "@/features/pro/limits";
 import { titleOf } from "../sheetText";
-import type { TideSheet } from "../tideSheet";
+import type { SheetDay, TideSheet } from "../tideSheet";
 import { dayRows, hasMoreTurns } from "./dayRows";
 import { markup } from "./markup";
 import { pageStyle } from "./pageStyle";
@@ -36,10 +37,18 @@ export function sheetPage(sheet: TideSheet): string {
 </html>`.source;
 }
 
-function footer({ days, credit }: TideSheet) {
-  const clockChanges = days.map(
-    ({ name, clockChange }) => clockChange && `* Clocks change on ${name}: ${clockChange}. `,
-  );
+/** "* Sun 7 Nov: Clocks go back to UTC−8. The 01:20 low is UTC−7." */
+function clockNote(day: SheetDay, { format }: TideSheet) {
+  const repeated = day.turns.map(({ type, timeMs }) => {
+    const offset = offsetIfRepeated(day, timeMs);
+    return offset && `The ${format.time(timeMs)} ${type} is ${offset}. `;
+  });
+  return markup`* ${day.name}: ${day.clockChange}. ${repeated}`;
+}
+
+function footer(sheet: TideSheet) {
+  const { days, credit } = sheet;
+  const clockChanges = days.map((day) => day.clockChange && clockNote(day, sheet));
 
   return markup`<footer>
     <p>↑ Sunrise. ↓ Sunset. ${clockChanges}${days.some(hasMoreTurns) && "† Has more turns than the four shown."}</p>
