@@ -4,6 +4,7 @@ import type { DateFormat } from "@/core/time/dateFormat";
 import { dateAt } from "@/core/time/portTime";
 import {
   isDateInDoubt,
+  isLater,
   OTHER_SIDE,
   spansTwoZ0s,
   stampOf,
@@ -22,7 +23,7 @@ export function describeCopy(conflict: Conflict, side: Side, wording: Wording) {
 
   return {
     date: stamp === null ? never : formatStamp(stamp, wording) + (isInDoubt ? " or earlier" : ""),
-    isNewer: !isInDoubt && (stamp ?? "") > (stampOf(conflict, OTHER_SIDE[side]) ?? ""),
+    isNewer: !isInDoubt && isLater(conflict, side),
     content: linesOf(conflict, side, wording).filter(Boolean).join("\n"),
   };
 }

@@ -46,21 +46,26 @@ export function keyOf(conflict: Conflict): string {
 export function isDateInDoubt(conflict: Conflict, side: Side): boolean {
   if (conflict.kind !== "port") return false;
   const { level, levelUpdatedAt, updatedAt } = conflict[side];
-  return level !== null && levelUpdatedAt === updatedAt && differs({ ...conflict, kind: "level" });
+  const other = conflict[OTHER_SIDE[side]];
+  const wasSetEarlier = isEqual(level, other.level) && (other.levelUpdatedAt ?? "") < updatedAt;
+  return level !== null && levelUpdatedAt === updatedAt && !wasSetEarlier;
+}
+
+/** Whether a side has the later stamp. Any stamp is later than none. */
+export function isLater(conflict: Conflict, side: Side): boolean {
+  return (stampOf(conflict, side) ?? "") > (stampOf(conflict, OTHER_SIDE[side]) ?? "");
 }
 
 /** The phone wins a tie, and a date in doubt never overwrites an edit. */
 function newerSide(conflict: Conflict): Side {
   const { createdAt, updatedAt } = conflict.phone;
   if (updatedAt !== createdAt && isDateInDoubt(conflict, "backup")) return "phone";
-  return (stampOf(conflict, "backup") ?? "") > (stampOf(conflict, "phone") ?? "")
-    ? "backup"
-    : "phone";
+  return isLater(conflict, "backup") ? "backup" : "phone";
 }
 
 /** A level is a height on its port's Z0, and means another depth of water on any other. */
-export function spansTwoZ0s({ kind, phone, backup }: Conflict): boolean {
-  return kind === "level" && phone.z0 !== backup.z0;
+export function spansTwoZ0s(conflict: Conflict): boolean {
+  return conflict.kind === "level" && conflict.phone.z0 !== conflict.backup.z0 && differs(conflict);
 }
 
 /** The side that an import keeps. Unless the user chose, a level stays with its own Z0. */

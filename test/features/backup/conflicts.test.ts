@@ -115,6 +115,20 @@ describe("a level that was set for another Z0", () => {
   });
 });
 
+test("taking a new Z0 doesn't make a shared level look newer than one set since", async () => {
+  const [a, b] = await twoPhones();
+  await a.setLevel(above(2.5));
+  await restore(b.database, await a.export());
+  await b.edit({ z0: 4 });
+  const recalibrated = await b.export();
+  await b.setLevel(above(4.5));
+
+  await restore(a.database, recalibrated);
+  await restore(b.database, await a.export());
+
+  expect((await b.port()).level).toEqual(above(4.5));
+});
+
 test("a removed level stays removed, and its removal reaches the other phone", async () => {
   const [a, b] = await twoPhones();
   await a.setLevel(above(2.5));
@@ -182,7 +196,9 @@ test("a version-1 file whose level moved its port's stamp gives its level, and o
   const backup = JSON.parse(await exportText(a.database));
   Object.assign(backup.ports[0], { markHeight: 2.5, markUpdatedAt: undefined, updatedAt: FUTURE });
 
-  await restore(b.database, backup);
-
-  expect(await b.port()).toMatchObject({ ...wave(1.2), level: above(2.5) });
+  // The second time, both copies have the level.
+  for (const file of [backup, backup]) {
+    await restore(b.database, file);
+    expect(await b.port()).toMatchObject({ ...wave(1.2), level: above(2.5) });
+  }
 });
