@@ -44,7 +44,12 @@ export function isFromTicon({ id }: Gauge): boolean {
   return id.startsWith("ticon/");
 }
 
+/** Louisiana's have only numbers. The database names each for a town, which can be far away. */
+export function isMarshGauge(gauge: Gauge): boolean {
+  return networkOf(gauge) === "crms";
+}
+
 /** TICON's ids end in the network that kept the record: "ticon/dover-dov-gbr-bodc". */
-export function networkOf({ id }: Gauge): string {
+function networkOf({ id }: Gauge): string {
   return id.slice(id.lastIndexOf("-") + 1);
 }

@@ -119,6 +119,14 @@ describe("the audit", () => {
   ])("fails on the stale decision %j", (decisions, problem) => {
     expect(build([], decisions).problems).toEqual([expect.stringContaining(problem)]);
   });
+
+  test("fails on a new name that would reach a namesake in another country", () => {
+    const abroad = gauge("Ashmouth", 500, { ...inMaine, id: "noaa/1" });
+
+    expect(build([abroad], { names: { Ashmouth: "Ash Mouth" } }).problems).toEqual([
+      "Ashmouth: renamed, but gauges in two countries have this name",
+    ]);
+  });
 });
 
 describe("each harbour is listed once", () => {

@@ -1,8 +1,9 @@
 import type { Decisions } from "../decisions";
 import type { Gauge } from "../gauges";
 import type { LedgerLine } from "../history";
+import { placeOf } from "../places";
 
-/** A line for each decision that the database has left with nothing to change. */
+/** A line for each decision that no longer fits the database. */
 export function staleDecisions(
   gauges: readonly Gauge[],
   decisions: Decisions,
@@ -26,5 +27,14 @@ export function staleDecisions(
       .filter(([field, value]) => gauge[field as keyof Gauge] === value)
       .map(([field]) => `${gauge.id}, ${field}: corrected, but the database now agrees`),
   );
-  return [...unknown, ...mended];
+
+  const ambiguous = Object.keys(names)
+    .filter(
+      (name) =>
+        new Set(
+          gauges.filter((gauge) => gauge.name === name).map((gauge) => placeOf(gauge).country),
+        ).size > 1,
+    )
+    .map((name) => `${name}: renamed, but gauges in two countries have this name`);
+  return [...unknown, ...mended, ...ambiguous];
 }

@@ -1,6 +1,6 @@
 import { foldText } from "@/core/text/foldText";
 import { NAME_LIMIT } from "@/features/ports/portRules";
-import { isFromTicon, networkOf, type Gauge } from "../gauges";
+import { isFromTicon, isMarshGauge, type Gauge } from "../gauges";
 import { dropLabel, spellOut } from "./spelling";
 
 export type Naming = {
@@ -13,14 +13,16 @@ export type Naming = {
 const LINK = String.raw`(?:at|near|above|below|Off|(?:[NSEW]{1,2}|North|South|West|Upstream|Downstream) of) `;
 // Splits "Ash River| at Mill Road| near Elton".
 const BEFORE_CLAUSE = new RegExp(` (?=${LINK})`);
+const LEADING_LINK = new RegExp(`^${LINK}`);
 // "at Route 9", "at Mill Road"
 const ROAD = /\d|\b(Road|Street|St|Avenue|Blvd|Dr|Ln|Lane|Cir)( Bridge)?$/;
 
 // Notes that name no place: "West Side", "Ocean Pier", "2 mi above Entrance".
 const NAMELESS =
   /\d|^(\b((north|south)?(east|west)?(ern)?|upper|outer|inside|outside|ocean|gulfside|side|end|shore|coast|guard|of|head|bay|entrance|fork|branch|fixed|swing|railroad|highway|bridge|city|county|state|municipal|ferry|slip|terminal|landing|pier|dock|jetty|station|icw)\b ?)+$/i;
-// "N.J.", "Md.", "Wash.", and the halves of a split "St Croix".
-const STATE = /^(([A-Z]\.){2}|[A-Z][a-z]{1,3}\.|St|Croix|ANVSA)$/;
+// States, shorthand and scraps: "N.J.", "Fla. Bay", "NAB", "Jetty 'a'", "Bahia de", half of "St Croix".
+const UNREADABLE =
+  /(?<!St|No|\d)\.|\.[a-z]|\b(?!ICW|AFB|USS)[A-Z]{3}| '| d[eu]( Entrance)?$|^(St|Croix)$/;
 
 /** @param repaired What replaces the source's name, with any aliases: "Genova; Genoa". */
 export function nameGauge(gauge: Gauge, repaired = tidyName(gauge)): Naming {
@@ -52,8 +54,7 @@ export function wordsOf(text: string): string[] {
 
 function tidyName(gauge: Gauge): string {
   if (!isFromTicon(gauge)) return spellOut(gauge.name);
-  // These are named after the nearest town, which can be tens of kilometres away.
-  if (networkOf(gauge) === "crms") return `Marsh gauge ${/\d+/.exec(gauge.id)} near ${gauge.name}`;
+  if (isMarshGauge(gauge)) return `Marsh gauge ${/\d+/.exec(gauge.id)} near ${gauge.name}`;
 
   const name = dropLabel(gauge.name, gauge.region_code);
   return gauge.country_code === "US" ? spellOut(name) : name;
@@ -67,7 +68,12 @@ function shorten(wholeName: string): { name: string; clauses: string[] } {
   const name = [...clauses.filter((clause) => !ROAD.test(clause)), ...clauses]
     .map((clause) => `${water} ${clause}`)
     .find((candidate) => candidate.length <= NAME_LIMIT);
-  return { name: name ?? water, clauses: clauses.map((clause) => clause.replace(/^at /, "")) };
+  return {
+    name: name ?? water,
+    clauses: clauses.map((clause) =>
+      clause.replace(LEADING_LINK, (link) => (link === "at " ? "" : "near ")),
+    ),
+  };
 }
 
 /** NOAA's "Key West, South Side, White Street Pier" reaches the database as a name and two notes. */
@@ -76,5 +82,5 @@ function publishersNotes({ context, context_derived: isDerived }: Gauge): string
   return context
     .split(/ · | ?[()]/) // "Nags Head (Ocean) · N.C."
     .map(spellOut)
-    .filter((note) => note !== "" && !STATE.test(note));
+    .filter((note) => note !== "" && !UNREADABLE.test(note));
 }

@@ -41,9 +41,10 @@ function mayBeListedTwice(station: Candidate, namesakes: readonly Candidate[]): 
 
 /** By its site, or else its nearest town, or else the way that it lies from a namesake. */
 function ownName(station: Candidate, namesakes: readonly Candidate[]): string {
-  const hasSite = ({ sites }: Candidate) => sites.length > 0;
+  const aloneLacks = (listOf: (candidate: Candidate) => string[]) =>
+    listOf(station).length === 0 && namesakes.every((other) => listOf(other).length > 0);
   // "Key West" and "Key West (White Street Pier)".
-  if (!hasSite(station) && namesakes.every(hasSite)) return station.name;
+  if (aloneLacks(({ sites }) => sites) || aloneLacks(cluesOf)) return station.name;
 
   const shared = namesakes.flatMap(cluesOf);
   const direction = compassPoint(bearingDeg(namesakes[0]!, station));

@@ -2,7 +2,7 @@ type Rewrite = [RegExp, string];
 
 // "Bangor Maine", "Halmstad Sjov", "Campeche Flotador": a state, an agency or a kind of sensor.
 const TRAILING_LABEL =
-  / (Ontario|Maine|North Carolina|Antarctica|Jersey|Fla|Ala|Miss|Wash|Wa|Nj|Sc|Ga|Va|Pq|Gro|Yuc|S Aus|USCGS|Nivel CBS|SSN|Sjov|OPW Station|Radar|Flotador)$/;
+  / (Ontario|Maine|North Carolina|Antarctica|Jersey|Fla|Ala|Miss|Wash|Wa|Nj|Sc|Ga|Va|Pq|Gro|Yuc|S Aus|USCGS|Nivel \w+|SSN|Sjov|OPW Station|Radar|Flotador)$/;
 
 /** As in "Cooper R nr Goose Crk", and NOAA's "Minim Creek Ent." */
 const AMERICAN_SHORTHAND: Rewrite[] = [
@@ -32,8 +32,8 @@ const AMERICAN_SHORTHAND: Rewrite[] = [
   [/ a (?=[A-Z])/g, " at "],
   [/ (Ab|Abv|Above) /g, " above "],
   [/ (Bl|Blw|Below) /g, " below "],
-  [/(?<=(at|near) )N /g, "North "],
-  [/(?<=(at|near) )S (?=\D)/g, "South "],
+  [/(?<=^|(at|near) )N\.? /g, "North "],
+  [/(?<=^|(at|near) )S\.? /g, "South "],
 ];
 
 export function dropLabel(name: string, regionCode = ""): string {
