@@ -1,7 +1,7 @@
 import moment from "moment-timezone";
 import { foldText } from "@/core/text/foldText";
 import { sizeOf } from "./rows";
-import { readPopulations, readZoneTable } from "./sources";
+import { readCensus, readZoneTable } from "./sources";
 
 // A winter and a summer in the year of the zone data.
 const SEASONS = [0, 6].map((month) => Date.UTC(parseInt(moment.tz.dataVersion), month, 15));
@@ -9,7 +9,7 @@ const SEASONS = [0, 6].map((month) => Date.UTC(parseInt(moment.tz.dataVersion), 
 // "CEST" or "Pacific Time", but not "+03" or "GMT+03:00".
 const IN_WORDS = /^\D+$/;
 
-const cities = readPopulations();
+const cities = readCensus();
 
 export const ZONES = readZoneTable()
   .map(({ name, countries }) => ({ timeZone: name, countryCode: countries[0]! }))
