@@ -43,7 +43,7 @@ test("a namesake opens on a tap, a long list says that it is cut short, and each
   await app.fill({ [SEARCH]: "cowes" });
   await expect(app.text(/^Isle of Wight/).first()).toBeVisible();
   await app.tap("Cowes, Victoria");
-  await expect(app.button("Stony Point")).toBeVisible();
+  await expect(app.button(/Stony Point/)).toBeVisible();
 
   await app.fill({ [SEARCH]: "japan" });
   await app.part("result").first().hover();

@@ -1,9 +1,12 @@
 import { readFileSync } from "node:fs";
 import { distanceKm, type Position } from "@/core/geo";
-import { findPlaces } from "@/features/search/findPlaces";
+import { createFinder } from "@/features/search/finder";
+import { listStations } from "@/features/stations/catalogue";
 
 const SENSIBLE_KM = 50;
 const MATCHES_TRIED = 5;
+
+const { findPlaces } = createFinder(listStations());
 
 /** Searches for well-known beaches and harbours, whose names and positions are model-labelled. */
 export function reportCoverage() {
@@ -11,11 +14,10 @@ export function reportCoverage() {
   const [, ...lines] = table.trim().split("\n");
   const trials = lines.map((line) => {
     const [query = "", lat, lon] = line.split(",");
-    const [firstKm = Infinity, ...others] = distancesFor(query, {
-      lat: Number(lat),
-      lon: Number(lon),
-    });
-    return { query, firstKm, km: Math.min(firstKm, ...others) };
+    const truth = { lat: Number(lat), lon: Number(lon) };
+    const [firstKm = Infinity, ...others] = distancesFor(query, truth);
+    const [leastKm = Infinity] = distancesFor(`${lat} ${lon}`, truth);
+    return { query, firstKm, leastKm, km: Math.min(firstKm, ...others) };
   });
 
   console.log(`Of ${trials.length} well-known places, those that lead to a station:`);
@@ -24,10 +26,12 @@ export function reportCoverage() {
       "Within, km": limitKm,
       "By the first match": trials.filter(({ firstKm }) => firstKm <= limitKm).length,
       [`By one of the first ${MATCHES_TRIED}`]: trials.filter(({ km }) => km <= limitKm).length,
+      "Have such a station": trials.filter(({ leastKm }) => leastKm <= limitKm).length,
     })),
   );
-  for (const { query, km } of trials.filter((trial) => trial.km > SENSIBLE_KM)) {
-    console.log(`${query}: ${km === Infinity ? "not found" : `${Math.round(km)} km`}`);
+  for (const { query, km, leastKm } of trials.filter((trial) => trial.km > SENSIBLE_KM)) {
+    const found = km === Infinity ? "nothing" : `a station ${Math.round(km)} km off`;
+    console.log(`${query} finds ${found}. The nearest is ${Math.round(leastKm)} km off.`);
   }
 }
 

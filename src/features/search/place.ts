@@ -22,3 +22,16 @@ export type Found<Kind extends Place = Place> = {
   alias?: string;
   course?: Course;
 };
+
+/** The first rows of a list, and how many there are in all. */
+export type Shortlist<Kind extends Place = Place> = { rows: Found<Kind>[]; total: number };
+
+/** A town, an area or a position, with its stations. */
+export type Opened = Shortlist<StationPlace> & { place: Place | TypedPosition };
+
+export type Answer = {
+  opened: Opened | undefined;
+  others: Shortlist;
+  /** Nothing matched as typed, and these are the closest. */
+  isGuess: boolean;
+};

@@ -22,6 +22,12 @@ export type Match<Item> = {
   isWhole: boolean;
 };
 
+/** The matches are guesses where nothing matched as typed. */
+export type Search<Item> = (
+  query: string,
+  homeCountry: string | null,
+) => { matches: Match<Item>[]; isGuess: boolean };
+
 /** What a query matches, best first. */
 enum Rank {
   Name,
@@ -41,7 +47,7 @@ const SHORE_WORDS = " bay beach city harbor harbour island marina pier port quay
 const LEAST_FOR_TYPO = { inWord: 4, inStartOfWord: 6 };
 
 /** Ranks by how well the name fits, then the user's own country, then size. */
-export function createSearch<Item extends Named>(items: readonly Item[]) {
+export function createSearch<Item extends Named>(items: readonly Item[]): Search<Item> {
   // An item's own name has the item's index. The aliases follow.
   const names = items.map(({ name }) => name);
   const owners = items.map((_, itemIndex) => itemIndex);
@@ -95,10 +101,7 @@ export function createSearch<Item extends Named>(items: readonly Item[]) {
     return [...best.values()].sort((first, second) => first.order - second.order);
   }
 
-  return (
-    query: string,
-    homeCountry: string | null,
-  ): { matches: Match<Item>[]; isGuess: boolean } => {
+  return (query, homeCountry) => {
     const readings = readingsOf(query);
     const matches = match(readings, index.find, homeCountry);
     if (matches.length > 0) return { matches, isGuess: false };

@@ -1,9 +1,9 @@
 import { nameArea } from "./areaNames";
-import { searchNames } from "./findPlaces";
 import { parseOffset } from "./offsetText";
+import type { Place } from "./place";
 import generated from "./places.generated.json";
 import { describeWhere } from "./placeText";
-import { createSearch, prominenceOf, type Match, type Named } from "./rankedSearch";
+import { createSearch, prominenceOf, type Named, type Search } from "./rankedSearch";
 
 /** A zone under the name that it was found by: its main city's, or a town's or a region's. */
 export type ZoneMatch = {
@@ -16,71 +16,74 @@ export type ZoneMatch = {
 
 const MOST_PLACES = 20;
 
-const zones = generated.zones.map((row) => {
+/** Finds zones by name, by place or by standard offset. A blank query lists them all, by city. */
+export function createZoneSearch(searchPlaces: Search<Place>) {
+  const zones = generated.zones.map(readZoneRow);
+  const searchZones = createSearch(zones);
+
+  function zonesIn(place: Place): string[] {
+    if (place.kind === "station") return [];
+    const towns = place.kind === "town" ? [place] : place.towns;
+    return [...new Set(towns.map(({ zoneIndex }) => zones[zoneIndex]!.timeZone))];
+  }
+
+  function findByName(query: string, homeCountry: string | null): ZoneMatch[] {
+    const byZone = searchZones(query, homeCountry);
+    const ownRows = byZone.matches.map(({ item, alias, isWhole }) => ({
+      ...describe(item),
+      alias: alias === item.within.name ? undefined : alias,
+      isWhole,
+    }));
+    const byPlace = searchPlaces(query, homeCountry);
+    const placeRows = byPlace.matches
+      .slice(0, MOST_PLACES)
+      .flatMap(({ item, isWhole }) =>
+        zonesIn(item).map((timeZone) => ({
+          ...describe({ ...item, timeZone }),
+          alias: timeZone,
+          isWhole,
+        })),
+      );
+
+    // Guesses count only where neither search has anything better.
+    const isGuess = byZone.isGuess && byPlace.isGuess;
+    const listed = new Set<string>();
+    return [
+      ...(byZone.isGuess === isGuess ? ownRows : []),
+      ...(byPlace.isGuess === isGuess ? placeRows : []),
+    ]
+      .sort((first, second) => Number(second.isWhole) - Number(first.isWhole))
+      .filter(({ timeZone }) => !listed.has(timeZone) && listed.add(timeZone));
+  }
+
+  return (query: string, homeCountry: string | null): ZoneMatch[] => {
+    if (query === "")
+      return zones.map(describe).sort((first, second) => (first.name < second.name ? -1 : 1));
+
+    const offset = parseOffset(query);
+    if (offset === undefined) return findByName(query, homeCountry);
+    return zones
+      .filter(({ standardOffset }) => standardOffset === offset)
+      .sort((first, second) => prominenceOf(second, homeCountry) - prominenceOf(first, homeCountry))
+      .map(describe);
+  };
+}
+
+// "America/New_York|US|32|-300|Eastern Time|EST|EDT".
+function readZoneRow(row: string) {
   const [timeZone = "", countryCode = "", size, offset, ...otherNames] = row.split("|");
   const within = nameArea(countryCode);
-  const name = timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
-  const aliases = [within.name, ...(within.aliases ?? []), ...otherNames, timeZone];
   return {
     timeZone,
-    name,
-    aliases,
+    name: timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " "),
+    aliases: [within.name, ...(within.aliases ?? []), ...otherNames, timeZone],
     within,
     countryCode,
     size: Number(size),
     standardOffset: Number(offset),
   };
-});
-
-const searchZoneNames = createSearch(zones);
-
-const zonesByCity = zones
-  .map((zone) => describe(zone, zone.timeZone))
-  .sort((first, second) => (first.name < second.name ? -1 : 1));
-
-/** Zones by name, by place or by standard offset. A blank query lists them all. */
-export function searchZones(query: string, homeCountry: string | null): ZoneMatch[] {
-  if (query === "") return zonesByCity;
-  const offset = parseOffset(query);
-  if (offset === undefined) return searchByName(query, homeCountry);
-
-  return zones
-    .filter(({ standardOffset }) => standardOffset === offset)
-    .sort((first, second) => prominenceOf(second, homeCountry) - prominenceOf(first, homeCountry))
-    .map((zone) => describe(zone, zone.timeZone));
 }
 
-function searchByName(query: string, homeCountry: string | null): ZoneMatch[] {
-  const byZone = searchZoneNames(query, homeCountry);
-  const byPlace = searchNames(query, homeCountry);
-  const isGuess = byZone.isGuess && byPlace.isGuess;
-  const keep = <Item>(result: { matches: Match<Item>[]; isGuess: boolean }) =>
-    result.isGuess === isGuess ? result.matches : [];
-
-  const ownRows = keep(byZone).map(({ item, alias, isWhole }) => ({
-    ...describe(item, item.timeZone),
-    alias: alias === item.within.name ? undefined : alias,
-    isWhole,
-  }));
-  const placeRows = keep(byPlace)
-    .slice(0, MOST_PLACES)
-    .flatMap(({ item, isWhole }) => {
-      if (item.kind === "station") return [];
-      const towns = item.kind === "town" ? [item] : item.towns;
-      const timeZones = new Set(towns.map(({ zoneIndex }) => zones[zoneIndex]!.timeZone));
-      return [...timeZones].map((timeZone) => ({
-        ...describe(item, timeZone),
-        alias: timeZone,
-        isWhole,
-      }));
-    });
-
-  const listed = new Set<string>();
-  return [...ownRows, ...placeRows]
-    .sort((first, second) => Number(second.isWhole) - Number(first.isWhole))
-    .filter(({ timeZone }) => !listed.has(timeZone) && listed.add(timeZone));
-}
-
-function describe(place: Named, timeZone: string): ZoneMatch {
-  return { timeZone, name: place.name, where: describeWhere(place) };
+function describe(place: Named & { timeZone: string }): ZoneMatch {
+  return { timeZone: place.timeZone, name: place.name, where: describeWhere(place) };
 }

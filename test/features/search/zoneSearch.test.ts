@@ -1,10 +1,11 @@
 import { standardOffset } from "@/core/time/zones";
 import { portRules } from "@/features/ports/portRules";
 import { describeOffsets, parseOffset } from "@/features/search/offsetText";
-import { searchZones } from "@/features/search/zoneSearch";
+import { createFinder } from "@/features/search/finder";
 
+const { findZones } = createFinder([]);
 const zonesFor = (query, homeCountry = null) =>
-  searchZones(query, homeCountry).map(({ timeZone }) => timeZone);
+  findZones(query, homeCountry).map(({ timeZone }) => timeZone);
 
 test.each([
   ["india", "Asia/Kolkata"],
@@ -40,12 +41,12 @@ test("a region lists each of its zones once", () => {
 });
 
 test("a zone says what it was found by", () => {
-  expect(searchZones("pst", "US")[0]).toMatchObject({
+  expect(findZones("pst", "US")[0]).toMatchObject({
     name: "Los Angeles",
     where: "United States",
     alias: "PST",
   });
-  expect(searchZones("cape town", null)[0]).toMatchObject({
+  expect(findZones("cape town", null)[0]).toMatchObject({
     name: "Cape Town",
     where: "Western Cape, South Africa",
   });

@@ -2,6 +2,7 @@ import { useLocales } from "expo-localization";
 import { useDeferredValue, useState } from "react";
 import { formatOffset } from "@/core/time/clockText";
 import { SearchField } from "@/features/search/components/SearchField";
+import { loadFinder, type Finder } from "@/features/search/loadFinder";
 import { describeOffsets, parseOffset } from "@/features/search/offsetText";
 import type { ZoneMatch } from "@/features/search/zoneSearch";
 import { useAttempt } from "@/services/useStored";
@@ -15,11 +16,8 @@ import { Screen } from "@/ui/Screen";
 import { draftZone, FIXED_OFFSET, type Draft } from "../draft";
 import { useEditor } from "./EditorStack";
 
-// Zones are found by thousands of towns, which the editor shouldn't pay to load.
-const loadZones = () => import("@/features/search/zoneSearch");
-
 export function ZoneScreen() {
-  const loading = useAttempt(loadZones);
+  const loading = useAttempt(loadFinder);
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed.trim());
 
@@ -27,15 +25,13 @@ export function ZoneScreen() {
     <Screen title="Time zone">
       <SearchField label="Town, country or time zone" query={typed} onChange={setTyped} autoFocus />
       <Loaded what="the time zones" from={loading}>
-        {(zones) => <ZoneList zones={zones} query={query} />}
+        {(finder) => <ZoneList finder={finder} query={query} />}
       </Loaded>
     </Screen>
   );
 }
 
-type Props = { zones: Awaited<ReturnType<typeof loadZones>>; query: string };
-
-function ZoneList({ zones, query }: Props) {
+function ZoneList({ finder, query }: { finder: Finder; query: string }) {
   const { fill } = useEditor();
   const { finish } = useFormExit(false);
   const [{ regionCode }] = useLocales();
@@ -45,7 +41,7 @@ function ZoneList({ zones, query }: Props) {
   const typedOffset = parseOffset(query);
   const offersNoZone =
     typedOffset !== undefined || FIXED_OFFSET.toLowerCase().startsWith(query.toLowerCase());
-  const matches = zones.searchZones(query, regionCode);
+  const matches = finder.findZones(query, regionCode);
 
   const noZone =
     typedOffset === undefined ? (

@@ -6,13 +6,11 @@ import { useAttempt } from "@/services/useStored";
 import { CardFlatList } from "@/ui/CardFlatList";
 import { Loaded } from "@/ui/Loaded";
 import { Placard } from "@/ui/Placard";
+import { loadFinder, type Finder } from "../loadFinder";
 import type { Place } from "../place";
 import { readingsOf } from "../readings";
 import { ListAdvice, NothingFound, OpenedHeading, OthersHeading } from "./ResultNotes";
 import { ResultRow } from "./ResultRow";
-
-// Thousands of towns and stations, which no screen should pay for until its user searches.
-const loadPlaces = () => import("../findPlaces");
 
 type Props = {
   query: string;
@@ -25,23 +23,21 @@ type Props = {
 
 /** While hidden, it gets the search ready. */
 export function PlaceResults({ isHidden, ...props }: Props & { isHidden?: boolean }) {
-  const loading = useAttempt(loadPlaces);
+  const loading = useAttempt(loadFinder);
   if (isHidden) return null;
 
   return (
     <Loaded what="the places" from={loading}>
-      {(places) => <Results {...props} places={places} />}
+      {(finder) => <Results {...props} finder={finder} />}
     </Loaded>
   );
 }
 
-type ResultsProps = Props & { places: Awaited<ReturnType<typeof loadPlaces>> };
-
-function Results({ places, query, onPick, onMatch, header }: ResultsProps) {
+function Results({ finder, query, onPick, onMatch, header }: Props & { finder: Finder }) {
   const [{ regionCode }] = useLocales();
   const [choice, setChoice] = useState<{ query: string; place: Place }>();
   if (choice && choice.query !== query) setChoice(undefined);
-  const { opened, others, isGuess } = places.findPlaces(query, regionCode, choice?.place);
+  const { opened, others, isGuess } = finder.findPlaces(query, regionCode, choice?.place);
 
   function choose(place: Place) {
     Keyboard.dismiss();
@@ -55,7 +51,7 @@ function Results({ places, query, onPick, onMatch, header }: ResultsProps) {
     ) : (
       <Placard
         icon="search"
-        title={`${formatWhole(places.STATION_COUNT)} stations`}
+        title={`${formatWhole(finder.stationCount)} stations`}
         message="Type a town, a harbour, a county or a position to see the nearest."
       />
     );
@@ -81,7 +77,7 @@ function Results({ places, query, onPick, onMatch, header }: ResultsProps) {
           {...found}
           place={place}
           quality={
-            place.kind === "station" ? places.findStation(place.stationId)?.quality : undefined
+            place.kind === "station" ? finder.findStation(place.stationId)?.quality : undefined
           }
           onPress={() => choose(place)}
         />

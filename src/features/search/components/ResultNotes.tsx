@@ -8,7 +8,7 @@ import { Column } from "@/ui/Flex";
 import { Placard } from "@/ui/Placard";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import type { Opened, Shortlist } from "../findPlaces";
+import type { Opened, Shortlist } from "../place";
 import { describeWhere, formatDistance } from "../placeText";
 
 /** From here to 100 km, a station is typically 25 minutes from a place's own tide table. */

@@ -1,10 +1,11 @@
 import fc from "fast-check";
 import { distanceKm } from "@/core/geo";
-import { findPlaces } from "@/features/search/findPlaces";
+import { createFinder } from "@/features/search/finder";
 import { describeCourse, describeWhere } from "@/features/search/placeText";
 import { listStations } from "@/features/stations/catalogue";
 
 const stations = listStations();
+const { findPlaces } = createFinder(stations);
 const anyStation = fc.nat(stations.length - 1).map((index) => stations[index]);
 
 const inFull = (place) => [place.name, describeWhere(place)].filter(Boolean).join(", ");
