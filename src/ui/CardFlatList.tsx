@@ -15,7 +15,7 @@ type Props<Item> = {
   header?: ReactElement;
   empty?: ReactElement;
   /** The list goes back to its top whenever this changes. */
-  subject: unknown;
+  subject?: unknown;
 };
 
 /** A screen's body as virtualised cards of rows. */

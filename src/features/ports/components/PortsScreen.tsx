@@ -53,7 +53,8 @@ export function PortsScreen() {
       />
       {!isSearching && (
         <Loaded what="your ports" from={stored}>
-          {(data) => <CardFlatList cards={[{ data }]} renderRow={renderPort} subject={topId} />}
+          {/* The key brings a new first port into sight, even while the editor covers the list. */}
+          {(data) => <CardFlatList cards={[{ data }]} renderRow={renderPort} key={topId} />}
         </Loaded>
       )}
       {(wantsSearch || isSearching) && (
