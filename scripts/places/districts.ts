@@ -8,7 +8,10 @@ const OFFICIAL_PREFIX =
   /^(\w+ (and )?)?(Borough|City|County|District|Municipality|Province|State) of /;
 // "Wellington Region" or "Bridgend county borough".
 const OFFICIAL_SUFFIX =
-  / (Autonomous )?(Council|county borough|Department|District|Division|Governorate|Parish|Province|Region|State)$/;
+  / (Autonomous |Planning )?(Council|county borough|Department|District|Division|Governorate|Parish|Province|Region|State)$/;
+
+// What is left of "Western Province", which alone says nothing.
+const BARE_DIRECTION = /^(Central|(North|South|East|West)(ern)?)$/;
 
 const divisions = readDivisions();
 
@@ -25,5 +28,7 @@ export function districtOf({ country, admin1, admin2 }: City) {
 }
 
 function everydayName(code: string): string {
-  return divisions.get(code)?.replace(OFFICIAL_PREFIX, "").replace(OFFICIAL_SUFFIX, "") ?? "";
+  const official = divisions.get(code) ?? "";
+  const name = official.replace(OFFICIAL_PREFIX, "").replace(OFFICIAL_SUFFIX, "");
+  return BARE_DIRECTION.test(name) ? official : name;
 }

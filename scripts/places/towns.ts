@@ -17,6 +17,9 @@ const LARGE_CITY = 50_000;
 /** There is room only for the villages that are on the shore, and that a station serves well. */
 const VILLAGE = { people: 1000, shoreKm: 2, stationKm: 50 };
 
+// "Marseille 04" or "Ct 0012".
+const NUMBERED_WARD = / \d+$/;
+
 const stations = indexPositions(listStations());
 const coast = indexPositions(traceCoast());
 
@@ -24,6 +27,7 @@ export function chooseTowns() {
   const census = readCensus();
   const findInCensus = findingTwinsIn(census);
   const towns = readCities()
+    .filter(({ name }) => !NUMBERED_WARD.test(name))
     .map((city) => ({ ...city, population: findInCensus(city)?.population ?? 0 }))
     .filter((town) => town.population >= LARGE_CITY || stations.hasAnyWithin(STATION_KM, town))
     .filter(isByTheWater);

@@ -15,10 +15,10 @@ const LEDGER = new URL("ledger.generated.json", import.meta.url);
 const ledger: LedgerLine[] = JSON.parse(readFileSync(LEDGER, "utf8"));
 const { stations, leftOut, retired, former, problems } = buildCatalogue({
   gauges: allStations,
-  towns: readCities().map(({ name, lat, lng, country }) => ({
+  towns: readCities().map(({ name, lat, lon, country }) => ({
     name,
-    lat: Number(lat),
-    lon: Number(lng),
+    lat,
+    lon,
     countryCode: country,
   })),
   decisions: DECISIONS,

@@ -167,8 +167,8 @@ describe("ranking", () => {
   });
 
   test("guesses by the first words where the rest match nothing", () => {
-    expect(first("palma de mallorca")).toBe("Palma, Balearic Islands, Spain");
-    expect(findPlaces("palma de mallorca", null).isGuess).toBe(true);
+    expect(first("lyme regis cobb")).toBe(LYME_REGIS);
+    expect(findPlaces("lyme regis cobb", null).isGuess).toBe(true);
   });
 
   test("names the alias that matched", () => {
