@@ -1,5 +1,5 @@
 /** HTML that is safe to put in a page as it is. */
-export type Markup = { source: string };
+type Markup = { source: string };
 
 type Part = Markup | string | number | false | null | undefined | Part[];
 
