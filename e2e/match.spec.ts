@@ -14,7 +14,8 @@ const IN_FEET = ["2.6", "5.6", "-0.4", "4.0"].map((feet, index) => MONTEREY[inde
 async function match(app: App, tides, unit = "Metres") {
   await app.startAsPro({ at: "2014-01-15T20:00:00Z" });
   await app.tap("Ports");
-  await app.tap("Edit San Francisco");
+  await app.tap("Options for San Francisco");
+  await app.answer("Edit");
   await app.fill({ Name: "Monterey" });
   await app.tap("Match my tide table");
   await app.choose(unit);

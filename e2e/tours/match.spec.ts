@@ -22,7 +22,8 @@ tour("matching a tide table", { start: "pro" }, async (app, see) => {
   await app.tap("Back to the editor");
   await app.tap("Back");
 
-  await app.tap("Edit San Francisco");
+  await app.tap("Options for San Francisco");
+  await app.answer("Edit");
   await app.tap("Match my tide table");
   await see("match-empty", app.button("Match"));
   await app.choose("Metres");

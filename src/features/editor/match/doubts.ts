@@ -1,6 +1,6 @@
 import type { Harmonics } from "@/core/tides/engine";
 import { partnerAmong, predictedPartner, REACH_MS, type Turn } from "@/core/tides/pairTurns";
-import { fitToTable, missesAt } from "./fitToTable";
+import { fitToTable, missesAt, type TableFit } from "./fitToTable";
 
 /** A tide that looks mistyped. `expected` is where the other tides put it. */
 export type Doubt = { tide: Turn } & (
@@ -20,11 +20,11 @@ const FEWEST_TO_BLAME_ONE = 3;
 
 /** Picks out the tides that disagree with the rest, one at a time and the worst first. */
 export function reviewTable(port: Harmonics, tides: readonly Turn[]): Review {
-  const { strain, shiftMs } = fitToTable(port, tides);
-  // On the wrong clock every tide is wrong, and the report says that in their place.
-  const canBlameOne = tides.length >= FEWEST_TO_BLAME_ONE && Math.abs(shiftMs) <= REACH_MS;
-  const doubt = canBlameOne && worstDoubt(port, tides, strain);
-  if (!doubt) return { doubts: [], isAtOdds: strain > MOST_STRAIN_PER_TIDE * (tides.length - 1) };
+  const whole = fitToTable(port, tides);
+  const doubt = tides.length >= FEWEST_TO_BLAME_ONE && worstDoubt(port, tides, whole);
+  if (!doubt) {
+    return { doubts: [], isAtOdds: whole.strain > MOST_STRAIN_PER_TIDE * (tides.length - 1) };
+  }
   const rest = reviewTable(port, without(tides, doubt.tide));
   return { ...rest, doubts: [doubt, ...rest.doubts] };
 }
@@ -33,19 +33,21 @@ export function without(tides: readonly Turn[], tide: Turn): Turn[] {
   return tides.filter((other) => other !== tide);
 }
 
-function worstDoubt(port: Harmonics, tides: readonly Turn[], strain: number): Doubt | undefined {
+function worstDoubt(port: Harmonics, tides: readonly Turn[], whole: TableFit): Doubt | undefined {
   const suspect = tides
     .map((tide) => ({
       tide,
       twin: twinOf(tide, tides),
       rest: fitToTable(port, without(tides, tide)),
     }))
-    .filter(({ twin, rest }) => twin || strain - rest.strain > MOST_STRAIN_PER_TIDE)
+    .filter(({ twin, rest }) => twin || whole.strain - rest.strain > MOST_STRAIN_PER_TIDE)
     .sort((first, second) => second.rest.strain - first.rest.strain)
     .at(-1);
   if (!suspect) return undefined;
 
   const { tide, twin, rest } = suspect;
+  // On the wrong clock every tide is wrong, and the report says that in their place.
+  if ([whole, rest].every(({ shiftMs }) => Math.abs(shiftMs) > REACH_MS)) return undefined;
   if (twin) return { tide, about: "repeat", twin };
   const expected = predictedPartner(rest.harmonics, tide);
   if (!expected) return { tide, about: "type" };

@@ -4,7 +4,8 @@ import { renderApp, settle, tap, type } from "../../../support/renderApp";
 
 async function matchTwoTidesInFeet() {
   await renderApp("/ports", { settings: { isPro: true } });
-  await tap("Edit San Francisco");
+  await tap("Options for San Francisco");
+  await tap("Edit");
   await tap(/^Match my tide table/);
   fireEvent.press(screen.getByRole("radio", { name: "Feet" }));
   await type("Tide 1 time", "6:10 am");

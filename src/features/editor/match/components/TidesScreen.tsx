@@ -4,10 +4,9 @@ import { formatOffset } from "@/core/time/clockText";
 import type { PlainDate } from "@/core/time/plainDate";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { ErrorText, Field } from "@/ui/form/Field";
+import { ChoiceField, ErrorText } from "@/ui/form/Field";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
-import { Segmented } from "@/ui/Segmented";
 import { Text } from "@/ui/Text";
 import { MATCH_TITLE } from "../matchText";
 import { MAX_TIDES, MIN_TIDES } from "../tableForm";
@@ -81,22 +80,19 @@ function TableFacts() {
       <Text tone="quiet">
         {`Copy ${MIN_TIDES} to ${MAX_TIDES} highs and lows from a table that you trust. Two whole days, a week apart, match best.`}
       </Text>
-      <Field label="The table's clock" help={clockHelp[clock.value]}>
-        <Segmented
-          label="The table's clock"
-          options={CLOCKS}
-          value={clock.value}
-          onChange={clock.onChange}
-        />
-      </Field>
-      <Field label="The table's unit">
-        <Segmented
-          label="The table's unit"
-          options={UNITS}
-          value={unit.value}
-          onChange={unit.onChange}
-        />
-      </Field>
+      <ChoiceField
+        label="The table's clock"
+        help={clockHelp[clock.value]}
+        options={CLOCKS}
+        value={clock.value}
+        onChange={clock.onChange}
+      />
+      <ChoiceField
+        label="The table's unit"
+        options={UNITS}
+        value={unit.value}
+        onChange={unit.onChange}
+      />
     </Card>
   );
 }
