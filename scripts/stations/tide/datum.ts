@@ -2,6 +2,7 @@ import { allStations, type Station as Gauge } from "@neaps/tide-database";
 import { distance } from "geokdbush";
 import { Refusal } from "@/core/failures";
 import { markEstimated, type Station } from "@/features/ports/port";
+import { isFromTicon } from "../gauges";
 
 type Datum = Pick<Station, "datum" | "z0">;
 
@@ -62,8 +63,4 @@ function meanAboveGaugeZero(gauge: Gauge, computedZ0: number): number | undefine
     )
     .map(({ datums }) => datums.MSL!)
     .find((z0) => z0 - computedZ0 >= least && z0 - computedZ0 <= most);
-}
-
-function isFromTicon({ id }: Gauge): boolean {
-  return id.startsWith("ticon/");
 }
