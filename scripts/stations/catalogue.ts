@@ -30,8 +30,9 @@ export function buildCatalogue({ gauges, towns, decisions, ledger, tideOf }: Sou
   const withdraw = (id: string, reason: string) => leftOut.set(id, { kind: "withdrawn", reason });
   const merge = (id: string, stationId: string) => leftOut.set(id, { kind: "merged", stationId });
   for (const [id, reason] of Object.entries(decisions.dropped)) withdraw(id, reason);
-  for (const [id, { sameAs }] of Object.entries(decisions.corrections))
+  for (const [id, { sameAs }] of Object.entries(decisions.corrections)) {
     if (sameAs) merge(id, sameAs);
+  }
 
   const candidates = offered
     .filter(({ id }) => !leftOut.has(id))

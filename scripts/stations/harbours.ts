@@ -1,13 +1,13 @@
 import { distanceKm } from "@/core/geo";
-import { tidesAgree } from "./audit/tideChecks";
 import { isEstimated } from "@/features/ports/port";
+import { tidesAgree } from "./audit/tideChecks";
 import { isNoaaAbroad, type Candidate } from "./candidates";
 import { isAccepted, isFromTicon } from "./gauges";
 import { mainName, wordsOf } from "./naming/names";
 import { nearby } from "./nearby";
 import { isBundled } from "./seeds";
 
-// Networks round positions, some to the minute of arc, so one harbour's records can lie this far apart.
+// Some networks give rough positions, so one harbour's records can lie this far apart.
 const NAMESAKE_KM = 7;
 const SAME_QUAY_KM = 1;
 
@@ -36,8 +36,9 @@ export function listEachHarbourOnce(candidates: readonly Candidate[]) {
 function isSameHarbour(candidate: Candidate, kept: Candidate): boolean {
   const isSameQuay = distanceKm(candidate, kept) <= SAME_QUAY_KM;
   // An agency means each station that it lists, unless it lists one twice.
-  if (!isFromTicon(candidate.gauge) && !isFromTicon(kept.gauge))
+  if (!isFromTicon(candidate.gauge) && !isFromTicon(kept.gauge)) {
     return isSameQuay && isSame(candidate.name, kept.name);
+  }
 
   return (
     isSameQuay ||

@@ -11,7 +11,7 @@ export type LedgerLine = [
   timeZone: string | null,
 ];
 
-export type Catalogue = {
+type Catalogue = {
   stations: CatalogueStation[];
   /** What became of each gauge that was offered and is not listed. */
   leftOut: Map<string, Retirement>;

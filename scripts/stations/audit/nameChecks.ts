@@ -26,7 +26,7 @@ export function checkId({ stationId, name, aliases, gauge }: Candidate): string 
 
 /** Makes a check that finds a station that is far from every town that it could be named for. */
 export function createTownCheck(towns: readonly Town[], stations: readonly Candidate[]) {
-  const keyOf = ({ name, countryCode }: Town) => `${foldText(placeNamed(name))}, ${countryCode}`;
+  const keyOf = ({ name, countryCode }: Town) => `${foldText(townNamed(name))}, ${countryCode}`;
   const townsByKey = new Map<string, Town[]>(stations.map((station) => [keyOf(station), []]));
   for (const town of towns) townsByKey.get(keyOf(town))?.push(town);
 
@@ -47,7 +47,7 @@ export function createTownCheck(towns: readonly Town[], stations: readonly Candi
 }
 
 /** "Old River near Tracy" gives "Tracy", and "Destin (East Pass)" gives "Destin". */
-function placeNamed(name: string): string {
+function townNamed(name: string): string {
   return mainName(name)
     .split(/ (?:at|near) /)
     .at(-1)!;

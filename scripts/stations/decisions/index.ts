@@ -4,7 +4,7 @@ import dropped from "./dropped.json";
 import names from "./names.json";
 
 /** What replaces the source's word for one gauge. */
-export type Correction = {
+type Correction = {
   why: string;
   name?: string;
   /** The gauge that the source's name belongs to. */
