@@ -1,6 +1,5 @@
+import { openStation, WEYMOUTH } from "./support/stations";
 import { expect, test } from "./support/test";
-
-const spokenOf = (parts) => parts.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
 
 test("Which are next month's lowest daylight tides? Three taps", async ({ app }) => {
   await app.startAsPro();
@@ -96,7 +95,7 @@ test("another port keeps the week, and one tap returns to today", async ({ app }
   await app.button("Next week").dblclick();
   const firstDay = app.part("forecast-day").first();
   await expect(firstDay).toHaveAccessibleName(/^Monday 1 Feb/);
-  const [atSanFrancisco] = await spokenOf(firstDay);
+  const atSanFrancisco = await firstDay.getAttribute("aria-label");
 
   await app.tap("Change port");
   await app.dialog().getByRole("radio", { name: "Tokyo" }).click();
@@ -235,4 +234,39 @@ test("a day left open past midnight gives way to the new day", async ({ app, pag
   await page.clock.fastForward("02:00");
 
   await expect(app.heading("Today 19 Jan")).toBeVisible();
+});
+
+test("where times are rough, each turn says how long the water stands near it", async ({ app }) => {
+  const openToday = async () => {
+    await app.tap("Forecast");
+    await app.tap(/^Today/);
+    await expect(app.part("hour")).toHaveCount(24);
+  };
+  await app.startAsPro();
+  await openToday();
+  await expect(app.text(/^Near (high|low)/)).toHaveCount(0);
+  await app.tap("Back");
+  await app.tap("Back");
+
+  await openStation(app, WEYMOUTH);
+  await app.tap("Use this port");
+  await openToday();
+
+  await expect(app.part("turn").first()).toContainText(
+    /Near (high|low) \d\d:\d[05] to \d\d:\d[05]/,
+  );
+  await expect(app.part("turn").filter({ hasNotText: "Near" })).toHaveCount(0);
+});
+
+test("the table draws a bar for each window of the level, and gives its times", async ({ app }) => {
+  await app.start({ link: "/level" });
+  await app.fill({ "Level in metres": "0" });
+  await app.choose("Below");
+  await app.tap("Save");
+
+  await app.tap("Forecast");
+
+  await expect(app.text("13:07 to 15:48")).toBeVisible();
+  await expect(app.button(/^Tomorrow/)).toHaveAccessibleName(/Below 0.00 m: 13:31 to 17:11/);
+  await expect(app.page.getByTestId("level-bars")).toHaveAttribute("d", /^(M[^M]+){2}$/);
 });

@@ -1,3 +1,4 @@
+import { openStation, WEYMOUTH } from "../support/stations";
 import { LONG_NAME, tour } from "../support/tour";
 
 async function seeEveryView(app, see, name) {
@@ -58,6 +59,19 @@ tour("Forecast on a diurnal tide, over a clock change", { start: "pro" }, async 
   await app.tap(/^Sunday/);
   await app.part("hour").last().scrollIntoViewIfNeeded();
   await see("day-clock-change", app.part("hour"));
+});
+
+tour("Forecast where turns crowd", { start: "pro" }, async (app, see) => {
+  await openStation(app, WEYMOUTH);
+  await app.tap("Use this port");
+  await app.tap("Forecast");
+  await see("crowded-table", app.part("forecast-day"));
+  await app.tap(/^Friday/);
+  await app
+    .text(/^Near low/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await see("day-rough", app.part("turn"));
 });
 
 const MADE_UP_TIDES = {

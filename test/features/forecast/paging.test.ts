@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { FIRST_DATE, LAST_DATE, shiftDate } from "@/core/time/plainDate";
 import { namePage, pageAt } from "@/features/forecast/paging";
 import { dates } from "./days";

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useActivePort } from "@/features/ports/activePort";
 import { aboveDatum } from "@/features/ports/port";
-import { Row } from "@/ui/Flex";
+import { centredText, Row } from "@/ui/Flex";
 import { Text } from "@/ui/Text";
 import { RADIUS } from "@/ui/theme";
 import { usePalette } from "@/ui/Themed";
@@ -50,7 +50,7 @@ export function Footnote({ children }: PropsWithChildren) {
   const { datum } = useActivePort();
 
   return (
-    <Text variant="small" tone="quiet" style={styles.inset}>
+    <Text variant="small" tone="quiet" style={centredText}>
       {children}
       {`Heights are ${aboveDatum(datum)}. Not for navigation.`}
     </Text>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { tidesOver, tidesWithin } from "@/core/tides/tideSpan";
+import { tidesOver, tidesWithin, type TideDay, type TideSpan } from "@/core/tides/tideSpan";
 import type { PlainDate } from "@/core/time/plainDate";
 import { dateAt, portDay } from "@/core/time/portTime";
 import { useActivePort } from "@/features/ports/activePort";
@@ -16,9 +16,18 @@ import { Text } from "@/ui/Text";
 import { MARKS } from "../dayRows";
 import { bestDaylightLows, explainBestLow } from "../highlights";
 import type { Forecast } from "../hooks/useForecast";
+import { Footnote } from "./Keys";
 
 /** The whole week, and under it the day last touched, large enough to label every turn. */
 export function WeekCurve({ page: { open }, span }: Forecast) {
+  const port = useActivePort();
+  const week = tidesOver(port, span);
+  const days = open.map((date) => tidesWithin(week, portDay(port, date)));
+  return <Curves week={week} days={days} />;
+}
+
+// Apart from the prediction, so that neither a touch nor the clock redraws the week.
+function Curves({ week, days }: { week: TideSpan; days: TideDay[] }) {
   const port = useActivePort();
   const format = useTideFormat(port);
   const dates = useDates();
@@ -26,8 +35,6 @@ export function WeekCurve({ page: { open }, span }: Forecast) {
   const today = useToday(port);
   const [touchedDate, setTouchedDate] = useState<PlainDate>();
 
-  const week = tidesOver(port, span);
-  const days = open.map((date) => tidesWithin(week, portDay(port, date)));
   const day = days.find(({ date }) => date === touchedDate) ?? days[0]!;
   const dayName = dates.nameDayAndDate(day.date, today);
   const best = bestDaylightLows(days, nowMs);
@@ -61,6 +68,7 @@ export function WeekCurve({ page: { open }, span }: Forecast) {
         <Icon name="forward" />
       </Tappable>
       <TideChart grows extent="day" tides={day} {...shared} />
+      <Footnote />
     </ScrollBody>
   );
 }
