@@ -179,6 +179,33 @@ test("a hold reads the curve under the finger, until the user goes back to now",
   await expect(app.part("reading")).toHaveCount(0);
 });
 
+test("a finger feels each turn once, whether it lands on it or sweeps past", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.tapsFelt = 0;
+    navigator.vibrate = () => ++window.tapsFelt;
+  });
+  await app.start();
+  const finger = await fingerOn(page.getByRole("slider"));
+  await finger.press(5 / 24);
+  await expect(app.part("reading")).toContainText("05:00");
+
+  const felt = [];
+  for (const [hour, time] of [
+    [6, "06:00"],
+    [7.1, "07:10"],
+    [8, "08:00"],
+    [16, "16:00"],
+  ]) {
+    await finger.move(hour / 24);
+    await expect(app.part("reading")).toContainText(time);
+    felt.push(await page.evaluate(() => window.tapsFelt));
+  }
+  expect(felt).toEqual([0, 1, 1, 2]);
+});
+
 test("a reading doesn't follow a change of port", async ({ app, page }) => {
   await app.start();
   await page.getByRole("slider").click();

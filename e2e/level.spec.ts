@@ -39,14 +39,14 @@ test("The causeway has just come clear. Until when, and when tomorrow?", async (
 });
 
 test.describe("a level typed in feet", () => {
-  const useUnit = async (app, unit) => {
+  const chooseUnit = async (app, unit) => {
     await app.tap("Settings");
     await app.field("Height unit").selectOption(unit);
     await app.tap("Back");
   };
   const saveFeet = async (app, feet) => {
     await app.start();
-    await useUnit(app, "ft");
+    await chooseUnit(app, "ft");
     await app.tap("Set a water level");
     await app.fill({ "Level in feet": feet });
     await app.tap("Save");
@@ -56,7 +56,7 @@ test.describe("a level typed in feet", () => {
     app,
   }) => {
     await saveFeet(app, "4.25");
-    await useUnit(app, "m");
+    await chooseUnit(app, "m");
 
     await app.tap("Above 1.30 m from 21:00");
     await expect(app.part("level-day").first()).toContainText("21:00 to");

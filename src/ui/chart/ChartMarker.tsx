@@ -36,7 +36,7 @@ type ReadingProps = Props & {
   lane: Interval;
 };
 
-/** Follows the finger on the UI thread, so it keeps up even when its words are a frame behind. */
+/** Follows the finger on the UI thread, with no render but for its words. */
 export function ReadingMarker({ layout, point, text, progress, lane: [start, end] }: ReadingProps) {
   const { left } = layout;
   const length = layout.width - left;

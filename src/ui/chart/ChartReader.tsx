@@ -54,32 +54,34 @@ export function ChartReader(props: PropsWithChildren<Props>) {
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={["Tide curve.", ...spokenTides].join(" ")}
-          aria-valuetext={text}
-          aria-valuemin={0}
-          aria-valuemax={Math.round(hoursIn(tides.toMs))}
-          aria-valuenow={Math.round(hoursIn(markedMs))}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={stepAnHour}
-          style={StyleSheet.absoluteFill}
-        >
-          {children}
-          {showsNow && <NowMarker layout={layout} point={pointAt(nowMs)} isNamed={!reading} />}
-          {reading && (
-            <ReadingMarker
-              layout={layout}
-              point={pointAt(markedMs)}
-              text={text}
-              progress={progress}
-              lane={isOnLeft ? [0, layout.width - wayBackWidth] : [wayBackWidth, layout.width]}
-            />
-          )}
-        </View>
-      </GestureDetector>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={["Tide curve.", ...spokenTides].join(" ")}
+        aria-valuetext={text}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(hoursIn(tides.toMs))}
+        aria-valuenow={Math.round(hoursIn(markedMs))}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={stepAnHour}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+        {showsNow && <NowMarker layout={layout} point={pointAt(nowMs)} isNamed={!reading} />}
+        {reading && (
+          <ReadingMarker
+            layout={layout}
+            point={pointAt(markedMs)}
+            text={text}
+            progress={progress}
+            lane={isOnLeft ? [0, layout.width - wayBackWidth] : [wayBackWidth, layout.width]}
+          />
+        )}
+        {/* A layer of its own, since a detector configures its gestures again at each render. */}
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+      </View>
       {wayBackWidth > 0 && (
         <WayBack
           label={showsNow ? "Back to now" : "Clear"}
