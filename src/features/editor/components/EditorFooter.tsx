@@ -4,6 +4,7 @@ import { sameHarmonics } from "@/core/tides/harmonics";
 import { TIDE_TONES } from "@/core/tides/tideFormat";
 import { tideNow } from "@/core/tides/tideNow";
 import type { TideSite } from "@/core/tides/tideSpan";
+import { seedOf } from "@/features/ports/bundledPorts";
 import type { Port } from "@/features/ports/port";
 import { addPort, editPort } from "@/features/ports/portActions";
 import { useTideFormat } from "@/features/settings/hooks/useSettings";
@@ -72,9 +73,13 @@ function useSavePort() {
   });
 }
 
-/** A port's own station, where changed constants may have come back to it. */
-function stationToCompare(port: Port, edited: Harmonics) {
-  return port.stationId && !sameHarmonics(edited, port) ? loadStation(port.stationId) : undefined;
+/** A port's own station from the catalogue, where changed constants may have come back to it. */
+async function stationToCompare(port: Port, edited: Harmonics) {
+  const { stationId } = port;
+  if (!stationId || stationId === seedOf(port)?.stationId || sameHarmonics(edited, port)) return;
+  const station = await loadStation(stationId);
+  // A station that was merged gives its survivor, which these constants didn't come from.
+  return station?.stationId === stationId ? station : undefined;
 }
 
 const styles = StyleSheet.create({
