@@ -41,7 +41,7 @@ enum Rank {
 }
 
 // People add these to a town's name: "Tenby harbour".
-const SHORE_WORDS = " bay beach city harbor harbour island marina pier port quay sands town ";
+const SHORE_WORDS = " bay beach city harbor harbour island marina pier port quay sands town";
 
 // With fewer letters, a typo could mean almost anything.
 const LEAST_FOR_TYPO = { inWord: 4, inStartOfWord: 6 };
@@ -67,7 +67,7 @@ export function createSearch<Item extends Named>(items: readonly Item[]): Search
   const findWhole = (letters: string) =>
     index.find(letters).filter((hit) => hit.startsName && hit.endsName);
 
-  function rankOf({ nameIndex, startsName, endsWord, endsName }: Hit, rest: string[]) {
+  function rankOf({ nameIndex, startsName, endsWord, endsName }: Hit, rest: Reading["rest"]) {
     if (rest.length === 0) {
       if (!startsName) return endsWord ? Rank.LaterWords : Rank.StartOfLaterWords;
       return endsName ? Rank.Name : endsWord ? Rank.FirstWords : Rank.StartOfName;
@@ -75,11 +75,11 @@ export function createSearch<Item extends Named>(items: readonly Item[]): Search
     const itemIndex = owners[nameIndex]!;
     const place = wordsOf(items[itemIndex]!.within);
     if (startsName && endsName) {
-      if (rest.every((word) => place.includes(` ${word} `))) return Rank.NameAndPlace;
-      if (allStartWords(rest, SHORE_WORDS, place)) return Rank.NameAndMore;
+      if (rest.every(([word]) => place.includes(`${word} `))) return Rank.NameAndPlace;
+      if (hasAll(rest, SHORE_WORDS + place)) return Rank.NameAndMore;
     }
-    const ownWords = ` ${index.folded[itemIndex]} ${index.folded[nameIndex]}`;
-    return allStartWords(rest, ownWords, place) ? Rank.PartOfNameAndMore : undefined;
+    const words = ` ${index.folded[itemIndex]} ${index.folded[nameIndex]}${place}`;
+    return hasAll(rest, words) ? Rank.PartOfNameAndMore : undefined;
   }
 
   function match(readings: Reading[], find: typeof index.find, homeCountry: string | null) {
@@ -106,7 +106,7 @@ export function createSearch<Item extends Named>(items: readonly Item[]): Search
     const matches = match(readings, index.find, homeCountry);
     if (matches.length > 0) return { matches, isGuess: false };
 
-    // Guess at a typo, or else at words that the data lacks: "Palma de Mallorca" is "Palma".
+    // Guess at a typo, or else at words that the data lacks: "Lyme Regis Cobb" is "Lyme Regis".
     const mended = match(readings, findWithTypo, homeCountry);
     const firstWords = readings
       .filter(({ isFirst }) => isFirst)
@@ -123,8 +123,8 @@ export function prominenceOf({ countryCode, size }: Named, homeCountry: string |
   return countryCode === homeCountry ? size + 100 : size;
 }
 
-function allStartWords(starts: string[], words: string, moreWords: string): boolean {
-  return starts.every((start) => words.includes(` ${start}`) || moreWords.includes(` ${start}`));
+function hasAll(rest: Reading["rest"], words: string): boolean {
+  return rest.every((forms) => forms.some((form) => words.includes(form)));
 }
 
 const wordsByArea = new WeakMap<Named, string>();

@@ -1,7 +1,13 @@
 import { foldText } from "@/core/text/foldText";
 
 /** One way to take a query: some words as a name, run together, and the rest as where it is. */
-export type Reading = { letters: string; rest: string[]; isFirst: boolean };
+export type Reading = {
+  letters: string;
+  /** Each other word's spellings, after a space that marks a word's start: [" st", " saint"]. */
+  rest: string[][];
+  /** Whether the name starts the query. */
+  isFirst: boolean;
+};
 
 // "ly", but not "l", which starts thousands of names, or "50", which starts a position.
 const TWO_LETTERS = /\D\d*\D/;
@@ -24,27 +30,29 @@ const OTHER_SPELLINGS = new Map(
   ]),
 );
 
-/** Every way to split a query in two, with the name first or last, in each spelling. */
+/** Every way to split a query in two, with the name first or last, in each of its spellings. */
 export function readingsOf(query: string): Reading[] {
-  return spellingsOf(foldText(query).split(" ", MOST_WORDS))
-    .flatMap((words) =>
-      words.flatMap((_, cut) => {
-        const [before, after] = [words.slice(0, cut), words.slice(cut)];
-        return [
-          { letters: after.join(""), rest: before, isFirst: cut === 0 },
-          { letters: before.join(""), rest: after, isFirst: true },
-        ];
-      }),
-    )
-    .filter(({ letters }) => TWO_LETTERS.test(letters));
+  const words = foldText(query).split(" ", MOST_WORDS);
+  return words.flatMap((_, cut) => {
+    const [before, after] = [words.slice(0, cut), words.slice(cut)];
+    return [...read(before, after, true), ...read(after, before, cut === 0)];
+  });
 }
 
-function spellingsOf(words: string[]): string[][] {
-  let spellings: string[][] = [[]];
-  for (const word of words) {
-    const other = OTHER_SPELLINGS.get(word);
-    const forms = other && spellings.length < MOST_SPELLINGS ? [word, other] : [word];
-    spellings = forms.flatMap((form) => spellings.map((start) => [...start, form]));
+function read(name: string[], others: string[], isFirst: boolean): Reading[] {
+  let spellings = [""];
+  for (const word of name) {
+    spellings = formsOf(word)
+      .flatMap((form) => spellings.map((start) => start + form))
+      .slice(0, MOST_SPELLINGS);
   }
-  return spellings;
+  const rest = others.map((word) => formsOf(word).map((form) => ` ${form}`));
+  return spellings
+    .filter((letters) => TWO_LETTERS.test(letters))
+    .map((letters) => ({ letters, rest, isFirst }));
+}
+
+function formsOf(word: string): string[] {
+  const other = OTHER_SPELLINGS.get(word);
+  return other ? [word, other] : [word];
 }

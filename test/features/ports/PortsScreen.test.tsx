@@ -39,7 +39,7 @@ test("each row has its next turn on its own clock, and a locked row has no tide"
       /^San Francisco, 0.95 m, Low (14:24|2:24\spm) UTC−8, falling now, active$/,
     ),
     expect.stringMatching(/^Boston, 0.11 m, High (19:37|7:37\spm) UTC−5, rising now$/),
-    "Seattle, Washington, locked",
+    "Seattle, Washington, Pro, locked",
   ]);
 });
 

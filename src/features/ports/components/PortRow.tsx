@@ -59,7 +59,7 @@ function LockedPort({ port }: { port: Port }) {
   return (
     <Tappable
       testID="port"
-      label={`${port.name}, ${place}, locked`}
+      label={`${port.name}, ${place}, Pro, locked`}
       onPress={() => router.navigate("/upgrade")}
       style={styles.locked}
     >
