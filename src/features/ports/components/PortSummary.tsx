@@ -26,7 +26,7 @@ export function PortSummary({ port, isActive, hasMenu, onActivate }: Props) {
   const nowMs = useNow();
   const format = useTideFormat(port);
   const isOneLine = useFits(280);
-  const hasRoomForCurve = useFits(hasMenu ? 360 : 320);
+  const hasRoomForCurve = useFits(hasMenu ? 375 : 345);
   const readingWidth = READING_WIDTH * usePageMetrics().textScale;
   const line = isOneLine && [styles.line, hasRoomForCurve && styles.aroundCurve];
   const reading = isOneLine && [styles.reading, { minWidth: readingWidth }];
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   aroundCurve: { gap: 62 },
   reading: { justifyContent: "flex-end", textAlign: "right" },
   // It stands in the gap of both lines.
-  curve: { position: "absolute", paddingRight: 6 },
+  curve: { position: "absolute", bottom: CARD_PADDING + 4, paddingRight: 6 },
 });
