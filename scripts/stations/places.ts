@@ -24,6 +24,12 @@ export function placeOf(gauge: Gauge): Country & { region: string } {
   return { region: regionOf(gauge, country), country, countryCode };
 }
 
+/** One of GeoNames' regions as people write it, or nothing where that would say nothing. */
+export function spellRegion(region: string): string {
+  const name = REGION_NAMES.get(region) ?? region.replace(ADMINISTRATIVE_WORD, "");
+  return BARE_DIRECTION.test(name) ? "" : name;
+}
+
 function countryOf({ latitude, timezone, country, country_code: countryCode }: Gauge): Country {
   if (latitude < ANTARCTIC_LATITUDE) return { country: "Antarctica", countryCode: "AQ" };
   return COUNTRIES_BY_ZONE.get(timezone) ?? { country, countryCode };
@@ -32,6 +38,6 @@ function countryOf({ latitude, timezone, country, country_code: countryCode }: G
 function regionOf({ region = "" }: Gauge, country: string): string {
   if (places.wrongRegions.includes(`${region}, ${country}`)) return "";
 
-  const name = REGION_NAMES.get(region) ?? region.replace(ADMINISTRATIVE_WORD, "");
-  return BARE_DIRECTION.test(name) || foldText(name) === foldText(country) ? "" : name;
+  const name = spellRegion(region);
+  return foldText(name) === foldText(country) ? "" : name;
 }
