@@ -24,5 +24,13 @@ export async function restoreReleasedStations(app: App) {
 /** From Home. */
 export async function switchTo(app: App, name: string) {
   await app.tap("Ports");
+  await expect(app.button(/^Options for/).first()).toBeVisible();
+  // The list draws only the rows that are nearly in view.
+  const { width, height } = app.page.viewportSize()!;
+  await expect(async () => {
+    await app.page.mouse.move(width / 2, height / 2);
+    if (!(await app.button(name).isVisible())) await app.page.mouse.wheel(0, height / 3);
+    await expect(app.button(name)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
   await app.tap(name);
 }

@@ -23,11 +23,13 @@ tour("a station", { start: "pro" }, async (app, see) => {
 tour("corrections", { start: "pro" }, async (app, see) => {
   await restoreReleasedStations(app);
   await switchTo(app, "Hastings Pier");
-  await see("home-misnamed", app.button("Change to Hastings Pier"));
+  await see("home-misnamed", app.button("Use Hastings Pier's tides"));
   await app.tap(/^Teignmouth Pier gauge/);
   await see("about-misnamed", app.heading("About these tides"));
   await app.tap("Back");
 
+  await switchTo(app, "Solenzara");
+  await see("home-withdrawn", app.button("Find another station"));
   await switchTo(app, "Vancouver");
   await see("home-corrected", app.button("Update this port"));
   await app.tap("Update this port");

@@ -5,7 +5,7 @@ import { formatHeight, type HeightUnit } from "@/core/tides/heights";
 import { predictedPartner } from "@/core/tides/pairTurns";
 import { formatDuration, formatOffset } from "@/core/time/clockText";
 import { DAY_MS, MINUTE_MS } from "@/core/time/span";
-import type { Port, Station } from "@/features/ports/port";
+import type { Port } from "@/features/ports/port";
 import { formatDistance } from "@/features/search/placeText";
 import type { Correction } from "./corrections";
 
@@ -24,25 +24,27 @@ export function describeCorrection(port: Port, correction: Correction, unit: Hei
     case "outdated":
       return {
         title: "This station has been corrected",
-        detail: describeChanges(port, correction.corrected, correction.station, unit),
+        detail: describeChanges(port, correction.corrected, unit),
       };
   }
 }
 
-function describeChanges(port: Port, corrected: Port, station: Station, unit: HeightUnit): string {
+function describeChanges(port: Port, corrected: Port, unit: HeightUnit): string {
   const changes = (field: keyof Port) => port[field] !== corrected[field];
+  const isMerged = changes("stationId");
   const rise = corrected.z0 - port.z0;
   const movedKm = distanceKm(port, corrected);
 
   return sentences(
-    changes("stationId") && `Its harbour's tides now come from the ${station.name} station.`,
+    isMerged && "This harbour was listed twice, and its other station stays.",
     changes("name") && `Its name becomes ${corrected.name}.`,
     changes("z0") &&
       `Heights will read ${formatSize(rise, unit)} ${rise > 0 ? "higher" : "lower"}.`,
     changes("datum") && `The datum becomes ${corrected.datum}.`,
     !sameConstituents(port, corrected) && describeShift(meanShiftMs(port, corrected)),
-    movedKm > 0 &&
-      `Its position moves ${movedKm < 1 ? "a little" : formatDistance(movedKm, unit)}.`,
+    movedKm >= 1
+      ? `Its position moves ${formatDistance(movedKm, unit)}.`
+      : movedKm > 0 && !isMerged && "Its position moves a little.",
     changes("timeZone") &&
       `Its clock becomes ${corrected.timeZone ?? formatOffset(corrected.tzOffsetMin)}.`,
   );

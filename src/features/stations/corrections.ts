@@ -8,7 +8,7 @@ import type { Source } from "./source";
 /** What a saved port has that its station no longer bears out. */
 export type Correction =
   | { kind: "withdrawn"; reason: string }
-  | { kind: "outdated"; station: Station; corrected: Port }
+  | { kind: "outdated"; corrected: Port }
   | {
       kind: "misnamed";
       /** The station whose tide the port holds. */
@@ -37,7 +37,7 @@ export function findCorrection(port: Port, source: Source): Correction | undefin
   const isCurrent =
     SHOWN_FIELDS.every((field) => port[field] === corrected[field]) &&
     sameConstituents(port, corrected);
-  return isCurrent ? undefined : { kind: "outdated", station, corrected };
+  return isCurrent ? undefined : { kind: "outdated", corrected };
 }
 
 /** The port with a station's tide. A name, position or clock that we never `gave` is the user's. */

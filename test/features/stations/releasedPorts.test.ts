@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { sameHarmonics } from "@/core/tides/harmonics";
 import { readPorts } from "@/features/ports/portQueries";
 import { findCorrection } from "@/features/stations/corrections";
+import { describeCorrection } from "@/features/stations/correctionText";
 import { traceSource } from "@/features/stations/source";
 import { takeCorrection } from "@/features/stations/stationActions";
 import { restore } from "../../support/backups";
@@ -28,6 +29,7 @@ test.each([
   ["West Bay Harbour", "Port Isaac"],
   ["Scarborough", "West Bay Harbour"],
   ["Severn Bridge", "Scarborough"],
+  ["Castletownbere", "Castletownshend"],
 ])("a saved %s holds the tide of %s, and is offered its own", async (name, holder) => {
   const { named } = await restoreReleased();
   const { kind, station, corrected } = review(named(name));
@@ -36,6 +38,25 @@ test.each([
   expect([kind, station.name, offered.name]).toEqual(["misnamed", holder, name]);
   expect(corrected).toMatchObject({ name, lat: offered.lat, lon: offered.lon });
   expect(sameHarmonics(corrected, offered)).toBe(true);
+});
+
+test.each([
+  ["Vancouver", /^Heights will read 0\.4\d m higher. The datum becomes chart datum.$/],
+  ["Portsmouth", /Highs and lows move by about \d\d min/],
+  ["Kingstow", /Its name becomes Kingstown/],
+  ["Tsawwassen", /Its clock becomes America\/Vancouver/],
+  ["Apia (Observatory)", /listed twice.*Its name becomes Apia.*m lower/],
+])("a saved %s is told %s", async (name, change) => {
+  const port = (await restoreReleased()).named(name);
+
+  expect(describeCorrection(port, review(port), "m").detail).toMatch(change);
+});
+
+test("a withdrawn station is told so, and a sound one nothing", async () => {
+  const { named } = await restoreReleased();
+
+  expect(review(named("Solenzara")).kind).toBe("withdrawn");
+  expect(review(named("Monterey"))).toBeUndefined();
 });
 
 test("taking every correction leaves none to take, and keeps each port's order and level", async () => {

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
 import type { Port } from "@/features/ports/port";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { useServices } from "@/services/services";
@@ -20,12 +21,14 @@ export function StationNotice({ port }: { port: Port }) {
   if (!correction) return null;
 
   return (
-    <WarningCard
-      icon={correction.kind === "outdated" ? "update" : "warning"}
-      {...describeCorrection(port, correction, unit)}
-    >
-      <Remedies port={port} correction={correction} />
-    </WarningCard>
+    <View style={styles.apart}>
+      <WarningCard
+        icon={correction.kind === "outdated" ? "update" : "warning"}
+        {...describeCorrection(port, correction, unit)}
+      >
+        <Remedies port={port} correction={correction} />
+      </WarningCard>
+    </View>
   );
 }
 
@@ -52,7 +55,7 @@ function Remedies({ port, correction }: { port: Port; correction: Correction }) 
   const { corrected, wrongName, station } = correction;
   return (
     <>
-      {corrected && <Button label={`Change to ${wrongName}`} onPress={() => take(corrected)} />}
+      {corrected && <Button label={`Use ${wrongName}'s tides`} onPress={() => take(corrected)} />}
       <Button
         kind="secondary"
         label={`Rename it ${station.name}`}
@@ -61,3 +64,5 @@ function Remedies({ port, correction }: { port: Port; correction: Correction }) 
     </>
   );
 }
+
+const styles = StyleSheet.create({ apart: { marginVertical: 6 } });
