@@ -3,10 +3,10 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import type { Tone } from "./theme";
 
-export type TagProps = { icon: IconName; text: string; tone?: Tone };
+type Props = { icon: IconName; text: string; tone?: Tone };
 
 /** A short fact behind a small icon. */
-export function Tag({ icon, text, tone = "quiet" }: TagProps) {
+export function Tag({ icon, text, tone = "quiet" }: Props) {
   return (
     <Row gap={6} style={shrink}>
       <Icon name={icon} size={18} tone={tone} />

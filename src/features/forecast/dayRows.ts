@@ -13,8 +13,8 @@ import { extremeRanges, LIGHT_WORDS, rangeOf, type BestLows } from "./highlights
 /** Characters of our own font, which cost less to draw than icons. */
 export const MARKS = { range: "↕", daylight: "☼", high: "●", low: "○" };
 
-/** Its `time` is given only where there is no curve to show it on. */
-type Fact = { text: string; tone: Tone; mark?: string; time?: string };
+/** A `caption` takes the place of the text under a curve. */
+type Fact = { text: string; caption?: string; tone: Tone };
 
 /** What the table says of a day, whether it is drawn as a curve or set in columns. */
 export type DayRow = {
@@ -55,11 +55,15 @@ export function describeDays(days: readonly TideDay[], context: Context): DayRow
 
     const facts: Fact[] = [];
     if (bestLow) {
-      const time = format.time(bestLow.timeMs);
-      facts.push({ text: best.title, time, tone: "low", mark: MARKS.daylight });
+      const text = `${best.title}, ${format.time(bestLow.timeMs)}`;
+      // The curve gives its time, unless it is among the turns left out.
+      const caption = `${MARKS.daylight} ${turns.includes(bestLow) ? best.title : text}`;
+      facts.push({ text, caption, tone: "low" });
     }
-    if (day === largest) facts.push({ text: "Largest range", tone: "water", mark: MARKS.range });
-    if (day === smallest) facts.push({ text: "Smallest range", tone: "water", mark: MARKS.range });
+    if (day === largest || day === smallest) {
+      const text = day === largest ? "Largest range" : "Smallest range";
+      facts.push({ text, caption: `${MARKS.range} ${text}`, tone: "water" });
+    }
     if (turns.length === 0) facts.push({ text: "No high or low", tone: "quiet" });
     if (leftOut > 0)
       facts.push({ text: `${countOf(leftOut, "more turn")} not shown`, tone: "quiet" });
@@ -74,7 +78,7 @@ export function describeDays(days: readonly TideDay[], context: Context): DayRow
       `range ${format.height(rangeOf(day))}`,
       ...turns.map((turn) => speakTurn(turn, format)),
       ...(level && windows ? [`${format.level(level)}: ${listWindows(windows)}`] : []),
-      ...facts.map(spellOutFact),
+      ...facts.map(({ text }) => text),
       moon.phaseName,
     ].join(". ");
 
@@ -91,12 +95,4 @@ export function speakTurn({ type, timeMs, height, light }: Turn, format: TideFor
 
 export function withNoteCount(spoken: string, noteCount: number | undefined): string {
   return noteCount ? `${spoken}. ${countOf(noteCount, "note")}` : spoken;
-}
-
-export function spellOutFact({ text, time }: Fact): string {
-  return time ? `${text}, ${time}` : text;
-}
-
-export function printFact({ mark, text }: Fact): string {
-  return mark ? `${mark} ${text}` : text;
 }

@@ -15,7 +15,7 @@ import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import type { Tone } from "@/ui/theme";
 import { usePalette } from "@/ui/Themed";
-import { spellOutFact, withNoteCount, type DayRow } from "../dayRows";
+import { withNoteCount, type DayRow } from "../dayRows";
 import { TurnColumns } from "./TurnColumns";
 
 export const LOCKED_ROW_HEIGHT = 52;
@@ -51,7 +51,7 @@ export function PlainDayRow({ row, today, noteCount }: Props) {
       )}
       {row.facts.map((fact) => (
         <Text key={fact.text} variant="label" tone={fact.tone}>
-          {spellOutFact(fact)}
+          {fact.text}
         </Text>
       ))}
       {noteCount !== undefined && <Tag icon="notes" text={countOf(noteCount, "note")} />}

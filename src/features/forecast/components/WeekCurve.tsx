@@ -46,6 +46,7 @@ function Curves({ week, days }: { week: TideSpan; days: TideDay[] }) {
   return (
     <ScrollBody>
       <TideChart
+        grows
         extent="week"
         tides={week}
         selection={day}

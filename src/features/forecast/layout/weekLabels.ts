@@ -4,7 +4,7 @@ import { listWindows } from "@/features/level/wantedWindows";
 import { spreadApart, type Interval } from "@/ui/chart/layout/geometry";
 import { linearScale } from "@/ui/chart/layout/scales";
 import type { Tone } from "@/ui/theme";
-import { printFact, type DayRow } from "../dayRows";
+import type { DayRow } from "../dayRows";
 import { widthOf, type Words } from "./figure";
 
 /** Words, and where their middle would be if nothing were in the way. */
@@ -45,7 +45,7 @@ export function placeLabels(row: DayRow, setting: Setting): RowLabels | undefine
     remark(text, "level", xAt((fromMs + toMs) / 2)),
   );
   if (windows?.length === 0) windows.push(remark(listWindows([]), "level"));
-  const facts = row.facts.map((fact) => remark(printFact(fact), fact.tone));
+  const facts = row.facts.map(({ text, caption = text, tone }) => remark(caption, tone));
 
   const lines = [
     turnLine("high", "text"),

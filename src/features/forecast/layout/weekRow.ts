@@ -21,7 +21,7 @@ const DOT_RADIUS = 3;
 const RING_RADIUS = 5.5;
 const NOW_TICK = 10;
 
-export type RowPlan = DayRow & RowLabels;
+type RowPlan = DayRow & RowLabels;
 
 /** The room that a row needs under its curve, for its bars and its remarks. */
 export function footOf({ windows, under }: RowPlan, scale: number): number {
