@@ -1,14 +1,12 @@
 import generated from "./catalogue.generated.json";
 import type { CatalogueStation, FormerFields, ListedStation, Retirement } from "./station";
-import { readId, readListing, readStation, type Area } from "./stationRow";
+import { readListing, readStation, SEPARATOR, type Area } from "./stationRow";
 
+// Home loads this for one look-up, so nothing is indexed: a scan takes Hermes half a millisecond.
 const { rows, areas }: { rows: string[]; areas: Area[] } = generated;
-const former = new Map<string, FormerFields[]>(Object.entries(generated.former));
+const former: Record<string, FormerFields[]> = generated.former;
 // The cast restores each one's kind, which JSON widens.
-const retired = new Map(Object.entries(generated.retired as Record<string, Retirement>));
-
-const rowsById = new Map<string, string>();
-for (const row of rows) rowsById.set(readId(row), row);
+const retired = generated.retired as Record<string, Retirement>;
 
 export const STATION_COUNT = rows.length;
 
@@ -18,16 +16,17 @@ export function listStations(): ListedStation[] {
 }
 
 export function findStation(stationId: string): CatalogueStation | undefined {
-  const row = rowsById.get(stationId);
+  const start = stationId + SEPARATOR;
+  const row = rows.find((candidate) => candidate.startsWith(start));
   return row ? readStation(row, areas) : undefined;
 }
 
 /** Every id that a release has had is either a station's or retired. */
 export function findRetirement(stationId: string): Retirement | undefined {
-  return retired.get(stationId);
+  return Object.hasOwn(retired, stationId) ? retired[stationId] : undefined;
 }
 
 /** For a merged id, the fields are compared with those of the station that it was merged into. */
 export function formerly(stationId: string): FormerFields[] {
-  return former.get(stationId) ?? [];
+  return Object.hasOwn(former, stationId) ? former[stationId]! : [];
 }

@@ -21,10 +21,6 @@ export type Area = Pick<
   "region" | "country" | "countryCode" | "timeZone" | "tzOffsetMin" | "datum" | "referenceName"
 >;
 
-export function readId(row: string): string {
-  return row.slice(0, row.indexOf(SEPARATOR));
-}
-
 export function readListing(row: string, areas: readonly Area[]): ListedStation {
   // This runs for every station, and Hermes destructures an array through a slow iterator.
   const fields = row.split(SEPARATOR);
