@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import type { App } from "./App";
 
@@ -10,11 +11,15 @@ export async function openStation(app: App, id: string) {
   await app.page.goto(`/station?${searchParams}`);
 }
 
-/** From Home: restores stations that the first release saved, and returns to Home. */
+/** From Home: restores stations that the first release saved, keeping the unit and palette. */
 export async function restoreReleasedStations(app: App) {
   await app.tap("Settings");
+  const backup = JSON.parse(await readFile("test/fixtures/version-1/stations.json", "utf8"));
+  const { unit, appearance } = JSON.parse(await app.exportBackup()).settings;
+  Object.assign(backup.settings, { unit, appearance });
+
   await app.tap("Import backup");
-  await app.chooseBackupAt("test/fixtures/version-1/stations.json");
+  await app.chooseBackup(JSON.stringify(backup));
   await app.tap("Import");
   await expect(app.heading("Settings")).toBeVisible();
   await app.page.clock.fastForward(5000);

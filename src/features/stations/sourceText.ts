@@ -63,7 +63,7 @@ export function explainConstants(subject: Subject, station: KnownStation | undef
   if (station && sameConstituents(subject, station)) return explainMethod(station);
   return {
     title: "Constants from another version",
-    detail: "They aren't among this version's stations, so their error is unknown.",
+    detail: "This version of Ebbmark doesn't list them, so it can't give their error.",
   };
 }
 

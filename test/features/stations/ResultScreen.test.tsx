@@ -5,6 +5,8 @@ import { MAX_PORTS } from "@/features/pro/limits";
 import { renderApp, tap } from "../../support/renderApp";
 import { solarCove } from "../../support/samples";
 
+jest.mock("expo-haptics");
+
 const MONTEREY = "/station?id=noaa/9413450";
 
 test("a cancelled purchase saves nothing, and the next one finishes the job", async () => {
