@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readTownRow } from "@/features/search/townRow";
 import { sizeOf, writeTownRows } from "../../scripts/places/rows";
 

@@ -14,7 +14,7 @@ export type Named = {
   size: number;
 };
 
-export type Match<Item> = {
+type Match<Item> = {
   item: Item;
   /** The other name that matched, where its own did not. */
   alias: string | undefined;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { distanceKm } from "@/core/geo";
 import { createFinder } from "@/features/search/finder";
 import { describeCourse, describeWhere } from "@/features/search/placeText";
