@@ -1,9 +1,10 @@
 import type { Turn } from "@/core/tides/pairTurns";
 import { DAY_MS } from "@/core/time/span";
+import { mean } from "@/features/editor/match/outcome";
 import { missesOf, type Model } from "../stations/tide/errors";
 import { percentile } from "../support/percentile";
 
-export type TypicalError = { minutes: number; centimetres: number };
+type TypicalError = { minutes: number; centimetres: number };
 
 /** How far out a model is at each official turn, and how high it reads on average. */
 export function turnErrors(model: Model, official: readonly Turn[]) {
@@ -44,10 +45,6 @@ export function formatError({ minutes, centimetres }: TypicalError): string {
 /** The median and the 95th percentile, as "7.8 / 21.6". */
 export function formatSpread(errors: readonly number[]): string {
   return [50, 95].map((percent) => percentile(errors, percent).toFixed(1)).join(" / ");
-}
-
-export function mean(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0) / values.length;
 }
 
 export function groupsOf<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {

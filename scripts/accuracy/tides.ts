@@ -2,10 +2,11 @@ import { readdirSync } from "node:fs";
 import { basename, join } from "node:path";
 import { formatDecimal } from "@/core/text/numbers";
 import { heightAt } from "@/core/tides/engine";
+import { mean } from "@/features/editor/match/outcome";
 import { SEEDS } from "@/features/ports/seeds";
 import { appModel } from "../stations/tide/errors";
 import { requirePath } from "./csv";
-import { formatSpread, mean, turnErrors } from "./errors";
+import { formatSpread, turnErrors } from "./errors";
 import { printTable } from "./report";
 import { readHeights, readTurns } from "./tideFiles";
 

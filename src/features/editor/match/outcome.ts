@@ -92,6 +92,6 @@ function overallAmplitude({ constituents }: Harmonics): number {
   return Math.hypot(...constituents.map(({ amplitude }) => amplitude));
 }
 
-function mean(values: readonly number[]): number {
+export function mean(values: readonly number[]): number {
   return values.reduce((total, value) => total + value / values.length, 0);
 }
