@@ -206,14 +206,14 @@ test("a finger feels each turn once, whether it lands on it or sweeps past", asy
   expect(felt).toEqual([0, 1, 1, 2]);
 });
 
-test("a reading doesn't follow a change of port", async ({ app, page }) => {
-  await app.start();
+test("after a change of port, Home is at its top with no reading", async ({ app, page }) => {
+  await app.start({ link: "/?textScale=2" });
   await page.getByRole("slider").click();
   await expect(app.part("reading")).toContainText("12:00");
 
   await app.tap("Ports");
   await app.tap("Boston");
-  await expect(app.heading("Boston")).toBeVisible();
+  await expect(app.heading("Boston")).toBeInViewport();
   await expect(app.part("reading")).toHaveCount(0);
 });
 

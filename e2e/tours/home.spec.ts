@@ -33,7 +33,6 @@ tour("Home on other tides", { start: "pro" }, async (app, see) => {
   await app.moveToNewPort("Mill Pond", { "S2 amplitude (m)": "0.012" });
   await seeCurve("home-flat");
   await app.moveToNewPort(LONG_NAME);
-  await app.heading(LONG_NAME).scrollIntoViewIfNeeded();
   await see("home-long-name", app.heading(LONG_NAME));
   await app.moveToNewPort("Still Water", { "S2 amplitude (m)": "0" });
   await see("home-no-data", app.text("No harmonic data"));

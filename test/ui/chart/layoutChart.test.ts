@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { heightOnCurve } from "@/core/tides/engine";
 import { createTideFormat } from "@/core/tides/tideFormat";
-import { tidesOn, tidesOver } from "@/core/tides/tideSpan";
+import { tidesOn, tidesOver, wantedSpans } from "@/core/tides/tideSpan";
 import { dateAt } from "@/core/time/portTime";
 import { DAY_MS } from "@/core/time/span";
 import { layoutChart } from "@/ui/chart/layout/layoutChart";
@@ -131,6 +131,30 @@ describe("on a day of two equal tides", () => {
     expect(ends.map((x) => Math.round((x / layout.width) * 24))).toEqual(hours);
     expect(textsOf(layout, "crossing")).toEqual(["01:00", "05:00", "13:00", "17:00"]);
   });
+
+  test.each([1.05, 1.3, 2.7, 2.95])(
+    "at %d m, each time lies nearest its own crossing",
+    (height) => {
+      const level = { side: "below", height };
+      const crossings = wantedSpans(solarCove, level, tides)
+        .flatMap(({ fromMs, toMs }) => [fromMs, toMs])
+        .filter((timeMs) => timeMs % DAY_MS > 0);
+      const format = createTideFormat(solarCove, "m", "24h");
+
+      for (const { labels, xAt } of layoutsOf(solarCove, tides, { level }).slice(
+        0,
+        FRAMES.length,
+      )) {
+        const times = labels.filter(({ kind }) => kind === "crossing");
+        expect(times.length).toBeGreaterThanOrEqual(2);
+        for (const { lines, left, width } of times) {
+          const gapTo = (timeMs) => Math.abs(xAt(timeMs) - left - width / 2);
+          const [nearest] = crossings.toSorted((first, second) => gapTo(first) - gapTo(second));
+          expect(lines).toEqual([format.time(nearest)]);
+        }
+      }
+    },
+  );
 
   test("a far-off level is pointed to, and doesn't flatten the curve", () => {
     const [, , plain] = layoutsOf(solarCove, tides);

@@ -1,16 +1,20 @@
-import type { PropsWithChildren } from "react";
+import { useFocusEffect } from "expo-router";
+import { lazy, Suspense, useRef, type PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ForecastPane } from "@/features/forecast/components/ForecastScreen";
 import { clamp } from "@/ui/chart/layout/geometry";
 import { fill } from "@/ui/Flex";
 import { Pane, usePageMetrics } from "@/ui/Page";
 import { Screen } from "@/ui/Screen";
-import { BelowTheFold } from "@/ui/ScrollBody";
 import { usePalette } from "@/ui/Themed";
 import { ActionBar } from "./ActionBar";
 import { Seascape } from "./Seascape";
 import { TideSummary } from "./TideSummary";
+
+// Loaded on demand, so that Home's start never waits for Forecast's code.
+const ForecastPane = lazy(async () => ({
+  default: (await import("@/features/forecast/components/ForecastScreen")).ForecastPane,
+}));
 
 // Points, at the default text size.
 const WEEK_WIDTH = 390;
@@ -42,11 +46,21 @@ export function HomeScreen() {
 
 /** Its children, then the sea, which runs to the foot of the screen. */
 function HomeColumn({ width, children }: PropsWithChildren<{ width: number }>) {
+  const scroller = useRef<ScrollView>(null);
+  // The port may have changed, and its name and any correction are at the top.
+  useFocusEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }));
+
   return (
     <Pane width={width}>
       <Screen endsInSea footer={<ActionBar />}>
         {/* A bounce would part the sea from the bar below it. */}
-        <ScrollView tabIndex={0} bounces={false} style={fill} contentContainerStyle={styles.grown}>
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          bounces={false}
+          style={fill}
+          contentContainerStyle={styles.grown}
+        >
           {children}
           <Seascape />
         </ScrollView>
@@ -90,9 +104,9 @@ function Week({ width, height }: { width: number; height: number }) {
   return (
     <View style={{ width, height }}>
       <Pane width={width}>
-        <BelowTheFold>
+        <Suspense>
           <ForecastPane height={height} />
-        </BelowTheFold>
+        </Suspense>
       </Pane>
     </View>
   );

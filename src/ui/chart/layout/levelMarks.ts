@@ -32,7 +32,7 @@ export function levelOver(tides: TideSpan, level: Level, format: TideFormat, fon
 }
 
 // Where a crossing's time may go, nearest first: to either side, and points or lines away.
-const BESIDE_A_CROSSING = [4, 10, -4, 16, -12, 24, 32]
+const BESIDE_A_CROSSING = [4, 10, -4, 16, -12, -20, 24, 32]
   .flatMap((gap) => [-0.7, 0.7, -1.3, 1.3, -2, 2].map((lines) => ({ gap, lines })))
   .sort((first, second) => Math.abs(first.lines) - Math.abs(second.lines))
   .flatMap((place) => [-1, 1].map((side) => ({ ...place, side })));
@@ -44,14 +44,19 @@ export function placeCrossingLabels(
   format: TideFormat,
   taken: readonly Box[],
 ): Label[] {
+  const xs = level.crossings.map(plot.xAt);
   const place = (time: TideFormat["time"], fontSize: number) => {
     const labels: Label[] = [];
     for (const timeMs of level.crossings) {
+      const x = plot.xAt(timeMs);
       const size = measureLines([time(timeMs)], fontSize);
-      const places = BESIDE_A_CROSSING.map(({ side, gap, lines }) => ({
-        left: plot.xAt(timeMs) + side * (gap + size.width / 2) - size.width / 2,
-        top: plot.yAt(level.height) + (lines - 0.5) * size.height,
-      }));
+      const places = BESIDE_A_CROSSING.flatMap(({ side, gap, lines }) => {
+        const centre = x + side * (gap + size.width / 2);
+        // Nearer to another crossing, it would be read as that one's time.
+        if (xs.some((other) => Math.abs(other - centre) < Math.abs(x - centre))) return [];
+        const top = plot.yAt(level.height) + (lines - 0.5) * size.height;
+        return { left: centre - size.width / 2, top };
+      });
       const label = firstClear({ ...size, kind: "crossing" }, places, plot, [...taken, ...labels]);
       if (label) labels.push(label);
     }
