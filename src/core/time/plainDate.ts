@@ -1,7 +1,6 @@
 import type { Day, Month } from "date-fns";
 import { addMonths } from "date-fns/addMonths";
 import { formatISO } from "date-fns/formatISO";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { enUS } from "date-fns/locale/en-US";
 import { DAY_MS } from "./span";
 
@@ -30,14 +29,6 @@ export function shiftMonth(date: PlainDate, months: number): PlainDate {
 
 export function firstOfMonth(date: PlainDate): PlainDate {
   return `${date.slice(0, "yyyy-mm".length)}-01`;
-}
-
-/** Each day of the date's month. */
-export function monthDates(date: PlainDate): PlainDate[] {
-  const first = firstOfMonth(date);
-  return Array.from({ length: getDaysInMonth(toCalendar(first)) }, (_, day) =>
-    shiftDate(first, day),
-  );
 }
 
 export function clampDate(date: PlainDate, firstDate: PlainDate, lastDate: PlainDate): PlainDate {

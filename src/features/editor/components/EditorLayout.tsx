@@ -1,4 +1,5 @@
 import { router, useGlobalSearchParams, useLocalSearchParams } from "expo-router";
+import { useRoute } from "expo-router/react-navigation";
 import { useState } from "react";
 import type { Sql } from "@/core/storage/connection";
 import { NEW_PORT_ID } from "@/features/ports/port";
@@ -17,10 +18,9 @@ const TITLE = "Port editor";
 
 /** Lets in only those who may edit, to a port that exists or has room to. */
 export function EditorLayout() {
-  const { id, station: passedId } = useLocalSearchParams<{ id: string; station?: string }>();
-  // When a link launches the app, a layout's own params lack the link's query.
-  const { station: launchedId } = useGlobalSearchParams<{ station?: string }>();
-  const [stationId] = useState(id === NEW_PORT_ID ? (passedId ?? launchedId) : undefined);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const linkedId = useLinkedStationId();
+  const stationId = id === NEW_PORT_ID ? linkedId : undefined;
   const query = async (sql: Sql) => ({
     ports: await readPorts(sql),
     station: stationId ? await loadStation(stationId) : undefined,
@@ -60,4 +60,20 @@ export function EditorLayout() {
       }}
     </LoadedOnce>
   );
+}
+
+type NestedParams = { station?: string; params?: NestedParams };
+
+const stationIn = (nested?: NestedParams): string | undefined =>
+  nested && (nested.station ?? stationIn(nested.params));
+
+/**
+ * The station in the address that opened the editor. A query belongs to the innermost screen: from
+ * another screen it arrives nested in the layout's params, and at launch only among the global ones.
+ */
+function useLinkedStationId() {
+  const { params } = useRoute();
+  const launched = useGlobalSearchParams<{ station?: string }>();
+  const [stationId] = useState(stationIn(params) ?? launched.station);
+  return stationId;
 }
