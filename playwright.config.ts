@@ -24,5 +24,9 @@ export default defineConfig({
     { name: "screenshots", testDir: "scripts/screenshots" },
     { name: "bench", testDir: "scripts/bench-app" },
   ],
-  webServer: { command: `npx sirv dev/dist --single --quiet --port ${PORT}`, port: PORT },
+  // `npm run bench:app` times an earlier build too, on the next port, when BASELINE names its folder.
+  webServer: ["dev/dist", process.env.BASELINE].filter(Boolean).map((folder, index) => ({
+    command: `npx sirv "${folder}" --single --quiet --port ${PORT + index}`,
+    port: PORT + index,
+  })),
 });
