@@ -5,18 +5,26 @@ import { useActivePort } from "@/features/ports/activePort";
 import { useHasRoughTimes } from "@/features/stations/hooks/useStation";
 import { CARD_PADDING, CardList } from "@/ui/Card";
 import { Row, wrap } from "@/ui/Flex";
-import { usePageMetrics } from "@/ui/Page";
+import { useFits, usePageMetrics } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 import { offsetIfRepeated } from "../clockChange";
 import { LIGHT_WORDS } from "../highlights";
 
 export function TurnList({ day, format }: { day: TideDay; format: TideFormat }) {
   const { textScale } = usePageMetrics();
+  const hasRoomForLight = useFits(370);
   const hasRoughTimes = useHasRoughTimes(useActivePort());
 
   function row(turn: Turn) {
     const { type, timeMs, height, light, isSlight } = turn;
-    const remarks = [offsetIfRepeated(day, timeMs), LIGHT_WORDS[light], isSlight && SLIGHT_TURN];
+    const aside = hasRoomForLight && LIGHT_WORDS[light];
+    const remarks = [
+      hasRoughTimes && `Near ${type} ${format.times(standAround(day.site, turn))}`,
+      offsetIfRepeated(day, timeMs),
+      !aside && LIGHT_WORDS[light],
+      isSlight && SLIGHT_TURN,
+    ].filter(Boolean);
+
     return (
       <Row key={timeMs} accessible testID="turn" style={[wrap, styles.turn]}>
         <Text variant="strong" tone={TIDE_TONES[type]} style={{ minWidth: 42 * textScale }}>
@@ -25,15 +33,17 @@ export function TurnList({ day, format }: { day: TideDay; format: TideFormat }) 
         <Text variant="heading" tabular>
           {format.time(timeMs)}
         </Text>
-        <Text variant="detail" tone="quiet" style={[styles.remarks, { flexBasis: 64 * textScale }]}>
-          {remarks.filter(Boolean).join(", ")}
-        </Text>
+        {aside && (
+          <Text variant="detail" tone="quiet">
+            {aside}
+          </Text>
+        )}
         <Text variant="strong" tabular style={styles.height}>
           {format.height(height)}
         </Text>
-        {hasRoughTimes && (
-          <Text variant="detail" tabular style={styles.stand}>
-            {`Near ${type} ${format.times(standAround(day.site, turn))}`}
+        {remarks.length > 0 && (
+          <Text variant="detail" tone="quiet" tabular style={styles.remarks}>
+            {remarks.join(", ")}
           </Text>
         )}
       </Row>
@@ -50,7 +60,6 @@ export function TurnList({ day, format }: { day: TideDay; format: TideFormat }) 
 
 const styles = StyleSheet.create({
   turn: { paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
-  remarks: { flexGrow: 1 },
   height: { marginLeft: "auto" },
-  stand: { width: "100%" },
+  remarks: { width: "100%" },
 });
