@@ -16,14 +16,15 @@ type Props = PropsWithChildren<{
   /** Under the message, in the sky. */
   control?: ReactNode;
   crests: number;
-  footer?: ReactNode;
+  /** After the children, so that nobody reaches them without passing every line. */
+  buttons: ReactNode;
 }>;
 
 const COLUMN_WIDTH = 520;
 
 /** A headline in the sky, and its children in the sea, which fills the rest of any window. */
 export function ShoreScreen(props: Props) {
-  const { title, headline, message, control, crests, footer, children } = props;
+  const { title, headline, message, control, crests, buttons, children } = props;
   const { windowWidth } = usePageMetrics();
   const { seaDeep } = usePalette();
   // The waves take a third of what the words leave.
@@ -31,8 +32,8 @@ export function ShoreScreen(props: Props) {
 
   return (
     <Pane width={windowWidth}>
-      <Screen title={title} endsInSea footer={<Column style={styles.column}>{footer}</Column>}>
-        <CuedScroller isCued={!footer}>
+      <Screen title={title} endsInSea footer={<View />}>
+        <CuedScroller>
           <Column gap={4} style={[styles.column, styles.sky]}>
             <Text role="heading" aria-level={title ? 2 : 1} variant="headline">
               {headline}
@@ -45,7 +46,12 @@ export function ShoreScreen(props: Props) {
           <Waves width={windowWidth} height={waveHeight} crests={crests} />
           <View style={[styles.sea, { backgroundColor: seaDeep }]}>
             <Column style={[styles.column, styles.grown]}>
-              <OnSea>{children}</OnSea>
+              <OnSea>
+                {children}
+                <Column gap={8} style={styles.buttons}>
+                  {buttons}
+                </Column>
+              </OnSea>
             </Column>
           </View>
         </CuedScroller>
@@ -57,8 +63,8 @@ export function ShoreScreen(props: Props) {
 // So little left below that the last thing there is already in view.
 const NEARLY_AT_END = 30;
 
-/** Where the way on lies at the end of the content, a button stands in for it until it shows. */
-function CuedScroller({ isCued, children }: PropsWithChildren<{ isCued: boolean }>) {
+/** While the end is out of sight, a button in its place leads down to it. */
+function CuedScroller({ children }: PropsWithChildren) {
   const backgroundColor = usePalette().seaDeep;
   const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(Infinity);
@@ -80,7 +86,7 @@ function CuedScroller({ isCued, children }: PropsWithChildren<{ isCued: boolean 
       >
         {children}
       </ScrollView>
-      {isCued && contentHeight - height - top > NEARLY_AT_END && (
+      {contentHeight - height - top > NEARLY_AT_END && (
         <View style={[styles.column, styles.cue, { backgroundColor }]}>
           <OnSea>
             <Button kind="secondary" icon="expand" label="Read on" onPress={readOn} />
@@ -96,5 +102,6 @@ const styles = StyleSheet.create({
   grown: { flexGrow: 1 },
   sky: { flexGrow: 1, justifyContent: "flex-end", padding: GUTTER + 4, paddingTop: 12 },
   sea: { flexGrow: 2, paddingHorizontal: 6 },
+  buttons: { flexGrow: 1, justifyContent: "flex-end", paddingHorizontal: 10, paddingTop: 4 },
   cue: { position: "absolute", bottom: 0, paddingHorizontal: GUTTER, paddingTop: 8 },
 });

@@ -35,18 +35,15 @@ export function WelcomeScreen() {
         </Column>
       }
       crests={2}
+      buttons={<Button label="I understand" onPress={accept} />}
     >
       {CAUTIONS.map((caution) => (
         <ListRow key={caution.title} {...caution} />
       ))}
-      <Column style={styles.foot}>
-        <Button label="I understand" onPress={accept} />
-      </Column>
     </ShoreScreen>
   );
 }
 
 const styles = StyleSheet.create({
   units: { maxWidth: 280, marginTop: 6 },
-  foot: { flexGrow: 1, justifyContent: "flex-end", paddingHorizontal: 10, paddingTop: 4 },
 });

@@ -23,7 +23,7 @@ export function UpgradeScreen() {
     disabled: pending !== undefined,
     onPress: () => send(request),
   });
-  const footer = (
+  const buttons = (
     <>
       {!isPro && <Button label="Buy Pro" {...sends("buy")} />}
       {isPro && station && <Button label="Use this port" onPress={() => adopt(station)} />}
@@ -37,7 +37,7 @@ export function UpgradeScreen() {
       headline={station ? `Get the tides at ${station.name}` : "More harbours,\nfurther ahead"}
       message={isPro ? "You have Pro. Thank you!" : "Ebbmark Pro. Pay once, with no account."}
       crests={2 * WEEK_DAYS - 1}
-      footer={footer}
+      buttons={buttons}
     >
       <ListRow
         icon="search"
