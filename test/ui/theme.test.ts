@@ -40,6 +40,11 @@ describe.each(Object.entries(PALETTES))("the %s palette", (_, palette) => {
     }
   });
 
+  test("keeps 4.5:1 for the labels on the table's and the month's small curves", () => {
+    expect(faintPairs(palette, ["text"], ["stripNight", "stripDay"])).toEqual([]);
+    expect(faintPairs(palette, ["low"], ["stripWater", "warningFill"])).toEqual([]);
+  });
+
   test("draws night darker than twilight and day", () => {
     const { skyNight, skyTwilight, skyDay, stripNight, stripDay } = palette;
 

@@ -6,7 +6,7 @@ import { dateAt } from "@/core/time/portTime";
 import { DAY_MS } from "@/core/time/span";
 import type { WaterLevel } from "@/features/ports/port";
 
-export type LevelNow = {
+type LevelNow = {
   /** "Below 0.50 m from 13:07", or "until 15:48" while it is. */
   text: string;
   /** When the water next crosses the level, and "in 2 h 25 min" or "40 min left". */

@@ -7,7 +7,7 @@ import type { Plot } from "./scales";
 type Tick = ReturnType<typeof measureLines> & { y: number };
 
 /** Evenly spaced round heights. Of two scales, the one that costs less reads better. */
-export type HeightScale = { ticks: Tick[]; cost: number };
+type HeightScale = { ticks: Tick[]; cost: number };
 
 const STEPS = [0.01, 0.1, 1, 10, 100, 1000].flatMap((decade) => [
   { size: decade, offset: 0 },

@@ -12,7 +12,7 @@ import {
 import { horizontalRule } from "./paths";
 import type { Plot } from "./scales";
 
-export type ChartLevel = ReturnType<typeof levelOver>;
+type ChartLevel = ReturnType<typeof levelOver>;
 
 /** The user's level as one chart sees it. */
 export function levelOver(tides: TideSpan, level: Level, format: TideFormat, fontSize: number) {

@@ -5,7 +5,7 @@ import type { Tone } from "../../theme";
 import { linearScale } from "./scales";
 
 /** A colour of the sky, at a share of the way across the chart. */
-export type SkyStop = { offset: number; tone: Tone };
+type SkyStop = { offset: number; tone: Tone };
 
 const SKY_TONES: Record<Light, Tone> = {
   dark: "skyNight",
