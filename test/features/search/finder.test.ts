@@ -32,10 +32,10 @@ describe("a town", () => {
     ["Noosa", /^Mooloolaba/, 35],
     ["Bondi", /Fort Denison/, 10],
     ["Byron Bay", /^Brunswick Heads/, 15],
-    ["Cannon Beach", /Seaside|North Fork/, 20],
+    ["Cannon Beach", /^Nehalem/, 20],
     ["Marblehead", /Salem/, 5],
-    ["Gig Harbor", /Gig Harbor|Wauna/, 10],
-    ["Destin", /Destin|East Pass|Okaloosa/, 10],
+    ["Gig Harbor", /^Gig Harbor/, 2],
+    ["Destin", /^Destin/, 2],
     ["Malibu", /^Santa Monica/, 30],
   ])("%s leads to %s, within %d km", (query, name, km) => {
     const [nearest] = findPlaces(query, null).opened.rows;
