@@ -35,15 +35,13 @@ export function createZoneSearch(searchPlaces: Search<Place>) {
       isWhole,
     }));
     const byPlace = searchPlaces(query, homeCountry);
-    const placeRows = byPlace.matches
-      .slice(0, MOST_PLACES)
-      .flatMap(({ item, isWhole }) =>
-        zonesIn(item).map((timeZone) => ({
-          ...describe({ ...item, timeZone }),
-          alias: timeZone,
-          isWhole,
-        })),
-      );
+    const placeRows = byPlace.matches.slice(0, MOST_PLACES).flatMap(({ item, isWhole }) =>
+      zonesIn(item).map((timeZone) => ({
+        ...describe({ ...item, timeZone }),
+        alias: timeZone,
+        isWhole,
+      })),
+    );
 
     // Guesses count only where neither search has anything better.
     const isGuess = byZone.isGuess && byPlace.isGuess;

@@ -3,7 +3,7 @@ import { impactAsync, performAndroidHapticsAsync } from "expo-haptics";
 import { Platform } from "react-native";
 import { writeSettings } from "@/features/settings/settingsRow";
 import { deviceLog } from "../../support/deviceLog";
-import { renderApp, settle, tap, type } from "../../support/renderApp";
+import { renderApp, tap, type } from "../../support/renderApp";
 
 jest.mock("expo-haptics");
 
