@@ -1,7 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { renderApp, settle, tap, type } from "../../support/renderApp";
 
 const asPro = { settings: { isPro: true } };
+
+function setTextSize(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+}
+
+beforeEach(() => setTextSize(1));
 
 async function choose(name) {
   fireEvent.press(screen.getByRole("radio", { name }));
@@ -11,6 +18,7 @@ async function choose(name) {
 test("a row opens its day, where a water level can be set and read", async () => {
   await renderApp("/forecast", asPro);
   expect(screen.getAllByTestId("forecast-day")).toHaveLength(7);
+  expect(screen.getByText("14:24 −0.16", { includeHiddenElements: true })).toBeOnTheScreen();
   await tap(/^Friday/);
   expect(screen.getAllByTestId("turn").at(-1)).toHaveTextContent(/at dusk−0.46 m$/);
 
@@ -18,6 +26,15 @@ test("a row opens its day, where a water level can be set and read", async () =>
   await type("Level in metres", "−1");
   await tap("Save");
   expect(screen.getByTestId("level-windows")).toHaveTextContent(/Above −1.00 mAll day/);
+});
+
+test("at large text, a row sets out its highs and lows in words", async () => {
+  setTextSize(2);
+  await renderApp("/forecast", asPro);
+
+  expect(screen.getAllByTestId("forecast-day")[4]).toHaveTextContent(
+    /High10:392.09Low17:32−0.46at dusk$/,
+  );
 });
 
 test("losing Pro on another month leaves only today and tomorrow", async () => {
