@@ -22,7 +22,8 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       // React Compiler skips, in silence, a component whose syntax it can't handle.
       "react-hooks/todo": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-syntax": ["error", { selector: "WhileStatement[test.value=true], ForStatement[test=null], DoWhileStatement", message: "Hermes' optimiser can end a loop with no opening test after one pass." }],
+"import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {

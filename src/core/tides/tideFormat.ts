@@ -4,7 +4,7 @@ import { dateAt, type PortClock } from "@/core/time/portTime";
 import type { Span } from "@/core/time/span";
 import type { TideEvent, Trend } from "./engine";
 import { formatHeight, formatHeightValue, type HeightUnit } from "./heights";
-import type { Level } from "./tideSpan";
+import type { WaterLevel } from "./tideSpan";
 
 export const TURN_NAMES = { high: "High", low: "Low" };
 export const SIDE_NAMES = { above: "Above", below: "Below" };
@@ -38,7 +38,7 @@ export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: 
     /** "10:40 to 13:25". */
     times: ({ fromMs, toMs }: Span) => `${time(fromMs)} to ${time(toMs)}`,
     /** "Below 0.50 m". */
-    level: (level: Level) => `${SIDE_NAMES[level.side]} ${height(level.height)}`,
+    level: (level: WaterLevel) => `${SIDE_NAMES[level.side]} ${height(level.height)}`,
     /** "High 1.89 m". */
     turnHeight: (turn: TideEvent) => `${TURN_NAMES[turn.type]} ${height(turn.height)}`,
     /** "09:53", or "Tue 09:53" when that is not on the date in view. */

@@ -36,7 +36,10 @@ export function tidesOver(site: TideSite, span: Span): TideSpan {
   const { curve, events } = predictTides(site, span.fromMs - DAY_MS, span.toMs + DAY_MS);
   const turns = events.flatMap((event, index) => {
     if (!isWithin(span, event.timeMs)) return [];
-    return { ...event, isSlight: isSlightTurn(events, index), light: lightAt(sun, event.timeMs) };
+    return Object.assign(event, {
+      isSlight: isSlightTurn(events, index),
+      light: lightAt(sun, event.timeMs),
+    });
   });
   return tidesWithin({ site, curve, turns, sun }, span);
 }
@@ -70,10 +73,14 @@ export function tidesOn(site: TideSite, date: PlainDate): TideDay {
 }
 
 /** A height in metres, and the side of it on which the user wants the water. */
-export type Level = { height: number; side: LevelWindow["side"] };
+export type WaterLevel = { height: number; side: LevelWindow["side"] };
 
 /** When, within a span, the water is on the wanted side of a level. */
-export function wantedSpans(harmonics: Harmonics, level: Level, { fromMs, toMs }: Span): Span[] {
+export function wantedSpans(
+  harmonics: Harmonics,
+  level: WaterLevel,
+  { fromMs, toMs }: Span,
+): Span[] {
   const windows = levelWindows(harmonics, level.height, fromMs, toMs);
   return windows.filter(({ side }) => side === level.side);
 }

@@ -2,7 +2,7 @@ import { moonOfDay, type MoonState } from "@/core/sky/moon";
 import { countOf } from "@/core/text/numbers";
 import { principalTurns } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
-import type { Level, TideDay, Turn } from "@/core/tides/tideSpan";
+import type { TideDay, Turn, WaterLevel } from "@/core/tides/tideSpan";
 import type { DateFormat } from "@/core/time/dateFormat";
 import type { PlainDate } from "@/core/time/plainDate";
 import { listWindows, wantedWindowsOn, type WantedWindow } from "@/features/level/wantedWindows";
@@ -33,7 +33,7 @@ export type DayRow = {
 
 type Context = {
   best: BestLows;
-  level: Level | null;
+  level: WaterLevel | null;
   nowMs: number;
   today: PlainDate;
   /** The last date that the tier shows. */

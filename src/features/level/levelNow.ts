@@ -1,10 +1,10 @@
 import { levelWindows, type Harmonics } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import { LOOK_AHEAD_MS } from "@/core/tides/tideNow";
+import type { WaterLevel } from "@/core/tides/tideSpan";
 import { formatDuration, roundToMinute } from "@/core/time/clockText";
 import { dateAt } from "@/core/time/portTime";
 import { DAY_MS } from "@/core/time/span";
-import type { WaterLevel } from "@/features/ports/port";
 
 type LevelNow = {
   /** "Below 0.50 m from 13:07", or "until 15:48" while it is. */
@@ -15,12 +15,12 @@ type LevelNow = {
 
 /** How the wanted window stands: open until a time, or opening at one. */
 export function levelNow(
-  tide: Harmonics,
+  harmonics: Harmonics,
   level: WaterLevel,
   nowMs: number,
   format: TideFormat,
 ): LevelNow {
-  const [current, next] = levelWindows(tide, level.height, nowMs, nowMs + LOOK_AHEAD_MS)
+  const [current, next] = levelWindows(harmonics, level.height, nowMs, nowMs + LOOK_AHEAD_MS)
     // A window whose end reads as this minute is over.
     .filter(({ toMs }) => roundToMinute(format.clock, toMs) > nowMs);
   const isWanted = current!.side === level.side;

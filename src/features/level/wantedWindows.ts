@@ -1,11 +1,10 @@
 import type { Harmonics } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
-import { wantedSpans } from "@/core/tides/tideSpan";
+import { wantedSpans, type WaterLevel } from "@/core/tides/tideSpan";
 import { roundToMinute } from "@/core/time/clockText";
 import type { PlainDate } from "@/core/time/plainDate";
 import { portDay } from "@/core/time/portTime";
 import { clipTo, DAY_MS, type Span } from "@/core/time/span";
-import type { WaterLevel } from "@/features/ports/port";
 
 type DayInView = {
   date: PlainDate;
@@ -17,7 +16,7 @@ type DayInView = {
 export type WantedWindow = Span & { text: string };
 
 export function wantedWindowsOn(
-  tide: Harmonics,
+  harmonics: Harmonics,
   level: WaterLevel,
   { date, lastDate }: DayInView,
   format: TideFormat,
@@ -31,7 +30,7 @@ export function wantedWindowsOn(
     if (fromMs > day.fromMs) return `${format.time(fromMs)} to ${end}`;
     return toMs < day.toMs ? `Until ${end}` : "All day";
   };
-  const windows = wantedSpans(tide, level, { fromMs: day.fromMs, toMs: horizonMs })
+  const windows = wantedSpans(harmonics, level, { fromMs: day.fromMs, toMs: horizonMs })
     .filter(
       ({ fromMs, toMs }) => fromMs < day.toMs && roundToMinute(format.clock, toMs) > day.fromMs,
     )

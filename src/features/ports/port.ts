@@ -1,13 +1,11 @@
 import type { Harmonics } from "@/core/tides/engine";
+import type { WaterLevel } from "@/core/tides/tideSpan";
 import type { PortClock } from "@/core/time/portTime";
 
 /** What the editor sets. */
 export type PortFields = Harmonics & PortClock & { name: string; lat: number; lon: number };
 
 export const LEVEL_SIDES = ["above", "below"] as const;
-
-/** A height that the user plans around, in metres above the datum, and the side of it they want. */
-export type WaterLevel = { height: number; side: (typeof LEVEL_SIDES)[number] };
 
 export type Port = PortFields & {
   id: string;

@@ -38,9 +38,8 @@ type ReadingProps = Props & {
 
 /** Follows the finger on the UI thread, with no render but for its words. */
 export function ReadingMarker({ layout, point, text, progress, lane: [start, end] }: ReadingProps) {
-  const { left } = layout;
+  const { left, ys } = layout;
   const length = layout.width - left;
-  const ys = layout.points.map(({ y }) => y);
   const width = pillWidth(text);
 
   const across = useAnimatedStyle(() => ({

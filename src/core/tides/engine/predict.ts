@@ -2,15 +2,19 @@ import type { Harmonics } from "./constituents";
 import { sampleCurve, type TideCurve } from "./curve";
 import { parabolaAround } from "./interpolation";
 
-export type TideEvent = {
-  /** ISO 8601, UTC. */
-  time: string;
-  /** The same instant, for arithmetic. */
-  timeMs: number;
-  /** Metres above the datum. */
-  height: number;
-  type: "high" | "low";
-};
+export class TideEvent {
+  constructor(
+    readonly timeMs: number,
+    /** Metres above the datum. */
+    readonly height: number,
+    readonly type: "high" | "low",
+  ) {}
+
+  /** ISO 8601, UTC. Made on request, since it costs as much as the whole prediction. */
+  get time(): string {
+    return new Date(this.timeMs).toISOString();
+  }
+}
 
 export type TidePrediction = { curve: TideCurve; events: TideEvent[] };
 
@@ -47,5 +51,5 @@ function refineTurn(curve: TideCurve, index: number, type: TideEvent["type"]): T
   const steps = -slope / bend;
   const timeMs = curve.startMs + index * curve.stepMs + Math.round(steps * curve.stepMs);
   const height = middle + (slope * steps) / 2;
-  return { time: new Date(timeMs).toISOString(), timeMs, height, type };
+  return new TideEvent(timeMs, height, type);
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
+import type { WaterLevel } from "@/core/tides/tideSpan";
 import type { PlainDate } from "@/core/time/plainDate";
 import { useActivePort } from "@/features/ports/activePort";
-import type { WaterLevel } from "@/features/ports/port";
 import { openDates } from "@/features/pro/limits";
 import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
 import { CARD_PADDING, CardList } from "@/ui/Card";

@@ -1,6 +1,6 @@
 import { mostExtreme } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
-import type { Level, TideSpan, Turn } from "@/core/tides/tideSpan";
+import type { TideSpan, Turn, WaterLevel } from "@/core/tides/tideSpan";
 import { MINUTE_MS } from "@/core/time/span";
 import type { Box, Point } from "./geometry";
 import { gutterFor, heightScales, placeHeightScale } from "./heightAxis";
@@ -43,7 +43,7 @@ export type ChartSubject = {
   tides: TideSpan;
   extent: keyof typeof EXTENTS;
   format: TideFormat;
-  level: Level | null;
+  level: WaterLevel | null;
   /** The one low that a week rings and labels. */
   marked?: Turn;
 };
@@ -114,6 +114,8 @@ export function layoutChart(
     sky: extent.sky(tides),
     surfaceY: yAt(tides.highest),
     curvePath,
+    // Made here, so that a drag copies them to the UI thread only once.
+    ys: points.map(({ y }) => y),
     waterPath: `${curvePath}V${height}H${left}Z`,
     gridPath: [...rules, ...dividers].join(""),
     highsPath: dotsAt("high"),

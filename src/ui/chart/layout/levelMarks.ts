@@ -1,5 +1,5 @@
 import type { TideFormat } from "@/core/tides/tideFormat";
-import { wantedSpans, type Level, type TideSpan } from "@/core/tides/tideSpan";
+import { wantedSpans, type TideSpan, type WaterLevel } from "@/core/tides/tideSpan";
 import { clamp, type Box, type Interval } from "./geometry";
 import {
   EDGE_MARGIN,
@@ -15,7 +15,12 @@ import type { Plot } from "./scales";
 type ChartLevel = ReturnType<typeof levelOver>;
 
 /** The user's level as one chart sees it. */
-export function levelOver(tides: TideSpan, level: Level, format: TideFormat, fontSize: number) {
+export function levelOver(
+  tides: TideSpan,
+  level: WaterLevel,
+  format: TideFormat,
+  fontSize: number,
+) {
   const { site, fromMs, toMs, lowest, highest } = tides;
   const windows = wantedSpans(site, level, tides);
   const crossings = windows

@@ -1,7 +1,7 @@
 import type { Light } from "@/core/sky/sun";
 import type { TideSpan } from "@/core/tides/tideSpan";
 import { MINUTE_MS } from "@/core/time/span";
-import type { Tone } from "../../theme";
+import type { Tone } from "@/ui/theme";
 import { linearScale } from "./scales";
 
 /** A colour of the sky, at a share of the way across the chart. */
