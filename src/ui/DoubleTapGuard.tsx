@@ -1,5 +1,10 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren } from "react";
-import { Pressable, StyleSheet, type GestureResponderEvent } from "react-native";
+import { createContext, use, useEffect, useRef, useState, type PropsWithChildren } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+} from "react-native";
 
 const DOUBLE_TAP_MS = 350;
 // Points. The halves of a double tap land within this of each other; the next control lies beyond it.
@@ -8,7 +13,7 @@ const REACH = 30;
 type Spot = { left: number; top: number };
 
 const SpotContext = createContext<Spot | undefined>(undefined);
-const CoverContext = createContext<(tap?: GestureResponderEvent) => void>(() => {});
+const AdmitContext = createContext<(tap?: GestureResponderEvent) => boolean>(() => true);
 
 /**
  * Covers the spot that was just tapped, for a moment, so that the second half of a double tap
@@ -16,6 +21,7 @@ const CoverContext = createContext<(tap?: GestureResponderEvent) => void>(() => 
  */
 export function DoubleTapGuard({ children }: PropsWithChildren) {
   const [spot, setSpot] = useState<Spot>();
+  const lastTouch = useRef<NativeTouchEvent>(undefined);
 
   // Timed from when the cover is drawn, so that a slow screen can't use the time up.
   useEffect(() => {
@@ -24,25 +30,37 @@ export function DoubleTapGuard({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [spot]);
 
-  function cover(tap?: GestureResponderEvent) {
-    const { pageX, pageY } = tap?.nativeEvent ?? {};
+  function admit(tap?: GestureResponderEvent): boolean {
+    const touch = tap?.nativeEvent;
     // A press from a keyboard or a screen reader has no place.
-    if (pageX && pageY) setSpot({ left: pageX - REACH, top: pageY - REACH });
+    if (!touch?.pageX) return true;
+
+    // A phone picks a touch's target while JavaScript is still busy, before the cover is drawn.
+    if (lastTouch.current && isDoubleTap(lastTouch.current, touch)) return false;
+
+    lastTouch.current = touch;
+    setSpot({ left: touch.pageX - REACH, top: touch.pageY - REACH });
+    return true;
   }
 
   return (
-    <CoverContext value={cover}>
+    <AdmitContext value={admit}>
       <SpotContext value={spot}>
         {children}
         <TapCover />
       </SpotContext>
-    </CoverContext>
+    </AdmitContext>
   );
 }
 
-/** Gives the function that a control calls with each tap. */
-export function useCoverTap() {
-  return use(CoverContext);
+function isDoubleTap(first: NativeTouchEvent, second: NativeTouchEvent): boolean {
+  const apart = Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY);
+  return apart < REACH && second.timestamp - first.timestamp < DOUBLE_TAP_MS;
+}
+
+/** Gives the function that a control calls with each tap, to learn whether it counts. */
+export function useAdmitTap() {
+  return use(AdmitContext);
 }
 
 /** A dialog is a window of its own, so it draws the cover again. */
@@ -62,5 +80,6 @@ export function TapCover() {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: "absolute", zIndex: 2, width: 2 * REACH, height: 2 * REACH },
+  // The radius gives it a background, without which Android's gesture handlers see through it.
+  cover: { position: "absolute", borderRadius: 1, zIndex: 2, width: 2 * REACH, height: 2 * REACH },
 });

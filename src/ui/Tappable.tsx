@@ -6,7 +6,7 @@ import {
   type View,
   type ViewProps,
 } from "react-native";
-import { useCoverTap } from "./DoubleTapGuard";
+import { useAdmitTap } from "./DoubleTapGuard";
 import { TOUCH_SIZE } from "./theme";
 
 type Props = Omit<PressableProps, "style"> & {
@@ -23,7 +23,7 @@ type Props = Omit<PressableProps, "style"> & {
 /** The base of every control: labelled, thumb-sized, and dimmed while pressed. */
 export function Tappable(allProps: Props) {
   const { label, style, pressedStyle, role = "button", repeats, onPress, ...props } = allProps;
-  const coverTap = useCoverTap();
+  const admitTap = useAdmitTap();
 
   return (
     <Pressable
@@ -31,8 +31,7 @@ export function Tappable(allProps: Props) {
       role={role}
       aria-label={label}
       onPress={(tap) => {
-        if (!repeats) coverTap(tap);
-        onPress?.(tap);
+        if (repeats || admitTap(tap)) onPress?.(tap);
       }}
       style={({ pressed }) => [
         styles.target,

@@ -5,7 +5,7 @@ import { Button } from "@/ui/Button";
 import { useConfirm } from "@/ui/overlays/Questions";
 import { dump } from "../support/contents";
 import { install } from "../support/database";
-import { renderApp, tap, type } from "../support/renderApp";
+import { renderApp, settle, tap, type } from "../support/renderApp";
 
 // Only the native module is stood in for.
 const mockBar = { buttons: "dark" };
@@ -32,6 +32,18 @@ test("a remount keeps the one connection, and still saves", async () => {
   await tap("Save");
 
   expect(dump(sqlite).notes).toEqual([expect.arrayContaining(["Still saves"])]);
+});
+
+test("a second tap that lands before the screen has redrawn doesn't count", async () => {
+  await renderApp("/ports/new", { settings: { isPro: true } });
+  for (const timestamp of [1000, 1200, 1800]) {
+    fireEvent.press(screen.getByRole("button", { name: "Add a constituent" }), {
+      nativeEvent: { pageX: 100, pageY: 500, timestamp },
+    });
+    await settle();
+  }
+
+  expect(screen.getAllByRole("button", { name: /^Remove / })).toHaveLength(3);
 });
 
 test("a question that follows an answer is shown", async () => {

@@ -111,6 +111,8 @@ function WayBack({ label, side, onPress }: WayBackProps) {
 
 const styles = StyleSheet.create({
   wayBack: {
+    // The radius gives it a background, without which Android's gesture handlers see through it.
+    borderRadius: 1,
     position: "absolute",
     justifyContent: "flex-start",
     width: WAY_BACK_WIDTH,

@@ -28,7 +28,7 @@ const KEYBOARDS = {
 const MULTILINE_HEIGHT = 160;
 const BORDERS = 2;
 
-export type TextFieldProps = FieldProps &
+type TextFieldProps = FieldProps &
   Pick<TextInputProps, "autoFocus" | "multiline" | "placeholder"> & {
     keyboard?: keyof typeof KEYBOARDS;
   };

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren } from "react";
 import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TapCover, useCoverTap } from "../DoubleTapGuard";
+import { TapCover, useAdmitTap } from "../DoubleTapGuard";
 import { Text } from "../Text";
 import { GUTTER } from "../theme";
 import { usePalette } from "../Themed";
@@ -22,7 +22,7 @@ type Props = PropsWithChildren<{
 /** The system's alert ignores our palettes, so every dialog is this one. */
 export function Dialog({ title, onClose, isWide, isOpen = true, onGone, children }: Props) {
   const palette = usePalette();
-  const coverTap = useCoverTap();
+  const admitTap = useAdmitTap();
   const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -66,10 +66,7 @@ export function Dialog({ title, onClose, isWide, isOpen = true, onGone, children
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={(tap) => {
-            coverTap(tap);
-            onClose();
-          }}
+          onPress={(tap) => admitTap(tap) && onClose()}
           style={StyleSheet.absoluteFill}
         />
         <TapCover />

@@ -11,7 +11,9 @@ const CREST_WIDTH = 2;
 const DEPTH = 0.16;
 
 /** Sky over a sea that ends in deep water. The wave is made up, so it gives away no port's tide. */
-export function Waves({ width, height, crests }: Props) {
+export function Waves({ width: pageWidth, height, crests }: Props) {
+  // Svg drops the fraction from a size, which would leave a stripe at the edge.
+  const width = Math.ceil(pageWidth);
   const { skyDay, crest, seaTop, seaDeep } = usePalette();
   const [skyId, seaId] = [useId(), useId()];
 

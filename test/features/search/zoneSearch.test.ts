@@ -1,7 +1,7 @@
 import { standardOffset } from "@/core/time/zones";
 import { portRules } from "@/features/ports/portRules";
-import { describeOffsets, parseOffset } from "@/features/search/offsetText";
 import { createFinder } from "@/features/search/finder";
+import { describeOffsets, parseOffset } from "@/features/search/offsetText";
 
 const { findZones } = createFinder([]);
 const zonesFor = (query, homeCountry = null) =>

@@ -41,5 +41,7 @@ test.each([
   [{ phaseZone: OWN_MERIDIAN }, "lon", "Longitude must be a number"],
   [{ z0: "" }, "z0", "Z0 must be a number"],
 ])("the answer %j is refused", (answers, answer, message) => {
-  expect(() => convert([m2(57.6, 208.2)], answers)).toThrow(expect.objectContaining({ answer, message }));
+  expect(() => convert([m2(57.6, 208.2)], answers)).toThrow(
+    expect.objectContaining({ answer, message }),
+  );
 });
