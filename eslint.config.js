@@ -22,8 +22,21 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       // React Compiler skips, in silence, a component whose syntax it can't handle.
       "react-hooks/todo": "error",
-      "no-restricted-syntax": ["error", { selector: "WhileStatement[test.value=true], ForStatement[test=null], DoWhileStatement", message: "Hermes' optimiser can end a loop with no opening test after one pass." }],
-"import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "zod",
+          message: "Use zod/v3. The main entry adds 0.5 MB of bytecode, mostly locales.",
+        },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "WhileStatement[test.value=true], ForStatement[test=null], DoWhileStatement",
+          message: "Hermes' optimiser can end a loop with no opening test after one pass.",
+        },
+      ],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {

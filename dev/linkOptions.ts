@@ -1,5 +1,5 @@
 import { addEventListener, getLinkingURL, parse } from "expo-linking";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { STORE_OUTCOMES } from "./fakeBilling";
 
 const optionsSchema = z.object({

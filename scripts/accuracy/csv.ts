@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from "node:fs";
 import { z } from "zod";
-import { fromFieldText } from "@/core/text/fieldRules";
+import { parseDecimal } from "@/core/text/numbers";
 
-export const numberCell = fromFieldText(z.number("must be a number"));
+export const numberCell = z.string().transform(parseDecimal).pipe(z.number("must be a number"));
 
 export const instantCell = z.iso
   .datetime("must be a UTC time such as 2014-01-01T11:13:00Z")

@@ -1,10 +1,13 @@
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 /** A rule saying no, in words meant for the user. Any other error is a failure, and is logged. */
 export class Refusal extends Error {}
 
+/** Any schema that gives a `Value`. */
+export type Rules<Value, Input = unknown> = z.ZodType<Value, z.ZodTypeDef, Input>;
+
 /** The value as its rules leave it, or a refusal in the words of the first rule that it breaks. */
-export function parseOrRefuse<Value>(rules: z.ZodType<Value>, input: unknown): Value {
+export function parseOrRefuse<Value>(rules: Rules<Value>, input: unknown): Value {
   const { success, data, error } = rules.safeParse(input);
   if (!success) throw new Refusal(error.issues[0]?.message);
   return data;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { formatDecimal, formatWhole, parseDecimal } from "./numbers";
 
 // SQLite ends a string at a NUL, and cannot store half of a surrogate pair, such as "\ud83c".
@@ -18,9 +18,9 @@ export function countCharacters(text: string): number {
 export function textRule(label: string, limit: number) {
   return (
     z
-      .string(`${label} must be text`)
-      .overwrite(cleanText)
-      .min(1, `${label} can't be empty`)
+      .string({ message: `${label} must be text` })
+      .transform(cleanText)
+      .refine((text) => text !== "", `${label} can't be empty`)
       // Code points never outnumber UTF-16 units, so most text needs no count.
       .refine(
         (text) => text.length <= limit || countCharacters(text) <= limit,
@@ -36,12 +36,13 @@ const INK = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
  * A form's rule for text, which must also have something to see. A backup keeps to the plain rule,
  * because the first release saved such text, and its files must still open.
  */
-export function visibleText(label: string, rule: z.ZodString) {
+export function visibleText(label: string, rule: z.ZodType<string>) {
   return rule.refine((text) => INK.test(text), `${label} can't be empty`);
 }
 
 export function numberRule(label: string) {
-  return z.number(`${label} must be a number`);
+  const message = `${label} must be a number`;
+  return z.number({ message }).finite(message);
 }
 
 export function rangeRule(label: string, min: number, max: number, unit = "") {
@@ -51,7 +52,7 @@ export function rangeRule(label: string, min: number, max: number, unit = "") {
 }
 
 /** Applies a number's rule to the text of a form field. */
-export function fromFieldText(rule: z.ZodType<number, number>) {
+export function fromFieldText(rule: z.ZodType<number>) {
   return z
     .string()
     .transform((text) => parseDecimal(text) ?? NaN)

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { numberRule, textRule } from "@/core/text/fieldRules";
 import { HEIGHT_UNITS } from "@/core/tides/heights";
 import { noteFieldsSchema, type Note } from "@/features/notes/note";
@@ -20,20 +20,25 @@ const KEY_LIMIT = 200;
 
 // Fields that no form shows are called by their key, which is what a reader of the file sees.
 const keyRule = (key: string) => textRule(`"${key}"`, KEY_LIMIT);
-const flagRule = (key: string) => z.boolean(`"${key}" must be true or false`);
+const flagRule = (key: string) => z.boolean({ message: `"${key}" must be true or false` });
 
 const recordRule = <Shape extends z.ZodRawShape>(shape: Shape) =>
-  z.object(shape, "Its details are missing");
+  z.object(shape, { message: "Its details are missing" });
 
 /** An instant with any offset, brought to UTC with milliseconds so that stamps compare as text. */
 function instantRule(key: string) {
-  const error = `"${key}" must be a time with its zone, such as 2027-01-18T09:30:00Z`;
+  const message = `"${key}" must be a time with its zone, such as 2027-01-18T09:30:00Z`;
   return (
     z
-      .string(error)
+      .string({ message })
       // Other programs write a space for the T, and +0100 for +01:00.
-      .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
-      .pipe(z.iso.datetime({ offset: true, error }))
+      .transform((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+      .pipe(
+        z
+          .string()
+          .datetime({ offset: true, message })
+          .refine((text) => !Number.isNaN(Date.parse(text)), message),
+      )
       .transform((text) => new Date(text).toISOString())
       // Each later edit adds to a stamp, which must keep its four-digit year.
       .refine(
@@ -56,7 +61,10 @@ export const backupPortSchema = recordRule({
   markUpdatedAt: instantRule("markUpdatedAt").nullish(),
   isBundled: flagRule("isBundled"),
   isCalibrated: flagRule("isCalibrated"),
-  seedKey: keyRule("seedKey").toLowerCase().nullable().default(null),
+  seedKey: keyRule("seedKey")
+    .transform((key) => key.toLowerCase())
+    .nullable()
+    .default(null),
   sortOrder: numberRule('"sortOrder"').int('"sortOrder" must be a whole number'),
   createdAt: instantRule("createdAt"),
   updatedAt: instantRule("updatedAt"),
@@ -85,19 +93,22 @@ export const backupNoteSchema = recordRule({
 
 /** The file around its ports and notes, which are checked one at a time. */
 export const envelopeSchema = z.object({
-  version: z.literal(BACKUP_VERSION, `"version" must be the number ${BACKUP_VERSION}`),
+  version: z.custom<typeof BACKUP_VERSION>(
+    (version) => version === BACKUP_VERSION,
+    `"version" must be the number ${BACKUP_VERSION}`,
+  ),
   exportedAt: instantRule("exportedAt"),
-  ports: z.array(z.unknown(), "The list of ports is missing"),
-  notes: z.array(z.unknown(), "The list of notes is missing"),
+  ports: z.array(z.unknown(), { message: "The list of ports is missing" }),
+  notes: z.array(z.unknown(), { message: "The list of notes is missing" }),
   settings: z.object(
     {
-      unit: z.enum(HEIGHT_UNITS, `Unit must be ${HEIGHT_UNITS.join(" or ")}`),
+      unit: z.enum(HEIGHT_UNITS, { message: `Unit must be ${HEIGHT_UNITS.join(" or ")}` }),
       activePortId: keyRule("activePortId").nullable().default(null),
       appearance: z
-        .enum(APPEARANCES, `Appearance must be one of ${APPEARANCES.join(", ")}`)
+        .enum(APPEARANCES, { message: `Appearance must be one of ${APPEARANCES.join(", ")}` })
         .optional(),
     },
-    "The settings are missing",
+    { message: "The settings are missing" },
   ),
 });
 

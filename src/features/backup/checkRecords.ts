@@ -1,5 +1,4 @@
-import type { z } from "zod";
-import { Refusal } from "@/core/failures";
+import { Refusal, type Rules } from "@/core/failures";
 import { cleanText } from "@/core/text/fieldRules";
 import { formatWhole } from "@/core/text/numbers";
 import type { Note } from "@/features/notes/note";
@@ -51,7 +50,7 @@ export async function checkNotes(records: readonly unknown[]): Promise<Note[]> {
   return notes;
 }
 
-function check<Checked>(schema: z.ZodType<Checked>, record: unknown, place: Place): Checked {
+function check<Checked>(schema: Rules<Checked>, record: unknown, place: Place): Checked {
   const result = schema.safeParse(record);
   if (result.success) return result.data;
   const [issue] = result.error.issues;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { fromFieldText, visibleText } from "@/core/text/fieldRules";
 import { hasTide, type Harmonics } from "@/core/tides/engine";
 import { sameHarmonics } from "@/core/tides/harmonics";

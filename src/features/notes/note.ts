@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { cleanText, textRule, visibleText } from "@/core/text/fieldRules";
 import type { PlainDate } from "@/core/time/plainDate";
 
@@ -13,9 +13,11 @@ export type Note = NoteFields & {
   updatedAt: string;
 };
 
+const NOT_A_DAY = "Date must be a real day, such as 2027-01-18";
+
 export const noteFieldsSchema = z.object({
   text: textRule("Note", NOTE_LIMIT),
-  forDate: z.iso.date("Date must be a real day, such as 2027-01-18").nullable(),
+  forDate: z.string({ message: NOT_A_DAY }).date(NOT_A_DAY).nullable(),
 });
 
 export const noteFormSchema = noteFieldsSchema.extend({

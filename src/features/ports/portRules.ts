@@ -1,4 +1,5 @@
-import { z } from "zod";
+import { z } from "zod/v3";
+import type { Rules } from "@/core/failures";
 import { fromFieldText, numberRule, rangeRule, textRule } from "@/core/text/fieldRules";
 import { CONSTITUENT_NAMES, type Constituent } from "@/core/tides/engine";
 import { toMetres, type LengthUnit } from "@/core/tides/heights";
@@ -32,18 +33,22 @@ export const portRules = {
     "Offset must be a whole number of minutes",
   ),
   timeZone: z
-    .string("Time zone must be text")
+    .string({ message: "Time zone must be text" })
     .regex(ZONE_NAME, "Time zone must be a name such as Europe/London")
     .nullable(),
   z0: heightRule("Z0"),
   level: z.object({
     height: heightRule("Water level"),
-    side: z.enum(LEVEL_SIDES, `The water level's side must be ${LEVEL_SIDES.join(" or ")}`),
+    side: z.enum(LEVEL_SIDES, {
+      message: `The water level's side must be ${LEVEL_SIDES.join(" or ")}`,
+    }),
   }),
 };
 
 export const constituentRules = {
-  name: z.enum(CONSTITUENT_NAMES, `Constituent must be one of ${CONSTITUENT_NAMES.join(", ")}`),
+  name: z.enum(CONSTITUENT_NAMES, {
+    message: `Constituent must be one of ${CONSTITUENT_NAMES.join(", ")}`,
+  }),
   amplitude: numberRule("Amplitude")
     .min(0, "Amplitude must be 0 or more")
     .max(AMPLITUDE_LIMIT, `Amplitude must be ${AMPLITUDE_LIMIT} m or less`),
@@ -53,8 +58,8 @@ export const constituentRules = {
 };
 
 /** A list in which no constituent appears twice. It may be empty. */
-export function constituentListRule<Input>(row: z.ZodType<Constituent, Input>) {
-  return z.array(row, "Constituents must be a list").superRefine((rows, context) => {
+export function constituentListRule<Input>(row: Rules<Constituent, Input>) {
+  return z.array(row, { message: "Constituents must be a list" }).superRefine((rows, context) => {
     const seen = new Set<string>();
     rows.forEach(({ name }, index) => {
       const message = `${name} is listed twice`;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import type { HeightUnit } from "@/core/tides/heights";
 import type { Turn } from "@/core/tides/pairTurns";
 import type { HourStyle } from "@/core/time/clockText";
@@ -45,13 +45,13 @@ export function tableFormSchema(port: PortClock, hourStyle: HourStyle) {
 function tideSchema(unit: HeightUnit, hourStyle: HourStyle) {
   return z.object({
     type: z.enum(TURN_TYPES),
-    date: z.iso.date(),
+    date: z.string().date(),
     time: z
       .string()
       // Twelve hours out lands near a turn of the same type, so the fit itself wouldn't notice.
       .refine((text) => hourStyle === "24h" || !couldBeEitherHalf(text), "Add am or pm")
       .transform(parseTimeOfDay)
-      .pipe(z.number("Enter a time, such as 14:24 or 2:24 pm")),
+      .pipe(z.number({ message: "Enter a time, such as 14:24 or 2:24 pm" })),
     height: heightField("Height", unit),
   });
 }

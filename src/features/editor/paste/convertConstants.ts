@@ -1,5 +1,4 @@
-import { z } from "zod";
-import { Refusal } from "@/core/failures";
+import { Refusal, type Rules } from "@/core/failures";
 import { roundTo } from "@/core/text/numbers";
 import {
   ASTRONOMY,
@@ -41,7 +40,7 @@ export function convertConstants(written: readonly Constituent[], answers: Answe
   if (!unit) throw new AnswerRefusal("unit", "Choose the table's unit");
   if (!phaseZone) throw new AnswerRefusal("phaseZone", "Choose the time zone of the phases");
 
-  function numberFrom(answer: "lon" | "z0", rule: z.ZodType<number>) {
+  function numberFrom(answer: "lon" | "z0", rule: Rules<number>) {
     const { data, error } = rule.safeParse(answers[answer]);
     if (error) throw new AnswerRefusal(answer, error.issues[0]?.message);
     return data;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { Refusal } from "@/core/failures";
 import { foldNumerals, formatWhole } from "@/core/text/numbers";
 import { CONSTITUENT_NAMES, type ConstituentName } from "@/core/tides/engine";

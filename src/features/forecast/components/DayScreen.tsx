@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { moonOfDay } from "@/core/sky/moon";
 import { hasTide } from "@/core/tides/engine";
 import { tidesOn } from "@/core/tides/tideSpan";
@@ -34,7 +34,7 @@ export function DayScreen() {
   const dates = useDates();
   const [openedOn] = useState(today);
 
-  if (!z.iso.date().safeParse(linkedDate).success || !isDateOpen(linkedDate, today, true)) {
+  if (!z.string().date().safeParse(linkedDate).success || !isDateOpen(linkedDate, today, true)) {
     const [firstYear, lastYear] = [FIRST_DATE, LAST_DATE].map((date) => formatDate(date, "year"));
     return (
       <MissingScreen

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useDeferredValue } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { hasTide, heightAt } from "@/core/tides/engine";
 import { UNIT_NAMES } from "@/core/tides/heights";
 import { SIDE_NAMES } from "@/core/tides/tideFormat";
