@@ -11,6 +11,7 @@ test("retake the README's pictures", async ({ page }) => {
     await page.waitForTimeout(400);
     return page.screenshot();
   };
+  await app.setInsets({ top: 20, bottom: 12 });
   await app.startAsPro();
 
   const homes = [];
@@ -23,8 +24,8 @@ test("retake the README's pictures", async ({ page }) => {
 
   await app.tap("Forecast");
   const table = await take();
-  await app.choose("Curve");
-  const week = await take();
+  await app.choose("Month");
+  const month = await take();
   await app.choose("Table");
   await app.tap(/^Saturday/);
   await app.tap("Set a water level");
@@ -35,10 +36,12 @@ test("retake the README's pictures", async ({ page }) => {
   }
   const day = await take();
   for (const button of ["Back", "Back", "Ports"]) await app.tap(button);
-  const ports = await take();
+  await page.getByRole("textbox").fill("lyme regis");
+  await app.part("result").first().waitFor();
+  const search = await take();
 
   await saveSideBySide(page, homes, "docs/images/home.png");
-  await saveSideBySide(page, [table, week, day, ports], "docs/images/planning.png");
+  await saveSideBySide(page, [table, month, day, search], "docs/images/planning.png");
 });
 
 async function saveSideBySide(page: Page, pictures: Buffer[], path: string) {
