@@ -1,5 +1,6 @@
 import type { DateFormat } from "@/core/time/dateFormat";
 import {
+  clampDate,
   firstOfMonth,
   formatDate,
   shiftDate,
@@ -25,23 +26,24 @@ type Tier = { today: PlainDate; isPro: boolean };
 /** The day, the seven days from it, or its month. A week is moved to lie within the tier's dates. */
 export function pageAt(extent: Extent, date: PlainDate, { today, isPro }: Tier): DatePage {
   const { firstDate, lastDate } = openDates(today, isPro);
-  const lastWeek = shiftDate(lastDate, 1 - WEEK_DAYS);
+  const nearestOpen = (any: PlainDate) => clampDate(any, firstDate, lastDate);
+  const lastWeek = nearestOpen(shiftDate(lastDate, 1 - WEEK_DAYS));
   const start = {
     day: date,
-    week: later(earlier(date, lastWeek), firstDate),
+    week: clampDate(date, firstDate, lastWeek),
     month: firstOfMonth(date),
   }[extent];
   const turn = (pages: number) =>
     extent === "month"
       ? shiftMonth(start, pages)
       : shiftDate(start, extent === "week" ? pages * WEEK_DAYS : pages);
-  const [previous, next] = [turn(-1), turn(1)];
+  const next = turn(1);
 
   const page: DatePage = {
     extent,
     open: [],
     locked: [],
-    before: start > firstDate ? previous : undefined,
+    before: start > firstDate ? nearestOpen(turn(-1)) : undefined,
     after: next <= lastDate ? next : undefined,
   };
   for (let each = start; each < next; each = shiftDate(each, 1)) {
@@ -63,6 +65,3 @@ export function namePage({ extent, open }: DatePage, today: PlainDate, dates: Da
   if (extent === "day") return isThisYear ? dates.short(first) : dates.withYear(first);
   return isThisYear ? dates.range(first, last) : dates.rangeWithYear(first, last);
 }
-
-const earlier = (first: PlainDate, second: PlainDate) => (first < second ? first : second);
-const later = (first: PlainDate, second: PlainDate) => (first > second ? first : second);

@@ -48,6 +48,12 @@ test.each(["day", "week", "month"])("paging by %s stops at 2000 and at 2099", (e
   expect(pageAt(extent, LAST_DATE, pro).after).toBeUndefined();
 });
 
+test("a step back into the calendar's first week leads to a date that has a month", () => {
+  const { before } = pageAt("week", "2000-01-03", pro);
+
+  expect(pageAt("month", before, pro).open).toHaveLength(31);
+});
+
 test.each([
   ["day", "2027-06-12", "Sat 12 Jun"],
   ["day", "2028-02-29", "Tue 29 Feb 2028"],
