@@ -151,6 +151,14 @@ test("a month of polar night has no daylight low, and says so", async ({ app }) 
 
   await expect(app.button(/No daylight low/)).toHaveCount(31);
   await expect(app.heading("No daylight low")).toBeVisible();
+  await expect(app.text(/while the sun is down/)).toBeVisible();
+});
+
+test("on a month's last evening, its daylight lows are said to have passed", async ({ app }) => {
+  await app.start({ at: "2027-06-30T20:00-07:00", link: "/forecast?store=owned" });
+  await app.choose("Month");
+
+  await expect(app.text("This month's have all passed. Try next month.")).toBeVisible();
 });
 
 test("a month with no harmonic data says so, and is still there at the next port", async ({

@@ -40,6 +40,8 @@ export type BestLows = {
   lows: { date: PlainDate; turn: Turn }[];
   /** "Lowest daylight low", or why there is none. */
   title: string;
+  /** Whether a lower one is left out for being over. */
+  hasOnePassed: boolean;
 };
 
 /** While the days are under way, a low that has passed is no use to a plan, and doesn't count. */
@@ -58,7 +60,7 @@ export function bestDaylightLows(days: readonly TideDay[], nowMs: number, count 
   const hasOnePassed = isUnderWay && ofAll.some(({ turn }) => turn.timeMs < nowMs);
   const lows = hasOnePassed ? bestFrom(nowMs) : ofAll;
   const name = ["No daylight low", "Lowest daylight low"][lows.length] ?? "Lowest daylight lows";
-  return { lows, title: hasOnePassed ? `${name} to come` : name };
+  return { lows, title: hasOnePassed ? `${name} to come` : name, hasOnePassed };
 }
 
 /** Says which low a week's curve rings, and why not a lower one that the curve shows. */

@@ -10,7 +10,7 @@ import { Text } from "@/ui/Text";
 import type { BestLows } from "../highlights";
 
 /** The best daylight lows of a month, each opening its day. */
-export function BestLowList({ best: { title, lows } }: { best: BestLows }) {
+export function BestLowList({ best: { title, lows, hasOnePassed } }: { best: BestLows }) {
   const format = useTideFormat(useActivePort());
   const dates = useDates();
 
@@ -49,7 +49,9 @@ export function BestLowList({ best: { title, lows } }: { best: BestLows }) {
         })}
         {lows.length === 0 && (
           <Text tone="quiet" style={styles.none}>
-            Each low falls while the sun is down. Try another month.
+            {hasOnePassed
+              ? "This month's have all passed. Try next month."
+              : "Each low falls while the sun is down. Try another month."}
           </Text>
         )}
       </CardList>
