@@ -37,8 +37,9 @@ function inStyle(style: HourStyle, hour: number, minutes: string): TimeParts {
   return { digits: `${hour % 12 || 12}${minutes}`, period: hour < 12 ? "am" : "pm" };
 }
 
+// The space is non-breaking, so that no line ends between "10:00" and "pm".
 function joined({ digits, period }: TimeParts): string {
-  return period ? `${digits} ${period}` : digits;
+  return period ? `${digits}\u00a0${period}` : digits;
 }
 
 /** "UTC", "UTC−8" or "UTC+5:30". */

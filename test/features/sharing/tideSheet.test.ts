@@ -70,8 +70,8 @@ Station data: NOAA, Public domain`);
     ).split("\n\n");
 
     expect(head).toContain("Mar 27 – Apr 2, 2027\nTimes in UTC, then UTC+1\nHeights in feet");
-    expect(saturday).toMatch(/^Sat Mar 27\nHigh 3:00 am, 9.84 ft\n/);
-    expect(sunday).toMatch(/^Sun Mar 28\nClocks go forward to UTC\+1\nHigh 4:00 am/);
+    expect(saturday).toMatch(/^Sat Mar 27\nHigh 3:00\u00a0am, 9.84 ft\n/);
+    expect(sunday).toMatch(/^Sun Mar 28\nClocks go forward to UTC\+1\nHigh 4:00\u00a0am/);
     expect(rest).toHaveLength(6);
   });
 });

@@ -20,7 +20,7 @@ export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideForm
             </Text>
             <Text variant="heading" tabular>
               {digits}
-              {period !== undefined && <Text inline variant="caption">{` ${period}`}</Text>}
+              {period !== undefined && <Text inline variant="caption">{`\u00a0${period}`}</Text>}
             </Text>
             <Text variant="detail" tone="quiet" tabular>
               {format.heightValue(height)}

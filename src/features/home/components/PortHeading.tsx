@@ -18,8 +18,6 @@ import { usePalette } from "@/ui/Themed";
 const BESIDE_NAME = 184;
 const LETTER_WIDTH = 12.5;
 
-const unbroken = (text: string) => text.replaceAll(" ", "\u00a0");
-
 type Props = {
   port: Port;
   /** The latest time on Home, which may be on a later day and so in another offset. */
@@ -31,8 +29,8 @@ export function PortHeading({ port, lastShownMs, format }: Props) {
   const today = useToday(port);
   const { fromMs, toMs } = portDay(port, today);
   const portTime = [
-    unbroken(useDates().short(today)),
-    unbroken(format.time(useNow())),
+    useDates().short(today).replaceAll(" ", "\u00a0"),
+    format.time(useNow()),
     formatOffsetOver(port, { fromMs, toMs: Math.max(toMs, lastShownMs + 1) }),
   ].join("\u00a0· ");
   // A long name has its line to itself, and Tomorrow moves down beside the date.

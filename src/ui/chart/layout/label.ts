@@ -34,7 +34,7 @@ export const EDGE_MARGIN = 4;
 // Widths in ems, rounded up from Inter's with tabular digits. Knowing a label's size before it
 // is drawn keeps the layout a pure function.
 function glyphWidth(glyph: string): number {
-  if (" .:·il".includes(glyph)) return 0.3;
+  if (" \u00a0.:·il".includes(glyph)) return 0.3;
   if ("frt".includes(glyph)) return 0.42;
   return "mwMW↑↓".includes(glyph) ? 1 : 0.66;
 }
