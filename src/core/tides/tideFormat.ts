@@ -1,4 +1,10 @@
-import { formatHour, formatTime, timeParts, type HourStyle } from "@/core/time/clockText";
+import {
+  formatHour,
+  formatTime,
+  offsetIfRepeated,
+  timeParts,
+  type HourStyle,
+} from "@/core/time/clockText";
 import { formatDate, type PlainDate } from "@/core/time/plainDate";
 import { dateAt, type PortClock } from "@/core/time/portTime";
 import type { Span } from "@/core/time/span";
@@ -41,8 +47,11 @@ export function createTideFormat(clock: PortClock, unit: HeightUnit, hourStyle: 
     level: (level: WaterLevel) => `${SIDE_NAMES[level.side]} ${height(level.height)}`,
     /** "High 1.89 m". */
     turnHeight: (turn: TideEvent) => `${TURN_NAMES[turn.type]} ${height(turn.height)}`,
-    /** "09:53", or "Tue 09:53" when that is not on the date in view. */
-    timeSeenFrom: (date: PlainDate, timeMs: number) =>
-      dateAt(clock, timeMs) === date ? time(timeMs) : dayAndTime(timeMs),
+    /** "09:53", "Tue 09:53" on another date than the one in view, or "01:27 (UTC−7)" if it repeats. */
+    timeSeenFrom(date: PlainDate, timeMs: number) {
+      const text = dateAt(clock, timeMs) === date ? time(timeMs) : dayAndTime(timeMs);
+      const offset = offsetIfRepeated(clock, timeMs);
+      return offset ? `${text} (${offset})` : text;
+    },
   };
 }

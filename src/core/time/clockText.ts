@@ -1,5 +1,5 @@
 import { MINUS } from "@/core/text/numbers";
-import { offsetAt, toWallMs, type PortClock } from "./portTime";
+import { offsetAt, toWallMs, type PortClock, type PortDay } from "./portTime";
 import { DAY_MS, MINUTE_MS, type Span } from "./span";
 
 export type HourStyle = "12h" | "24h";
@@ -56,6 +56,23 @@ export function formatOffsetOver(clock: PortClock, { fromMs, toMs }: Span): stri
   const first = formatOffset(offsetAt(clock, fromMs));
   const last = formatOffset(offsetAt(clock, toMs - 1));
   return first === last ? first : `${first}, then ${last}`;
+}
+
+/** "Clocks go back to UTC−8", on the day that they do. */
+export function describeClockChange(clock: PortClock, { fromMs, toMs }: PortDay) {
+  const gainMs = toMs - fromMs - DAY_MS;
+  if (gainMs === 0) return undefined;
+  return `Clocks go ${gainMs > 0 ? "back" : "forward"} to ${formatOffset(offsetAt(clock, toMs))}`;
+}
+
+/** "UTC−7", for a minute that the clock shows twice as it goes back. */
+export function offsetIfRepeated(clock: PortClock, timeMs: number): string | undefined {
+  const shownMs = roundToMinute(clock, timeMs);
+  const fallWithin = (reachMs: number) =>
+    (offsetAt(clock, shownMs - reachMs) - offsetAt(clock, shownMs + reachMs)) * MINUTE_MS;
+  // Clocks that go back by an hour repeat the hour on either side of the change.
+  const fallMs = fallWithin(DAY_MS);
+  return fallMs > 0 && fallWithin(fallMs) > 0 ? formatOffset(offsetAt(clock, shownMs)) : undefined;
 }
 
 /** "42 min", "3 h" or "3 h 42 min". */

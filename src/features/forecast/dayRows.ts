@@ -3,11 +3,11 @@ import { countOf } from "@/core/text/numbers";
 import { principalTurns } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import type { TideDay, Turn, WaterLevel } from "@/core/tides/tideSpan";
+import { describeClockChange } from "@/core/time/clockText";
 import type { DateFormat } from "@/core/time/dateFormat";
 import type { PlainDate } from "@/core/time/plainDate";
 import { listWindows, wantedWindowsOn, type WantedWindow } from "@/features/level/wantedWindows";
 import type { Tone } from "@/ui/theme";
-import { describeClockChange } from "./clockChange";
 import { extremeRanges, LIGHT_WORDS, rangeOf, type BestLows } from "./highlights";
 
 /** Characters of our own font, which cost less to draw than icons. */
@@ -51,7 +51,7 @@ export function describeDays(days: readonly TideDay[], context: Context): DayRow
     const turns = principalTurns(day.turns);
     const leftOut = day.turns.length - turns.length;
     const bestLow = best.lows.find((low) => low.date === date)?.turn;
-    const clockChange = describeClockChange(day);
+    const clockChange = describeClockChange(day.site, day);
 
     const facts: Fact[] = [];
     if (bestLow) {

@@ -27,7 +27,7 @@ export function wantedWindowsOn(
 
   const describe = ({ fromMs, toMs }: Span) => {
     const end = toMs === horizonMs ? "past midnight" : format.timeSeenFrom(date, toMs);
-    if (fromMs > day.fromMs) return `${format.time(fromMs)} to ${end}`;
+    if (fromMs > day.fromMs) return `${format.timeSeenFrom(date, fromMs)} to ${end}`;
     return toMs < day.toMs ? `Until ${end}` : "All day";
   };
   const windows = wantedSpans(harmonics, level, { fromMs: day.fromMs, toMs: horizonMs })

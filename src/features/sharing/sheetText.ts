@@ -1,5 +1,5 @@
 import { SLIGHT_TURN, TURN_NAMES } from "@/core/tides/tideFormat";
-import { offsetIfRepeated } from "@/features/forecast/clockChange";
+import { offsetIfRepeated } from "@/core/time/clockText";
 import { listWindows } from "@/features/level/wantedWindows";
 import type { SheetDay, TideSheet } from "./tideSheet";
 
@@ -20,7 +20,7 @@ export function sheetText(sheet: TideSheet): string {
 function linesOf(day: SheetDay, { days, port, format }: TideSheet) {
   const turns = day.turns.map(({ type, timeMs, height, isSlight }) => {
     const line = `${TURN_NAMES[type]} ${format.time(timeMs)}, ${format.height(height)}`;
-    const remarks = [offsetIfRepeated(day, timeMs), isSlight && SLIGHT_TURN].filter(Boolean);
+    const remarks = [offsetIfRepeated(day.site, timeMs), isSlight && SLIGHT_TURN].filter(Boolean);
     return remarks.length > 0 ? `${line} (${remarks.join(", ")})` : line;
   });
 

@@ -4,11 +4,10 @@ import { hasTide } from "@/core/tides/engine";
 import { UNIT_NAMES } from "@/core/tides/heights";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import { tidesOnEach } from "@/core/tides/tideSpan";
-import { formatOffsetOver } from "@/core/time/clockText";
+import { describeClockChange, formatOffsetOver } from "@/core/time/clockText";
 import type { DateFormat } from "@/core/time/dateFormat";
 import { formatDate, type PlainDate } from "@/core/time/plainDate";
 import { dateAt } from "@/core/time/portTime";
-import { describeClockChange } from "@/features/forecast/clockChange";
 import { pageAt, type Extent } from "@/features/forecast/paging";
 import { wantedWindowsOn } from "@/features/level/wantedWindows";
 import { aboveDatum, type Port } from "@/features/ports/port";
@@ -43,7 +42,7 @@ export function composeSheet({ port, extent, date, nowMs, isPro, format, dates }
     ...day,
     name: dates.short(day.date),
     moon: moonOfDay(day, nowMs),
-    clockChange: describeClockChange(day),
+    clockChange: describeClockChange(day.site, day),
     windows: port.level
       ? wantedWindowsOn(port, port.level, { date: day.date, lastDate }, format)
       : [],

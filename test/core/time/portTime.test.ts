@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { formatDuration, formatOffset, formatTime } from "@/core/time/clockText";
+import { formatDuration, formatOffset, formatTime, offsetIfRepeated } from "@/core/time/clockText";
 import { dateAt, instantAt, offsetAt, portDay } from "@/core/time/portTime";
 import { HOUR_MS } from "@/core/time/span";
 import { standardOffset } from "@/core/time/zones";
@@ -59,6 +59,18 @@ test.each([
   const timeMs = Date.parse(`2027-01-18T${time}Z`);
 
   expect([formatTime(UTC, timeMs, "24h"), formatTime(UTC, timeMs, "12h")]).toEqual([in24, in12]);
+});
+
+test.each([
+  ["07:59:20", "00:59", undefined],
+  ["07:59:40", "01:00", "UTC−7"],
+  ["08:59:40", "01:00", "UTC−8"],
+  ["09:59:40", "02:00", undefined],
+])("as the clocks go back, %s UTC reads %s with the offset %s", (time, text, offset) => {
+  const timeMs = Date.parse(`2027-11-07T${time}Z`);
+
+  expect(formatTime(PACIFIC, timeMs, "24h")).toBe(text);
+  expect(offsetIfRepeated(PACIFIC, timeMs)).toBe(offset);
 });
 
 test("offsets and durations read plainly", () => {

@@ -1,6 +1,6 @@
 import { tidesOn } from "@/core/tides/tideSpan";
+import { offsetIfRepeated } from "@/core/time/clockText";
 import { HOUR_MS } from "@/core/time/span";
-import { offsetIfRepeated } from "@/features/forecast/clockChange";
 import cases from "../../fixtures/engine-cases.json";
 import { solarCove } from "../../support/samples";
 import { daysOf, rowsOf, seed } from "./days";
@@ -47,8 +47,8 @@ test.each([
     const day = tidesOn(sanFrancisco, date);
 
     expect(rowsOf([day])[0].spoken).toContain(words);
-    expect([0, 1, 2, 3].map((hour) => offsetIfRepeated(day, day.fromMs + hour * HOUR_MS))).toEqual(
-      offsets,
-    );
+    expect(
+      [0, 1, 2, 3].map((hour) => offsetIfRepeated(day.site, day.fromMs + hour * HOUR_MS)),
+    ).toEqual(offsets);
   },
 );

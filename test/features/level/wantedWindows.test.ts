@@ -35,3 +35,14 @@ test("the last day shown gives away no time from the day after", () => {
 test("a window that ends seconds after midnight is not listed", () => {
   expect(listWindows(onMonday("below", 2.001))).toBe("06:00 to 12:00, 18:00 to Tue 00:00");
 });
+
+test.each([
+  [2.25, "01:29 (UTC+1) to 05:31"],
+  [2.75, "01:37 (UTC) to 04:23"],
+])("a crossing of %d m in the hour that comes twice says which it is", (height, text) => {
+  const site = { ...solarCove, timeZone: "Europe/London" };
+  const day = { date: "2027-10-31", lastDate: "2027-11-01" };
+  const inLondon = createTideFormat(site, "m", "24h");
+
+  expect(wantedWindowsOn(site, { side: "above", height }, day, inLondon)[0].text).toBe(text);
+});

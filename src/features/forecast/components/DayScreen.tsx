@@ -4,6 +4,7 @@ import { z } from "zod/v3";
 import { moonOfDay } from "@/core/sky/moon";
 import { hasTide } from "@/core/tides/engine";
 import { tidesOn } from "@/core/tides/tideSpan";
+import { describeClockChange } from "@/core/time/clockText";
 import { FIRST_DATE, formatDate, LAST_DATE } from "@/core/time/plainDate";
 import { DayLevel } from "@/features/level/components/LevelWindows";
 import { DayNotes } from "@/features/notes/components/DayNotes";
@@ -21,7 +22,6 @@ import { Screen } from "@/ui/Screen";
 import { BelowTheFold, ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
 import { SkyCard } from "@/ui/sky/SkyCard";
-import { describeClockChange } from "../clockChange";
 import { pageAt, type DatePage } from "../paging";
 import { DatePager } from "./DatePager";
 import { HourlyHeights } from "./HourlyHeights";
@@ -74,7 +74,7 @@ function DayInFull({ page, title }: { page: DatePage; title: string }) {
             {port.level && <DayLevel date={date} />}
             <SkyCard moon={moonOfDay(day, nowMs)} sun={day.sun} formatTime={format.time} />
             <BelowTheFold>
-              <Section title="Hour by hour" detail={describeClockChange(day)}>
+              <Section title="Hour by hour" detail={describeClockChange(day.site, day)}>
                 <HourlyHeights day={day} format={format} />
               </Section>
               <Section title="Notes">

@@ -1,10 +1,10 @@
 import { heightOnCurve } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import type { TideDay } from "@/core/tides/tideSpan";
+import { offsetIfRepeated } from "@/core/time/clockText";
 import { HOUR_MS } from "@/core/time/span";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
-import { offsetIfRepeated } from "../clockChange";
 import { useTimeColumns } from "./TurnColumns";
 
 /** The curve as figures, for reading it without a gesture. */
@@ -16,7 +16,7 @@ export function HourlyHeights({ day, format }: { day: TideDay; format: TideForma
   return (
     <Card style={grid}>
       {hours.map((timeMs) => {
-        const offset = offsetIfRepeated(day, timeMs);
+        const offset = offsetIfRepeated(day.site, timeMs);
         return (
           <Text key={timeMs} testID="hour" variant="detail" tone="quiet" tabular style={column}>
             {`${format.time(timeMs)}${isOneAcross ? "  " : "\n"}`}

@@ -1,8 +1,8 @@
 import { tidesOnEach } from "@/core/tides/tideSpan";
+import { describeClockChange } from "@/core/time/clockText";
 import { useActivePort } from "@/features/ports/activePort";
 import { useTideFormat } from "@/features/settings/hooks/useSettings";
 import { useDates, useNow } from "@/ui/Clock";
-import { describeClockChange } from "../clockChange";
 import { bestDaylightLows } from "../highlights";
 import type { Space } from "../layout/figure";
 import { layOutMonth } from "../layout/monthLayout";
@@ -26,7 +26,7 @@ export function MonthView({ page: { open }, space }: { page: DatePage; space: Sp
   const height = space.height - SURROUND_HEIGHT;
   const layout = layOutMonth(days, { ...space, height }, { best, nowMs, format, dates });
   const clockChanges = days.map((day) => {
-    const change = describeClockChange(day);
+    const change = describeClockChange(day.site, day);
     return change ? `${change} on ${dates.short(day.date)}. ` : "";
   });
 

@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 import { SLIGHT_TURN, TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
 import { standAround, type TideDay, type Turn } from "@/core/tides/tideSpan";
+import { offsetIfRepeated } from "@/core/time/clockText";
 import { useActivePort } from "@/features/ports/activePort";
 import { useHasRoughTimes } from "@/features/stations/hooks/useStation";
 import { CARD_PADDING, CardList } from "@/ui/Card";
 import { Row, wrap } from "@/ui/Flex";
 import { useFits, usePageMetrics } from "@/ui/Page";
 import { Text } from "@/ui/Text";
-import { offsetIfRepeated } from "../clockChange";
 import { LIGHT_WORDS } from "../highlights";
 
 export function TurnList({ day, format }: { day: TideDay; format: TideFormat }) {
@@ -20,7 +20,7 @@ export function TurnList({ day, format }: { day: TideDay; format: TideFormat }) 
     const aside = hasRoomForLight && LIGHT_WORDS[light];
     const remarks = [
       hasRoughTimes && `Near ${type} ${format.times(standAround(day.site, turn))}`,
-      offsetIfRepeated(day, timeMs),
+      offsetIfRepeated(day.site, timeMs),
       !aside && LIGHT_WORDS[light],
       isSlight && SLIGHT_TURN,
     ].filter(Boolean);

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { hasTide, predictTides, type TideEvent } from "@/core/tides/engine";
 import { TIDE_TONES, TURN_NAMES } from "@/core/tides/tideFormat";
-import { formatOffsetOver } from "@/core/time/clockText";
+import { formatOffsetOver, offsetIfRepeated } from "@/core/time/clockText";
 import type { PlainDate } from "@/core/time/plainDate";
 import { portDay } from "@/core/time/portTime";
 import { useActivePort } from "@/features/ports/activePort";
@@ -26,7 +26,9 @@ export function NoteTides({ date }: { date: PlainDate }) {
   const turns = predictTides(port, day.fromMs, day.toMs).events;
   const heading = `${dates.withYear(date)} · ${hasTide(port) ? formatOffsetOver(port, day) : "No harmonic data"}`;
   const describe = ({ type, timeMs, height }: TideEvent) =>
-    [TURN_NAMES[type], format.time(timeMs), format.height(height)].join("\n");
+    [TURN_NAMES[type], format.time(timeMs), format.height(height), offsetIfRepeated(port, timeMs)]
+      .filter(Boolean)
+      .join("\n");
 
   return (
     <Tappable

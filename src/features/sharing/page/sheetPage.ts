@@ -1,4 +1,4 @@
-import { offsetIfRepeated } from "@/features/forecast/clockChange";
+import { offsetIfRepeated } from "@/core/time/clockText";
 import { describePlace } from "@/features/ports/portText";
 import { WEEK_DAYS } from "@/features/pro/limits";
 import { titleOf } from "../sheetText";
@@ -40,7 +40,7 @@ export function sheetPage(sheet: TideSheet): string {
 /** "* Sun 7 Nov: Clocks go back to UTC−8. The 01:20 low is UTC−7." */
 function clockNote(day: SheetDay, { format }: TideSheet) {
   const repeated = day.turns.map(({ type, timeMs }) => {
-    const offset = offsetIfRepeated(day, timeMs);
+    const offset = offsetIfRepeated(day.site, timeMs);
     return offset && `The ${format.time(timeMs)} ${type} is ${offset}. `;
   });
   return markup`* ${day.name}: ${day.clockChange}. ${repeated}`;
