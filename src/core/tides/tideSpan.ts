@@ -1,6 +1,6 @@
 import { lightAt, sunOver, sunWithin, type Light, type Sunlight } from "@/core/sky/sun";
 import type { PlainDate } from "@/core/time/plainDate";
-import { portDay, type PortClock, type PortDay } from "@/core/time/portTime";
+import { portDay, spanOfDates, type PortClock, type PortDay } from "@/core/time/portTime";
 import { DAY_MS, HOUR_MS, isWithin, MINUTE_MS, type Span } from "@/core/time/span";
 import {
   heightAt,
@@ -63,9 +63,8 @@ export function tidesWithin<Part extends Span>(whole: Prediction, part: Part): T
 
 /** One or more dates in order, such as a week or a month, from a single prediction. */
 export function tidesOnEach(site: TideSite, dates: readonly PlainDate[]): TideDay[] {
-  const days = dates.map((date) => portDay(site, date));
-  const whole = tidesOver(site, { fromMs: days[0]!.fromMs, toMs: days.at(-1)!.toMs });
-  return days.map((day) => tidesWithin(whole, day));
+  const whole = tidesOver(site, spanOfDates(site, dates));
+  return dates.map((date) => tidesWithin(whole, portDay(site, date)));
 }
 
 export function tidesOn(site: TideSite, date: PlainDate): TideDay {

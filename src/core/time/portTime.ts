@@ -39,3 +39,11 @@ export function instantAt(clock: PortClock, date: PlainDate, minuteOfDay: number
 export function portDay(clock: PortClock, date: PlainDate): PortDay {
   return { date, fromMs: instantAt(clock, date, 0), toMs: instantAt(clock, date, MINUTES_PER_DAY) };
 }
+
+/** From the first date's start to the last one's end. */
+export function spanOfDates(clock: PortClock, dates: readonly PlainDate[]): Span {
+  return {
+    fromMs: instantAt(clock, dates[0]!, 0),
+    toMs: instantAt(clock, dates.at(-1)!, MINUTES_PER_DAY),
+  };
+}

@@ -7,7 +7,7 @@ import { tidesOnEach } from "@/core/tides/tideSpan";
 import { describeClockChange, formatOffsetOver } from "@/core/time/clockText";
 import type { DateFormat } from "@/core/time/dateFormat";
 import { formatDate, type PlainDate } from "@/core/time/plainDate";
-import { dateAt } from "@/core/time/portTime";
+import { dateAt, spanOfDates } from "@/core/time/portTime";
 import { pageAt, type Extent } from "@/features/forecast/paging";
 import { wantedWindowsOn } from "@/features/level/wantedWindows";
 import { aboveDatum, type Port } from "@/features/ports/port";
@@ -47,7 +47,7 @@ export function composeSheet({ port, extent, date, nowMs, isPro, format, dates }
       ? wantedWindowsOn(port, port.level, { date: day.date, lastDate }, format)
       : [],
   }));
-  const offset = formatOffsetOver(port, { fromMs: days[0]!.fromMs, toMs: days.at(-1)!.toMs });
+  const offset = formatOffsetOver(port, spanOfDates(port, open));
   const unit = UNIT_NAMES[format.unit].toLowerCase();
 
   return {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { PlainDate } from "@/core/time/plainDate";
-import { portDay } from "@/core/time/portTime";
+import { spanOfDates } from "@/core/time/portTime";
 import { useActivePort } from "@/features/ports/activePort";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { useToday } from "@/ui/Clock";
@@ -26,10 +26,7 @@ export function useForecast() {
   const view = isPro ? chosenView : "table";
   const extent = view === "month" ? "month" : "week";
   const page = pageAt(extent, chosenDate ?? today, { today, isPro });
-  const span = {
-    fromMs: portDay(port, page.open[0]!).fromMs,
-    toMs: portDay(port, page.open.at(-1)!).toMs,
-  };
+  const span = spanOfDates(port, page.open);
 
   function goTo(date: PlainDate) {
     const isBackOnToday = isTodaysPage(pageAt(extent, date, { today, isPro }), today);

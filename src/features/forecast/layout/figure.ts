@@ -56,11 +56,6 @@ export function rectangle({ left, top, width, height }: Box): string {
   return `M${left.toFixed(1)} ${top}h${width.toFixed(1)}v${height}H${left.toFixed(1)}Z`;
 }
 
-export function disc({ x, y }: Point, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
-}
-
 /** Joins the rows' paths, name by name. */
 export function mergePaths<Name extends string>(rows: readonly Record<Name, string>[]) {
   const merged = { ...rows[0]! };

@@ -8,12 +8,12 @@ import { formatDate } from "@/core/time/plainDate";
 import { isWithin } from "@/core/time/span";
 import { WEEK_DAYS } from "@/features/pro/limits";
 import { clamp, type Box, type Interval } from "@/ui/chart/layout/geometry";
+import { ellipse } from "@/ui/chart/layout/paths";
 import { TOUCH_SIZE, TYPE } from "@/ui/theme";
 import { speakTurn } from "../dayRows";
 import { daylightLowOf, rangeOf, type BestLows } from "../highlights";
 import {
   captionAround,
-  disc,
   mergePaths,
   rectangle,
   widthOf,
@@ -137,7 +137,7 @@ function drawWeek(cells: readonly Cell[], domain: Interval, band: number) {
     rule: `M0 ${top + 0.5}H${WEEK_DAYS * width}${midnights.join("")}`,
     best: cells.map((cell) => (cell.isBest ? rectangle(cell.box) : "")).join(""),
     today: cells.map((cell) => (cell.isToday ? outline(cell.box) : "")).join(""),
-    lows: cells.map(({ low }) => (low ? disc(pointAt(low), DOT_RADIUS) : "")).join(""),
+    lows: cells.map(({ low }) => (low ? ellipse(pointAt(low), DOT_RADIUS) : "")).join(""),
   };
 }
 

@@ -4,8 +4,9 @@ import type { Turn } from "@/core/tides/tideSpan";
 import { formatDate } from "@/core/time/plainDate";
 import type { Span } from "@/core/time/span";
 import type { Box, Interval, Point } from "@/ui/chart/layout/geometry";
+import { ellipse } from "@/ui/chart/layout/paths";
 import { MARKS, type DayRow } from "../dayRows";
-import { captionAt, disc, rectangle, type Caption, type Words } from "./figure";
+import { captionAt, rectangle, type Caption, type Words } from "./figure";
 import { drawStrip } from "./strip";
 import type { Line, RowLabels } from "./weekLabels";
 
@@ -81,7 +82,7 @@ export function drawRow(row: DayRow, box: Box, { domain, scale, nowMs }: Setting
       )
       .join("");
   const dots = (type: Turn["type"]) =>
-    turns.map((turn) => (turn.type === type ? disc(pointAt(turn), DOT_RADIUS) : "")).join("");
+    turns.map((turn) => (turn.type === type ? ellipse(pointAt(turn), DOT_RADIUS) : "")).join("");
   const tick = ({ x, y }: Point) => `M${x} ${y - NOW_TICK / 2}v${NOW_TICK}`;
 
   const barY = box.top + box.height + BAR_LANE - BAR_THICKNESS / 2;
@@ -99,7 +100,7 @@ export function drawRow(row: DayRow, box: Box, { domain, scale, nowMs }: Setting
     night: shade("dark"),
     rule: `M0 ${box.top + 0.5}H${box.left + box.width}`,
     highs: dots("high"),
-    lows: (bestLow ? disc(pointAt(bestLow), RING_RADIUS) : "") + dots("low"),
+    lows: (bestLow ? ellipse(pointAt(bestLow), RING_RADIUS) : "") + dots("low"),
     bars: windows.map(bar).join(""),
     now: row.isToday
       ? tick(pointAt({ timeMs: nowMs, height: heightOnCurve(day.curve, nowMs) }))

@@ -6,14 +6,13 @@ import { hasTide, heightAt } from "@/core/tides/engine";
 import { UNIT_NAMES } from "@/core/tides/heights";
 import { SIDE_NAMES } from "@/core/tides/tideFormat";
 import { tidesOn, type WaterLevel } from "@/core/tides/tideSpan";
-import { shiftDate } from "@/core/time/plainDate";
-import { portDay } from "@/core/time/portTime";
+import { spanOfDates } from "@/core/time/portTime";
+import { pageAt } from "@/features/forecast/paging";
 import { useActivePort } from "@/features/ports/activePort";
 import { aboveDatum, LEVEL_SIDES, type Port } from "@/features/ports/port";
 import { setWaterLevel } from "@/features/ports/portActions";
 import { heightField } from "@/features/ports/portRules";
 import { describeFrame } from "@/features/ports/portText";
-import { isDateOpen, WEEK_DAYS } from "@/features/pro/limits";
 import { useSettings, useTideFormat } from "@/features/settings/hooks/useSettings";
 import { useServices } from "@/services/services";
 import { Button } from "@/ui/Button";
@@ -46,9 +45,7 @@ function LevelForm({ port }: { port: Port }) {
   const today = useToday(port);
   const heightNow = format.heightValue(heightAt(port, useNow()));
   const tides = tidesOn(port, today);
-  const dates = Array.from({ length: WEEK_DAYS }, (_, days) => shiftDate(today, days)).filter(
-    (date) => isDateOpen(date, today, isPro),
-  );
+  const dates = pageAt("week", today, { today, isPro }).open;
 
   const schema = z.object({ height: heightField("Water level", unit), side: z.enum(LEVEL_SIDES) });
   const savedText = port.level ? format.heightValue(port.level.height) : "";
@@ -71,11 +68,7 @@ function LevelForm({ port }: { port: Port }) {
   return (
     <Screen
       title="Water level"
-      subtitle={describeFrame(
-        port,
-        { ...portDay(port, dates.at(-1)!), fromMs: tides.fromMs },
-        unit,
-      )}
+      subtitle={describeFrame(port, spanOfDates(port, dates), unit)}
       footer={<Button label="Save" busy={isBusy} onPress={handleSubmit(() => keep(level))} />}
     >
       <ScrollBody>
