@@ -24,24 +24,21 @@ export function pairPorts(phonePorts: Port[], filePorts: BackupPort[]): Pairing[
 export const byOrder = (first: { sortOrder: number }, second: { sortOrder: number }) =>
   first.sortOrder - second.sortOrder;
 
-// By its id and not its constants, which differ between releases.
+const isSamePort = (own: Port, port: BackupPort) =>
+  own.isBundled ? own.seedKey === port.seedKey : own.id === port.id && !seedOf(port);
+
+// Its constants may differ between releases. Under another name, it stands for another place.
 const isSameStation = (own: Port, port: BackupPort) =>
   own.stationId !== null &&
   own.stationId === port.stationId &&
+  own.name === port.name &&
   [own, port].every(({ isBundled, isCalibrated }) => !isBundled && !isCalibrated);
-
-// The surest first, since each port is matched at most once.
-const LIKENESSES: ((own: Port, port: BackupPort) => boolean)[] = [
-  (own, port) =>
-    own.isBundled ? own.seedKey === port.seedKey : own.id === port.id && !seedOf(port),
-  (own, port) => isSameStation(own, port) && own.name === port.name,
-  isSameStation,
-];
 
 function matchPorts(phonePorts: Port[], filePorts: BackupPort[]): Map<BackupPort, Port> {
   const matches = new Map<BackupPort, Port>();
   const unmatched = new Set(phonePorts);
-  for (const isLike of LIKENESSES) {
+  // The surer test goes first, since each port is matched at most once.
+  for (const isLike of [isSamePort, isSameStation]) {
     for (const port of filePorts.filter((each) => !matches.has(each))) {
       const match = [...unmatched].find((own) => isLike(own, port));
       if (match && unmatched.delete(match)) matches.set(port, match);
@@ -77,7 +74,7 @@ function asHeld(port: BackupPort, own: Port | undefined, sortOrder: number): Por
     ...{ id, isBundled, seedKey, sortOrder },
     ...{ level, levelUpdatedAt, createdAt, updatedAt },
   };
-  // Its one stamp may date no more than a level, which mustn't pass for a reset.
+  // In release 1.0, setting a level stamped the port too. That must not count as a reset.
   return port.hasOneStamp && equalsSeed(held) ? { ...held, updatedAt: createdAt } : held;
 }
 

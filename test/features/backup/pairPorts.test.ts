@@ -73,6 +73,11 @@ describe("a station that was added on both phones", () => {
     expect((await merge([station("ours")], [station("theirs", calibrated)])).notes).toEqual(apart);
   });
 
+  test("is two ports, each with its own notes, if they are named for different places", async () => {
+    const { notes } = await merge([station("ours")], [station("theirs", { name: "Beach" })]);
+    expect(notes).toEqual({ ours: ["ours"], theirs: ["theirs"] });
+  });
+
   test("stays two ports where one phone has it twice, and pairs by name", async () => {
     const twice = [station("beach", { name: "Beach" }), station("theirs")];
     expect((await merge([station("ours")], twice)).notes).toEqual({
