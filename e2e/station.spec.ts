@@ -69,6 +69,23 @@ test("a restored Hastings Pier owns up to Teignmouth's tide, and changes with it
   await expect(app.part("note")).toContainText("Sand shows at low water");
 });
 
+test("a restored Hastings Pier shows no tide in Ports, and doesn't stand for Teignmouth", async ({
+  app,
+}) => {
+  await app.startAsPro();
+  await restoreReleasedStations(app);
+  await app.tap("Ports");
+  await app.fill({ "Find a beach, town or harbour": "hastings" });
+  await expect(app.part("port")).toHaveAccessibleName(/^Hastings Pier, Has another harbour's tide/);
+
+  await app.fill({ "Find a beach, town or harbour": "teignmouth" });
+  await app.tap("Teignmouth Pier, Close by");
+  await app.tap("Use this port");
+  await expect(app.text("Teignmouth Pier")).toBeVisible();
+  await expect(app.button(/^Teignmouth Pier gauge/)).toBeVisible();
+  await expect(app.part("warning")).toHaveCount(0);
+});
+
 test("a restored Vancouver is on UTC−7 at once, and on chart datum after one tap", async ({
   app,
 }) => {

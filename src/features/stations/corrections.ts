@@ -27,7 +27,7 @@ export function findCorrection(port: Port, source: Source): Correction | undefin
   if (!station) return undefined;
 
   const moveTo = (target: Station) => withStation(port, [station, ...editions], target);
-  if (mixUp && isNamedFor(port, mixUp.name) && !isMatchedTo(port, mixUp.namesake, station)) {
+  if (mixUp && isMisnamed(port, source)) {
     const corrected = mixUp.namesake && moveTo(mixUp.namesake);
     return { kind: "misnamed", station, wrongName: mixUp.name, corrected };
   }
@@ -40,10 +40,18 @@ export function findCorrection(port: Port, source: Source): Correction | undefin
   return isCurrent ? undefined : { kind: "outdated", corrected };
 }
 
-/** The port with a station's tide. A name, position or clock that we never `gave` is the user's. */
-function withStation(port: Port, gave: readonly PortFields[], station: Station): Port {
+/** Whether a port is named for one harbour and, by our mistake, holds another's tide. */
+export function isMisnamed(port: Port, { station, mixUp }: Source): boolean {
+  if (!station || !mixUp) return false;
+  return isNamedFor(port, mixUp.name) && !isMatchedTo(port, mixUp.namesake, station);
+}
+
+/** The port with a station's tide. It keeps a name, position or clock that no edition gave it. */
+function withStation(port: Port, editions: readonly PortFields[], station: Station): Port {
   const ownerOf = (...fields: (keyof PortFields)[]) =>
-    gave.some((given) => fields.every((field) => given[field] === port[field])) ? station : port;
+    editions.some((given) => fields.every((field) => given[field] === port[field]))
+      ? station
+      : port;
 
   const { name } = ownerOf("name");
   const { lat, lon } = ownerOf("lat", "lon");

@@ -8,6 +8,7 @@ import { insertPort, revisePort } from "@/features/ports/portActions";
 import { readPorts } from "@/features/ports/portQueries";
 import { isPortAvailable } from "@/features/pro/limits";
 import { readSettings, writeSettings } from "@/features/settings/settingsRow";
+import { isMisnamed } from "./corrections";
 import { loadCatalogue, type Catalogue } from "./loadStation";
 import { traceSource } from "./source";
 
@@ -21,8 +22,10 @@ export function findSavedPort(
   { catalogue, isPro }: { catalogue: Catalogue; isPro: boolean },
 ): Port | undefined {
   return ports.find((port) => {
-    const origin = isPortAvailable(port, isPro) ? traceSource(port, catalogue).station : undefined;
-    if (origin?.stationId !== station.stationId) return false;
+    const source = traceSource(port, catalogue);
+    const origin = source.station;
+    if (origin?.stationId !== station.stationId || !isPortAvailable(port, isPro)) return false;
+    if (isMisnamed(port, source)) return false;
     return port.isCalibrated
       ? port.name === station.name || port.name === seedOf(port)?.name
       : sameHarmonics(origin, station);

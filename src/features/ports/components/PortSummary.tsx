@@ -6,6 +6,9 @@ import { LOOK_AHEAD_MS } from "@/core/tides/tideNow";
 import { formatOffset } from "@/core/time/clockText";
 import { dateAt, offsetAt } from "@/core/time/portTime";
 import { useTideFormat } from "@/features/settings/hooks/useSettings";
+import { isMisnamed } from "@/features/stations/corrections";
+import { useSource } from "@/features/stations/hooks/useStation";
+import type { Source } from "@/features/stations/source";
 import { CARD_PADDING } from "@/ui/Card";
 import { Sparkline } from "@/ui/chart/Sparkline";
 import { useNow } from "@/ui/Clock";
@@ -31,8 +34,9 @@ export function PortSummary({ port, isActive, hasMenu, onActivate }: Props) {
   const line = isOneLine && [styles.line, hasRoomForCurve && styles.aroundCurve];
   const reading = isOneLine && [styles.reading, { minWidth: readingWidth }];
 
-  const tide = hasTide(port) ? glanceAt(port, nowMs, format) : undefined;
-  const lack = hasTide(port) ? UNREADABLE : "No harmonic data";
+  const obstacle = obstacleToTide(port, useSource(port) ?? {});
+  const tide = obstacle ? undefined : glanceAt(port, nowMs, format);
+  const lack = obstacle ?? UNREADABLE;
   const spoken = tide
     ? `${tide.height}, ${TURN_NAMES[tide.turn]} ${tide.time} ${tide.offset}, ${tide.trend} now`
     : lack;
@@ -86,7 +90,13 @@ export function PortSummary({ port, isActive, hasMenu, onActivate }: Props) {
   );
 }
 
-// The list is where a damaged port is left, mended or deleted, so it must outlive one.
+/** What a row says in place of a tide that it can't show, or that would mislead under its name. */
+function obstacleToTide(port: Port, source: Source): string | undefined {
+  if (!hasTide(port)) return "No harmonic data";
+  return isMisnamed(port, source) ? "Has another harbour's tide. Tap to correct it." : undefined;
+}
+
+// A damaged port must not break the list, which is the way to edit, delete or leave it.
 function glanceAt(port: Port, nowMs: number, format: TideFormat) {
   try {
     const { type, timeMs } = predictTides(port, nowMs, nowMs + LOOK_AHEAD_MS).events[0]!;
@@ -108,6 +118,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
   aroundCurve: { gap: 62 },
   reading: { justifyContent: "flex-end", textAlign: "right" },
-  // It stands in the gap of both lines.
+  // It spans both lines, in the gap that `aroundCurve` leaves.
   curve: { position: "absolute", bottom: CARD_PADDING + 4, paddingRight: 6 },
 });
