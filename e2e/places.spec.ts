@@ -75,6 +75,30 @@ test("a far-off station leads on to Match my tide table, from Ports and from the
   await expect(app.field("Name")).toHaveValue("Milford Haven");
 });
 
+test("a free user's far-off station is named on Upgrade, and buying goes on to match it", async ({
+  app,
+}) => {
+  await app.start();
+  await app.tap("Ports");
+  await app.fill({ [SEARCH]: "newquay" });
+  await app.tap(/^The nearest is/);
+  await expect(app.heading("Get the tides near Port Isaac")).toBeVisible();
+
+  await app.tap("Buy Pro");
+  await expect(app.heading("Match my tide table")).toBeVisible();
+  await app.tap("Back");
+  await expect(app.field("Name")).toHaveValue("Port Isaac");
+  await app.tap("Save");
+  await expect(app.part("port").first()).toHaveAccessibleName(/^Port Isaac/);
+});
+
+test("punctuation alone matches none of the user's ports", async ({ app }) => {
+  await app.start({ link: "/ports" });
+  await app.fill({ [SEARCH]: "?" });
+  await expect(app.heading(/^[\d,]+ stations$/)).toBeVisible();
+  await expect(app.part("port")).toHaveCount(0);
+});
+
 test("the editor's search keeps a typed name, and finds a zone by a town or an offset", async ({
   app,
   page,

@@ -32,13 +32,21 @@ export function PortsScreen() {
 
   const [typed, setTyped] = useState("");
   const [wantsSearch, setWantsSearch] = useState(false);
+  // A port that is added or moved to the top would otherwise stay hidden behind the results.
+  const [seenTopId, setSeenTopId] = useState(topId);
+  if (topId !== seenTopId) {
+    setSeenTopId(topId);
+    if (seenTopId) setTyped("");
+  }
   // Deferred, so that drawing the results never holds up the next keystroke.
   const query = useDeferredValue(typed.trim());
   const isSearching = query !== "";
-  const ownMatches = isSearching ? findOwn(ports, query) : [];
+  const ownMatches = findOwn(ports, query);
 
   function matchStation(station: string) {
-    if (!isPro) return router.navigate("/upgrade");
+    if (!isPro) {
+      return router.navigate({ pathname: "/upgrade", params: { station, next: "match" } });
+    }
     const params = { id: NEW_PORT_ID, station };
     router.navigate({ pathname: "/ports/[id]/match", params }, { withAnchor: true });
   }
@@ -77,9 +85,9 @@ export function PortsScreen() {
 }
 
 function findOwn(ports: readonly Port[], query: string): Port[] {
-  const wordStart = ` ${foldText(query)}`;
+  const words = foldText(query);
   return ports
-    .filter(({ name }) => ` ${foldText(name)}`.includes(wordStart))
+    .filter(({ name }) => words !== "" && ` ${foldText(name)}`.includes(` ${words}`))
     .slice(0, MOST_OWN_MATCHES);
 }
 

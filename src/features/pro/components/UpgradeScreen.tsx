@@ -1,5 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { inWords } from "@/core/text/numbers";
+import { NEW_PORT_ID } from "@/features/ports/port";
 import { SEEDS } from "@/features/ports/seeds";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { useAdoption } from "@/features/stations/hooks/useAdoption";
@@ -11,12 +12,11 @@ import { ShoreScreen } from "@/ui/sea/ShoreScreen";
 import { usePurchase } from "../hooks/usePurchase";
 import { WEEK_DAYS } from "../limits";
 
-/** Opened for a station, it names that station, and unlocking Pro goes on to its tides. */
+/** Opened for a station, it names that station, and unlocking Pro goes on to use or match it. */
 export function UpgradeScreen() {
   const { isPro } = useSettings();
-  const station = useStation(useLocalSearchParams<{ station?: string }>().station);
-  const { adopt } = useAdoption();
-  const { send, pending } = usePurchase(station ? () => adopt(station) : goBack);
+  const errand = useErrand();
+  const { send, pending } = usePurchase(errand?.finish ?? goBack);
 
   const sends = (request: "buy" | "restore") => ({
     busy: pending === request,
@@ -26,7 +26,7 @@ export function UpgradeScreen() {
   const buttons = (
     <>
       {!isPro && <Button label="Buy Pro" {...sends("buy")} />}
-      {isPro && station && <Button label="Use this port" onPress={() => adopt(station)} />}
+      {isPro && errand && <Button label={errand.label} onPress={errand.finish} />}
       <Button kind="plain" label="Restore purchase" {...sends("restore")} />
     </>
   );
@@ -34,7 +34,7 @@ export function UpgradeScreen() {
   return (
     <ShoreScreen
       title="Upgrade"
-      headline={station ? `Get the tides at ${station.name}` : "More harbours,\nfurther ahead"}
+      headline={errand?.headline ?? "More harbours,\nfurther ahead"}
       message={isPro ? "You have Pro. Thank you!" : "Ebbmark Pro. Pay once, with no account."}
       crests={2 * WEEK_DAYS - 1}
       buttons={buttons}
@@ -56,4 +56,26 @@ export function UpgradeScreen() {
       />
     </ShoreScreen>
   );
+}
+
+/** What the user was about to do with a station when Pro stopped them, if anything. */
+function useErrand() {
+  const link = useLocalSearchParams<{ station?: string; next?: "match" }>();
+  const station = useStation(link.station);
+  const { adopt } = useAdoption();
+  if (!station) return undefined;
+
+  if (link.next === "match") {
+    const params = { id: NEW_PORT_ID, station: station.stationId };
+    return {
+      headline: `Get the tides near ${station.name}`,
+      label: "Match my tide table",
+      finish: () => router.replace({ pathname: "/ports/[id]/match", params }, { withAnchor: true }),
+    };
+  }
+  return {
+    headline: `Get the tides at ${station.name}`,
+    label: "Use this port",
+    finish: () => adopt(station),
+  };
 }
