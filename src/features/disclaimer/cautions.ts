@@ -9,7 +9,7 @@ export const CAUTIONS = [
     icon: "match",
     title: "The tides are sample data",
     detail:
-      "They can be half an hour and 25\u00a0cm (10\u00a0inches) out, and more in places. Enter verified constants before you rely on them.",
+      "They are typically 10\u00a0minutes and 10\u00a0cm (4\u00a0inches) out, and in places over an hour or 40\u00a0cm. Enter verified constants before you rely on them.",
   },
   {
     icon: "weather",
