@@ -12,8 +12,15 @@ const OTHER_DATA: Credit[] = [
     source: "GeoNames",
     licence: "CC BY 4.0",
     attribution:
-      "Towns and place names come from GeoNames, with positions rounded and some names shortened. The coastline used to choose them is Natural Earth's, which is in the public domain. Their time zones come from timezone-boundary-builder, © OpenStreetMap contributors, under the Open Database License.",
+      "Towns and place names come from GeoNames, with positions rounded and some names shortened. The coastline used to choose them is Natural Earth's, which is in the public domain.",
     links: ["geonames.org", "creativecommons.org/licenses/by/4.0"],
+  },
+  {
+    source: "OpenStreetMap",
+    licence: "ODbL",
+    attribution:
+      "Each town's time zone comes from timezone-boundary-builder, © OpenStreetMap contributors, under the Open Database License.",
+    links: ["openstreetmap.org/copyright"],
   },
   {
     source: "IANA",
