@@ -56,9 +56,7 @@ test("each way back from the report returns to the tides, and asks before droppi
 
 test("a mistyped height in a table in feet is left out, unless it is kept", async ({ app }) => {
   await match(app, IN_FEET.with(3, ["High", "23:14", "14.0"]), "Feet");
-  await expect(app.part("match-warning")).toContainText(
-    /Tide 4's height.*14\.00 ft.*near 4\.\d\d ft/,
-  );
+  await expect(app.part("warning")).toContainText(/Tide 4's height.*14\.00 ft.*near 4\.\d\d ft/);
   await expect(app.part("matched-day")).toContainText("High, left out");
   await expect(app.part("match-changes")).toContainText("smaller");
 

@@ -46,14 +46,14 @@ tour("matching a tide table", { start: "pro" }, async (app, see) => {
 
   await app.fill({ "Tide 3 height (m)": "2.12" });
   await app.tap("Match");
-  await see("match-doubt", app.part("match-warning"));
+  await see("match-doubt", app.part("warning"));
   await seeBelow("match-left-out", "matched-day");
   await app.tap("Back");
 
   await enterTides(app, TIDES);
   await app.choose("Feet");
   await app.tap("Match");
-  await see("match-wrong-unit", app.part("match-warning"));
+  await see("match-wrong-unit", app.part("warning"));
   await app.tap("Use this match");
   await see("match-question", app.dialog());
 });

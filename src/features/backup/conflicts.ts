@@ -102,7 +102,7 @@ export function choose(choices: Choices, conflicts: readonly Conflict[], side: S
 function stampTaken(conflict: Conflict): string | null {
   if (newerSide(conflict) === "backup") return stampOf(conflict, "backup");
   const now = timestamp(stampOf(conflict, "phone") ?? undefined);
-  // A level's goes just after its port's, since one stamp for both would put the date in doubt.
+  // Stamp a level just after its port. With equal stamps, `isDateInDoubt` would take them for 1.0's.
   return conflict.kind === "level" ? timestamp(now) : now;
 }
 

@@ -55,6 +55,7 @@ function readLettered(plain: string): Partial<Position> | undefined {
 
 /** With no mark between them, the two angles must have as many numbers each. */
 function readSigned(plain: string): Partial<Position> | undefined {
+  // "50.7, -2.9", "50.7; -2.9" or "50.7/-2.9".
   const marked = plain.split(/[,;/]/);
   const words = plain.split(" ");
   const half = words.length / 2;

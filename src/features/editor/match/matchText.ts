@@ -7,7 +7,7 @@ import { MINUTE_MS } from "@/core/time/span";
 import type { Doubt, Review } from "./doubts";
 import type { Outcome } from "./outcome";
 
-export type Warning = { title: string; message: string };
+type Warning = { title: string; detail: string };
 
 export const MATCH_TITLE = "Match my tide table";
 
@@ -50,22 +50,22 @@ export function doubtWarning(doubt: Doubt, tides: readonly Turn[], format: TideF
     case "height":
       return {
         title: `Check ${name}'s height`,
-        message: `You entered ${format.height(height)}. Your other tides put this ${type} near ${format.height(doubt.expected.height)}.`,
+        detail: `You entered ${format.height(height)}. Your other tides put this ${type} near ${format.height(doubt.expected.height)}.`,
       };
     case "time":
       return {
         title: `Check ${name}'s date and time`,
-        message: `You entered ${time}. Your other tides put this ${type} near ${format.time(doubt.expected.timeMs)}.`,
+        detail: `You entered ${time}. Your other tides put this ${type} near ${format.time(doubt.expected.timeMs)}.`,
       };
     case "type":
       return {
         title: `Check that ${name} is a ${type}`,
-        message: `Your other tides put no ${type} water near ${time}. Check its date and time too.`,
+        detail: `Your other tides put no ${type} water near ${time}. Check its date and time too.`,
       };
     case "repeat":
       return {
         title: `Check ${name}'s date`,
-        message: `At ${time}, it looks like the same ${type} water as ${tideName(tides.indexOf(doubt.twin))}. If your harbour has a double ${type}, keep both.`,
+        detail: `At ${time}, it looks like the same ${type} water as ${tideName(tides.indexOf(doubt.twin))}. If your harbour has a double ${type}, keep both.`,
       };
   }
 }
@@ -75,18 +75,18 @@ export function tableWarning(outcome: Outcome, review: Review, unit: HeightUnit)
   if (outcome.oddity === "shift") {
     return {
       title: "Check the table's clock",
-      message: `Its tides come ${describeDelay(outcome.laterMs.high)} than this port's, which is rare for a nearby harbour. Check the dates too, or start from a nearer station.`,
+      detail: `Its tides come ${describeDelay(outcome.laterMs.high)} than this port's, which is rare for a nearby harbour. Check the dates too, or start from a nearer station.`,
     };
   }
   if (outcome.oddity === "range") {
     return {
       title: "Check the heights and their unit",
-      message: `Read in ${UNIT_NAMES[unit].toLowerCase()}, they give ${formatDecimal(outcome.scale, 1)} times this port's range, which is rare for a nearby harbour.`,
+      detail: `Read in ${UNIT_NAMES[unit].toLowerCase()}, they give ${formatDecimal(outcome.scale, 1)} times this port's range, which is rare for a nearby harbour.`,
     };
   }
   if (!review.isAtOdds) return null;
   return {
     title: "These tides disagree",
-    message: "Check each date, time and height. More tides would show which one is wrong.",
+    detail: "Check each date, time and height. More tides would show which one is wrong.",
   };
 }

@@ -22,7 +22,7 @@ type Entry = { line: number; text: string; cells: string[] };
 const LIMIT_KB = 100;
 const LINE_LIMIT = 2000;
 
-// "An overtide of M2".
+// A constituent's name anywhere in a line: "An overtide of M2".
 const MENTION = new RegExp(`\\b(${CONSTITUENT_NAMES.join("|")})\\b`, "i");
 // "# S2 was too weak", but not the row "#1 M2 0.62 141.5".
 const COMMENT = /^\s*#(?!\d)/;
@@ -95,7 +95,7 @@ function findName({ line, text, cells }: Entry, likelyRows: Entry[]): number {
 
 /** Evens out line ends, digits and units, and drops t_tide's stars. */
 function plainText(text: string): string {
-  // Or "m²" would become M2, and the degree sign of a Spanish keyboard an "o".
+  // Normalising would turn "m²" into M2, and a Spanish keyboard's degree sign into an "o".
   const spelt = text.replace(/m²|㎡/g, "sq m").replaceAll("º", "°");
   return foldNumerals(spelt.normalize("NFKC"))
     .replace(/\r\n?|[\u2028\u2029]/g, "\n")
@@ -142,7 +142,9 @@ function noaaTable(text: string): string {
     const { units, HarmonicConstituents } = noaaSchema.parse(json);
     const rows = HarmonicConstituents.map((row) => [row.name, row.amplitude, row.phase_GMT].join());
     return [`name,amplitude ${units},phase GMT`, ...rows, ""].join("\n");
-  } catch {
-    throw new Refusal("This JSON is cut off or damaged, or isn't NOAA's. Paste a table instead.");
+  } catch (cause) {
+    throw new Refusal("This JSON is cut off or damaged, or isn't NOAA's. Paste a table instead.", {
+      cause,
+    });
   }
 }

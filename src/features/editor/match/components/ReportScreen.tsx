@@ -1,20 +1,17 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { useState, type PropsWithChildren } from "react";
+import { useState } from "react";
 import type { Turn } from "@/core/tides/pairTurns";
 import { createTideFormat } from "@/core/tides/tideFormat";
+import { WarningCard } from "@/features/stations/components/WarningCard";
 import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
 import { useHourStyle } from "@/ui/Clock";
-import { fill, Row } from "@/ui/Flex";
-import { Icon } from "@/ui/Icon";
 import { useConfirm } from "@/ui/overlays/Questions";
 import { Screen } from "@/ui/Screen";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Segmented } from "@/ui/Segmented";
 import { Text } from "@/ui/Text";
-import { usePalette } from "@/ui/Themed";
 import { reviewTable, without } from "../doubts";
-import { doubtWarning, tableWarning, tideName, type Warning } from "../matchText";
+import { doubtWarning, tableWarning, tideName } from "../matchText";
 import { outcomeOf } from "../outcome";
 import type { ParsedTable } from "../tableForm";
 import { MatchedDays } from "./MatchedDays";
@@ -49,7 +46,13 @@ function Report({ table: { tides, clock, unit } }: { table: ParsedTable }) {
   const warning = tableWarning(outcome, review, unit);
 
   async function accept() {
-    const isWanted = !warning || (await confirm({ ...warning, confirmLabel: "Use it anyway" }));
+    const isWanted =
+      !warning ||
+      (await confirm({
+        title: warning.title,
+        message: warning.detail,
+        confirmLabel: "Use it anyway",
+      }));
     if (isWanted) apply(outcome.harmonics);
   }
 
@@ -78,20 +81,5 @@ function Report({ table: { tides, clock, unit } }: { table: ParsedTable }) {
         <MatchedDays {...{ tides, dropped, format }} before={site} after={outcome.harmonics} />
       </ScrollBody>
     </Screen>
-  );
-}
-
-function WarningCard({ title, message, children }: PropsWithChildren<Warning>) {
-  return (
-    <Card testID="match-warning" style={{ backgroundColor: usePalette().warningFill }}>
-      <Row>
-        <Icon name="warning" size={20} tone="warning" />
-        <Text role="heading" aria-level={2} variant="heading" tone="warning" style={fill}>
-          {title}
-        </Text>
-      </Row>
-      <Text tone="warning">{message}</Text>
-      {children}
-    </Card>
   );
 }
