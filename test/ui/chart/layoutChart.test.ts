@@ -1,9 +1,12 @@
 import * as fc from "fast-check";
 import { heightOnCurve } from "@/core/tides/engine";
+import { toMetres } from "@/core/tides/heights";
 import { createTideFormat } from "@/core/tides/tideFormat";
 import { tidesOn, tidesOver, wantedSpans } from "@/core/tides/tideSpan";
+import { shiftDate } from "@/core/time/plainDate";
 import { dateAt } from "@/core/time/portTime";
 import { DAY_MS } from "@/core/time/span";
+import { SEEDS } from "@/features/ports/seeds";
 import { layoutChart } from "@/ui/chart/layout/layoutChart";
 import cases from "../../fixtures/engine-cases.json";
 import { anyHarmonics, anyInstant } from "../../support/arbitraries";
@@ -54,9 +57,12 @@ function faultsOf({ labels, width, height, top: plotTop, timeAt, yAt }, tides) {
   });
 }
 
-function expectEvenScale({ labels }) {
-  const scale = labels.filter(({ kind }) => kind === "height");
-  const values = scale.map(({ lines: [text] }) => parseFloat(text.replace("−", "-")));
+const scaleOf = ({ labels }) => labels.filter(({ kind }) => kind === "height");
+const valueOf = ({ lines: [text] }) => parseFloat(text.replace("−", "-"));
+
+function expectEvenScale(layout) {
+  const scale = scaleOf(layout);
+  const values = scale.map(valueOf);
   const steps = values.slice(1).map((value, index) => (value - values[index]).toFixed(2));
 
   expect(new Set(steps).size).toBe(1);
@@ -113,6 +119,19 @@ test.each([
     // Shrinking would lay out thousands of charts.
     { endOnFailure: true },
   );
+});
+
+test.each(SEEDS)("on a small phone, the scale spans a quarter of the tide at $name", (site) => {
+  const format = createTideFormat(site, "ft", "12h");
+
+  for (let days = 0; days < 15; days++) {
+    const tides = tidesOn(site, shiftDate("2027-01-18", days));
+    const layout = layoutChart({ tides, extent: "day", format, level: null }, 320, 210, 1);
+    const heights = scaleOf(layout).map((label) => toMetres(valueOf(label), "ft"));
+    const spanned = Math.min(heights.at(-1), tides.highest) - Math.max(heights[0], tides.lowest);
+
+    expect(spanned).toBeGreaterThan((tides.highest - tides.lowest) / 4);
+  }
 });
 
 describe("on a day of two equal tides", () => {

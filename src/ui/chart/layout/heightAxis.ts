@@ -22,6 +22,9 @@ const STEPS_TRIED = 6;
 const BEST_COUNT = 4;
 const COSTS = { tickFromBest: 1, unlabelledTick: 1.4, oddHeights: 1, waterOffScale: 3 };
 
+// Labels that span less of the water say little of it, as "6 ft, 9 ft" do of a tide from −1 to 7.
+const LEAST_SHARE_SPANNED = 0.3;
+
 // All of a scale's labels go the same way: on one side, and in their lines or standing on them.
 const PLACINGS = [
   { isRight: false, rise: 0.5, cost: 0 },
@@ -79,17 +82,23 @@ export function placeHeightScale(scales: HeightScale[], plot: Plot, taken: reado
         }),
       );
       const gaps = (ticks.length - labels.length) * COSTS.unlabelledTick;
-      const offScale = shareOffScale(water, labels) * COSTS.waterOffScale;
-      return { ticks, labels, cost: cost + placingCost + gaps + offScale };
+      const spanned = shareSpanned(
+        water,
+        labels.map(({ top, height }) => top + height * rise),
+      );
+      const offScale = (1 - spanned) * COSTS.waterOffScale;
+      const gaugesWater = spanned >= LEAST_SHARE_SPANNED;
+      return { ticks, labels, gaugesWater, cost: cost + placingCost + gaps + offScale };
     }),
   );
-  return placings.filter(({ labels }) => labels.length >= 2).sort(byCost)[0];
+  const usable = placings.filter(({ labels }) => labels.length >= 2).sort(byCost);
+  return usable.find(({ gaugesWater }) => gaugesWater) ?? usable[0];
 }
 
-/** How much of the water's range lies above the highest label or below the lowest. */
-function shareOffScale(water: Interval, labels: Label[]): number {
-  const ys = labels.map(({ top }) => clamp(top, ...water));
-  return 1 - (Math.max(...ys) - Math.min(...ys)) / (water[1] - water[0]);
+/** How much of the water's range lies between the highest of these lines and the lowest. */
+function shareSpanned(water: Interval, lineYs: number[]): number {
+  const ys = lineYs.map((y) => clamp(y, ...water));
+  return (Math.max(...ys) - Math.min(...ys)) / (water[1] - water[0]);
 }
 
 function byCost(first: { cost: number }, second: { cost: number }): number {

@@ -89,7 +89,7 @@ export function layoutChart(
 
   // The curve runs edge to edge, unless that leaves the heights no room.
   const edgeToEdge = extent.isCrowded ? undefined : arrangeFrom(0);
-  const { plot, dots, scale, labels } = edgeToEdge?.scale
+  const { plot, dots, scale, labels } = edgeToEdge?.scale?.gaugesWater
     ? edgeToEdge
     : arrangeFrom(gutterFor([...scales[0]!.ticks, ...(level?.isInView ? [level.tag] : [])]));
   const { left, points } = plot;
