@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
 import type { Turn } from "@/core/tides/tideSpan";
-import { useHourStyle } from "@/ui/Clock";
-import { useFits } from "@/ui/Page";
 import { Text } from "@/ui/Text";
 import { LIGHT_WORDS } from "../highlights";
+import { useTimeColumns } from "../hooks/useTimeColumns";
 
 export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideFormat }) {
-  const { grid, column, isOneAcross } = useTimeColumns();
+  const { grid, column, isOneAcross, separator } = useTimeColumns("turns");
 
   return (
     <View style={grid}>
@@ -22,14 +21,14 @@ export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideForm
               {digits}
               {period !== undefined && <Text inline variant="caption">{`\u00a0${period}`}</Text>}
             </Text>
-            <Text variant="detail" tone="quiet" tabular>
+            <Text variant="detail" tone="quiet" tabular style={styles.ownLine}>
               {format.heightValue(height)}
+              {light !== "day" && (
+                <Text inline variant="small" tone="quiet">
+                  {separator + LIGHT_WORDS[light]}
+                </Text>
+              )}
             </Text>
-            {light !== "day" && (
-              <Text variant="small" tone="quiet">
-                {LIGHT_WORDS[light]}
-              </Text>
-            )}
           </View>
         );
       })}
@@ -37,21 +36,7 @@ export function TurnColumns({ turns, format }: { turns: Turn[]; format: TideForm
   );
 }
 
-const WIDTH_FOR_FOUR = { "24h": 300, "12h": 360 };
-
-/** Styles for a grid of times in a card: four across where they fit, and otherwise two or one. */
-export function useTimeColumns() {
-  const widthForFour = WIDTH_FOR_FOUR[useHourStyle()];
-  const isOneAcross = !useFits(widthForFour * 0.55);
-  const twoOrOne = isOneAcross ? styles.whole : styles.half;
-  const column = useFits(widthForFour) ? styles.quarter : twoOrOne;
-  return { grid: styles.grid, column, isOneAcross };
-}
-
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 8, columnGap: 0 },
-  quarter: { width: "25%" },
-  half: { width: "50%" },
-  whole: { width: "100%" },
+  ownLine: { width: "100%" },
   sideBySide: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 12 },
 });

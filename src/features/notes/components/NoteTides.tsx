@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { hasTide, predictTides, type TideEvent } from "@/core/tides/engine";
 import { TIDE_TONES, TURN_NAMES } from "@/core/tides/tideFormat";
 import { formatOffsetOver, offsetIfRepeated } from "@/core/time/clockText";
 import type { PlainDate } from "@/core/time/plainDate";
 import { portDay } from "@/core/time/portTime";
+import { useTimeColumns } from "@/features/forecast/hooks/useTimeColumns";
 import { useActivePort } from "@/features/ports/activePort";
 import { useTideFormat } from "@/features/settings/hooks/useSettings";
 import { CARD_PADDING } from "@/ui/Card";
@@ -21,12 +22,17 @@ export function NoteTides({ date }: { date: PlainDate }) {
   const format = useTideFormat(port);
   const dates = useDates();
   const palette = usePalette();
+  const { grid, column, separator } = useTimeColumns("turns");
 
   const day = portDay(port, date);
   const turns = predictTides(port, day.fromMs, day.toMs).events;
   const heading = `${dates.withYear(date)} · ${hasTide(port) ? formatOffsetOver(port, day) : "No harmonic data"}`;
   const describe = ({ type, timeMs, height }: TideEvent) =>
-    [TURN_NAMES[type], format.time(timeMs), format.height(height), offsetIfRepeated(port, timeMs)]
+    [
+      TURN_NAMES[type] + separator + format.time(timeMs),
+      format.height(height),
+      offsetIfRepeated(port, timeMs),
+    ]
       .filter(Boolean)
       .join("\n");
 
@@ -44,19 +50,17 @@ export function NoteTides({ date }: { date: PlainDate }) {
         </Text>
         <Icon name="forward" size={20} />
       </Row>
-      <Row gap={4} style={styles.turns}>
+      <View style={grid}>
         {turns.map((turn) => (
-          <Text key={turn.timeMs} variant="label" tone={TIDE_TONES[turn.type]} style={styles.turn}>
+          <Text key={turn.timeMs} variant="label" tone={TIDE_TONES[turn.type]} style={column}>
             {describe(turn)}
           </Text>
         ))}
-      </Row>
+      </View>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { gap: 4, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
-  turns: { flexWrap: "wrap", rowGap: 10 },
-  turn: { flexGrow: 1 },
 });
