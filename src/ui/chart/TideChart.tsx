@@ -20,6 +20,9 @@ type Props = ChartSubject & {
   onRead?: (timeMs: number) => void;
 };
 
+// Points. A week's axis has a second line, and its crowded curve needs the depth.
+const WEEK_EXTRA_HEIGHT = 36;
+
 /** A chart that grows starts shorter, so that all of Home fits a phone. */
 export function useChartHeight(grows = false): number {
   return Math.round((grows ? 210 : 280) * labelScale(usePageMetrics().textScale));
@@ -29,7 +32,7 @@ export function useChartHeight(grows = false): number {
 export function TideChart(props: Props) {
   const { tides, extent, format, level, marked, grows, endsInSea, selection, onRead } = props;
   const { pageWidth, textScale } = usePageMetrics();
-  const minHeight = useChartHeight(grows);
+  const minHeight = useChartHeight(grows) + (extent === "week" ? WEEK_EXTRA_HEIGHT : 0);
   const overhang = pageWidth < MAX_PAGE_WIDTH ? GUTTER : 0;
 
   // A chart of fixed height knows its size, and so is drawn in its screen's first frame.
