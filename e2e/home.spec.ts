@@ -141,6 +141,29 @@ test("around a turn, Home says that it is now", async ({ app, page }) => {
   await expect(app.text("Low water now")).toBeHidden();
 });
 
+test.describe("with reduced motion", () => {
+  test.use({ contextOptions: { reducedMotion: "reduce" } });
+
+  test("a reading is on its turn as soon as the finger lifts", async ({ app, page }) => {
+    await app.start();
+    const curve = page.getByRole("slider");
+    const { width } = (await curve.boundingBox())!;
+    const finger = await fingerOn(curve);
+    await finger.press(0.3);
+    await finger.move(0.4);
+    await finger.move(14.53 / 24);
+    await expect(app.part("reading")).toContainText("14:24");
+
+    await app.holdClock();
+    await finger.lift();
+    await expect(app.button("Back to now")).toBeVisible();
+    await page.clock.runFor(32);
+
+    const dot = (await app.part("reading").getByTestId("dot").boundingBox())!;
+    expect(dot.x + dot.width / 2).toBeCloseTo((14.4 / 24) * width, 0);
+  });
+});
+
 test("a drag reads the curve and lands on a turn, and a forgotten reading gives way", async ({
   app,
   page,
@@ -148,9 +171,12 @@ test("a drag reads the curve and lands on a turn, and a forgotten reading gives 
   await app.start();
   const finger = await fingerOn(page.getByRole("slider"));
   await finger.press(0.3);
-  await finger.move(0.4);
+  await finger.move(0.45);
+  const halo = app.part("reading").getByTestId("dot");
+  await expect(halo).not.toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
   await finger.move(14.5 / 24);
   await expect(app.part("reading")).toHaveText("14:24 · −0.16 m");
+  await expect(halo, "over the low's label").toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
 
   await finger.lift();
   await expect(app.button("Back to now")).toBeVisible();

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { Text } from "../Text";
 import { RADIUS } from "../theme";
 import { usePalette } from "../Themed";
-import { clamp, type Interval, type Point } from "./layout/geometry";
+import { boxAround, clamp, collide, type Interval, type Point } from "./layout/geometry";
 import { EDGE_MARGIN, measureLines } from "./layout/label";
 import { PILL_LANE, type ChartLayout } from "./layout/layoutChart";
 import { uprightPieces } from "./layout/paths";
@@ -22,7 +22,7 @@ export function NowMarker({ layout, point, isNamed }: Props & { isNamed: boolean
   return (
     <View testID="now-marker" aria-hidden style={StyleSheet.absoluteFill}>
       {isNamed && <Stem layout={layout} point={point} left={point.x} />}
-      <Dot left={point.x} top={point.y} hasHalo={isNamed} />
+      <Dot left={point.x} top={point.y} hasHalo={isNamed && hasRoomForHalo(layout, point)} />
       {isNamed && <Pill text="Now" left={left} />}
     </View>
   );
@@ -62,7 +62,7 @@ export function ReadingMarker({ layout, point, text, progress, lane: [start, end
       <Animated.View style={[StyleSheet.absoluteFill, across]}>
         <Stem layout={layout} point={point} left={0} />
         <Animated.View style={[StyleSheet.absoluteFill, onCurve]}>
-          <Dot left={0} top={0} hasHalo />
+          <Dot left={0} top={0} hasHalo={hasRoomForHalo(layout, point)} />
         </Animated.View>
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, inLane]}>
@@ -90,6 +90,12 @@ function Stem({
   return [...pieces([top, y], text), ...pieces([y, bottom], quietOnSea)].map((piece, index) => (
     <View key={index} style={[styles.stem, piece]} />
   ));
+}
+
+/** Over a label, as at a high or a low, the halo would dim its figures. */
+function hasRoomForHalo({ labels }: ChartLayout, point: Point): boolean {
+  const halo = boxAround(point, HALO / 2);
+  return !labels.some((label) => collide(label, halo));
 }
 
 function Dot({ left, top, hasHalo }: { left: number; top: number; hasHalo: boolean }) {

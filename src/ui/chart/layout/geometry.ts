@@ -5,6 +5,10 @@ export type Interval = readonly [start: number, end: number];
 export const across = (box: Box): Interval => [box.left, box.left + box.width];
 export const down = (box: Box): Interval => [box.top, box.top + box.height];
 
+export function boxAround({ x, y }: Point, radius: number): Box {
+  return { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
+}
+
 export function clamp(value: number, min: number, max: number): number {
   "worklet";
   return Math.min(Math.max(value, min), max);

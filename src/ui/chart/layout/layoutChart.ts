@@ -2,7 +2,7 @@ import { mostExtreme } from "@/core/tides/engine";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import type { TideSpan, Turn, WaterLevel } from "@/core/tides/tideSpan";
 import { MINUTE_MS } from "@/core/time/span";
-import type { Box, Point } from "./geometry";
+import { boxAround } from "./geometry";
 import { gutterFor, heightScales, placeHeightScale } from "./heightAxis";
 import { labelScale, LINE_SPACING, SMALLEST_FONT } from "./label";
 import { levelOver, placeCrossingLabels, placeLevelTag, traceLevel } from "./levelMarks";
@@ -83,7 +83,8 @@ export function layoutChart(
       y: yAt(height),
     }));
     const turnLabels = placeTurnLabels(turns, plot, format);
-    const scale = placeHeightScale(scales, plot, [...turnLabels, ...dots.map(boxRoundDot)]);
+    const dotBoxes = dots.map((dot) => boxAround(dot, DOT_RADIUS));
+    const scale = placeHeightScale(scales, plot, [...turnLabels, ...dotBoxes]);
     return { plot, dots, scale, labels: [...turnLabels, ...(scale?.labels ?? [])] };
   }
 
@@ -124,14 +125,5 @@ export function layoutChart(
     timeAt: linearScale([left, width], [tides.fromMs, tides.toMs]),
     readingStepMs: extent.readingStepMs,
     strokeWidth: extent.strokeWidth,
-  };
-}
-
-function boxRoundDot({ x, y }: Point): Box {
-  return {
-    left: x - DOT_RADIUS,
-    top: y - DOT_RADIUS,
-    width: 2 * DOT_RADIUS,
-    height: 2 * DOT_RADIUS,
   };
 }
