@@ -33,7 +33,7 @@ test("at large text, a row sets out its highs and lows in words", async () => {
   await renderApp("/forecast", asPro);
 
   expect(screen.getAllByTestId("forecast-day")[4]).toHaveTextContent(
-    /High10:392.09Low17:32−0.46at dusk$/,
+    /High10:392.09Low17:32−0.46 at dusk$/,
   );
 });
 
