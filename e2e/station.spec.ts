@@ -76,7 +76,7 @@ test("a restored Hastings Pier shows no tide in Ports, and doesn't stand for Tei
   await restoreReleasedStations(app);
   await app.tap("Ports");
   await app.fill({ "Find a beach, town or harbour": "hastings" });
-  await expect(app.part("port")).toHaveAccessibleName(/^Hastings Pier, Has another harbour's tide/);
+  await expect(app.part("port")).toHaveAccessibleName(/^Hastings Pier, Another harbour's tide/);
 
   await app.fill({ "Find a beach, town or harbour": "teignmouth" });
   await app.tap("Teignmouth Pier, Close by");

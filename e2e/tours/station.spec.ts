@@ -22,6 +22,11 @@ tour("a station", { start: "pro" }, async (app, see) => {
 
 tour("corrections", { start: "pro" }, async (app, see) => {
   await restoreReleasedStations(app);
+  await app.tap("Ports");
+  await app.fill({ "Find a beach, town or harbour": "hastings pier" });
+  await see("ports-misnamed", app.text(/^Another harbour's tide/));
+  await app.tap("Back");
+
   await switchTo(app, "Hastings Pier");
   await see("home-misnamed", app.button("Use Hastings Pier's tides"));
   await app.tap(/^Teignmouth Pier gauge/);

@@ -9,7 +9,7 @@ export const CAUTIONS = [
     icon: "match",
     title: "The tides are sample data",
     detail:
-      "They are typically 10\u00a0minutes and 10\u00a0cm (4\u00a0inches) out, and in places over an hour or 40\u00a0cm. Enter verified constants before you rely on them.",
+      "Typically 10\u00a0min and 10\u00a0cm (4\u00a0in) out, and in places over an hour or 40\u00a0cm. Enter verified constants before relying on them.",
   },
   {
     icon: "weather",

@@ -93,7 +93,7 @@ export function PortSummary({ port, isActive, hasMenu, onActivate }: Props) {
 /** What a row says in place of a tide that it can't show, or that would mislead under its name. */
 function obstacleToTide(port: Port, source: Source): string | undefined {
   if (!hasTide(port)) return "No harmonic data";
-  return isMisnamed(port, source) ? "Has another harbour's tide. Tap to correct it." : undefined;
+  return isMisnamed(port, source) ? "Another harbour's tide. Tap to fix." : undefined;
 }
 
 // A damaged port must not break the list, which is the way to edit, delete or leave it.

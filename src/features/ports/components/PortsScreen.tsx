@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useDeferredValue, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { foldText } from "@/core/text/foldText";
 import { UpgradeButton } from "@/features/pro/components/Locked";
 import { MAX_PORTS } from "@/features/pro/limits";
@@ -14,6 +15,7 @@ import { Loaded } from "@/ui/Loaded";
 import { showToast } from "@/ui/overlays/Toasts";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
+import { RADIUS } from "@/ui/theme";
 import { usePortListActions } from "../hooks/usePortListActions";
 import { NEW_PORT_ID, type Port } from "../port";
 import { PORTS_FULL } from "../portActions";
@@ -74,7 +76,9 @@ export function PortsScreen() {
           header={
             ownMatches.length > 0 ? (
               <Section title="Your ports">
-                <CardList>{ownMatches.map(renderPort)}</CardList>
+                <View style={styles.rounded}>
+                  <CardList>{ownMatches.map(renderPort)}</CardList>
+                </View>
               </Section>
             ) : undefined
           }
@@ -99,3 +103,8 @@ function Footer({ isFull }: { isFull: boolean }) {
     isFull ? showToast(PORTS_FULL, "error") : router.navigate(`/ports/${NEW_PORT_ID}`);
   return <Button icon="add" label="Add custom port" onPress={add} />;
 }
+
+const styles = StyleSheet.create({
+  // The active row's fill would otherwise square the card's corners.
+  rounded: { borderRadius: RADIUS.card, overflow: "hidden" },
+});
