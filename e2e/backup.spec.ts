@@ -37,7 +37,7 @@ test("a backup carries ports and notes to a new phone, where Pro wakes the custo
   await phone.page.goto("/ports");
   await phone.tap("Solar Cove");
   await phone.tap("Buy Pro");
-  await expect(phone.button("Solar Cove")).toHaveAccessibleName(/ ft and falling$/);
+  await expect(phone.button("Solar Cove")).toHaveAccessibleName(/ ft, .*falling now$/);
   await phone.page.close();
 });
 
