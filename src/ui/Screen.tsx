@@ -60,7 +60,9 @@ export function Screen({ title, subtitle, action, footer, endsInSea, children }:
         )}
         {children}
         {footer ? (
-          <View style={[styles.footer, foot]}>{endsInSea ? <OnSea>{footer}</OnSea> : footer}</View>
+          <View style={[styles.footer, foot, endsInSea && styles.seamless]}>
+            {endsInSea ? <OnSea>{footer}</OnSea> : footer}
+          </View>
         ) : (
           <View style={{ height: insets.bottom }} />
         )}
@@ -73,4 +75,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", alignSelf: "center" },
   header: { minHeight: 64, paddingLeft: 4, paddingRight: 8, paddingVertical: 6 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+  // Half a pixel of rounding would show the page between the sea above and the sea here.
+  seamless: { marginTop: -1, paddingTop: 9 },
 });
