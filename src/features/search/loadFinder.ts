@@ -6,10 +6,10 @@ let searches: ReturnType<typeof createFinder> | undefined;
 
 /** Thousands of towns and stations, which no screen should pay for until its user searches. */
 export async function loadFinder() {
-  const [{ listStations, findStation, STATION_COUNT }, finder] = await Promise.all([
+  const [{ listStations, findStation }, finder] = await Promise.all([
     import("@/features/stations/catalogue"),
     import("./finder"),
   ]);
   searches ??= finder.createFinder(listStations());
-  return { ...searches, findStation, stationCount: STATION_COUNT };
+  return { ...searches, findStation };
 }

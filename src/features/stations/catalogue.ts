@@ -8,8 +8,6 @@ const former: Record<string, FormerFields[]> = generated.former;
 // The cast restores each one's kind, which JSON widens.
 const retired = generated.retired as Record<string, Retirement>;
 
-export const STATION_COUNT = rows.length;
-
 /** Every station, by name. Each call reads the whole catalogue, so keep the result. */
 export function listStations(): ListedStation[] {
   return rows.map((row) => readListing(row, areas));

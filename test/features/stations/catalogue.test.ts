@@ -4,13 +4,7 @@ import { standardOffset } from "@/core/time/zones";
 import { isEstimated } from "@/features/ports/port";
 import { portFieldsSchema } from "@/features/ports/portRules";
 import { creditFor, SEEDS } from "@/features/ports/seeds";
-import {
-  findRetirement,
-  findStation,
-  formerly,
-  listStations,
-  STATION_COUNT,
-} from "@/features/stations/catalogue";
+import { findRetirement, findStation, formerly, listStations } from "@/features/stations/catalogue";
 import { hasAlmostNoTide, hasRoughTimes } from "@/features/stations/station";
 import ledger from "../../../scripts/stations/ledger.generated.json";
 
@@ -28,7 +22,7 @@ function named(name, ...regions) {
 const m2Of = ({ constituents }) => constituents.find(({ name }) => name === "M2");
 
 test("the catalogue holds thousands of stations in over 100 countries", () => {
-  expect(STATION_COUNT).toBeGreaterThan(5400);
+  expect(listStations().length).toBeGreaterThan(5400);
   expect(new Set(stations.map(({ countryCode }) => countryCode)).size).toBeGreaterThan(100);
 });
 
@@ -64,7 +58,7 @@ describe("every station", () => {
   test("differs from every other in name or place", () => {
     const labels = stations.map(({ name, region, country }) => [name, region, country].join());
 
-    expect(new Set(labels).size).toBe(STATION_COUNT);
+    expect(new Set(labels).size).toBe(listStations().length);
   });
 
   test("has its name and region spelled out, and its country's one name", () => {
@@ -162,7 +156,7 @@ describe("ids that have been released", () => {
       return !(retirement?.reason ?? findStation(retirement?.stationId ?? id));
     };
 
-    expect(ledger.length).toBeGreaterThan(STATION_COUNT);
+    expect(ledger.length).toBeGreaterThan(listStations().length);
     expect(ledger.filter(isLost)).toEqual([]);
   });
 

@@ -1,11 +1,11 @@
 import { useLocales } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
-import { formatWhole } from "@/core/text/numbers";
 import { useAttempt } from "@/services/useStored";
 import { CardFlatList } from "@/ui/CardFlatList";
 import { Loaded } from "@/ui/Loaded";
 import { Placard } from "@/ui/Placard";
+import { ScrollBody } from "@/ui/ScrollBody";
 import { loadFinder, type Finder } from "../loadFinder";
 import type { Place } from "../place";
 import { readingsOf } from "../readings";
@@ -25,6 +25,20 @@ type Props = {
 export function PlaceResults({ isHidden, ...props }: Props & { isHidden?: boolean }) {
   const loading = useAttempt(loadFinder);
   if (isHidden) return null;
+  // The invitation doesn't wait for the search, which gets ready while the user starts to type.
+  if (readingsOf(props.query).length === 0) {
+    return (
+      <ScrollBody>
+        {props.header ?? (
+          <Placard
+            icon="search"
+            title="Thousands of stations"
+            message="Type a town, a harbour, a county or a position to see the nearest."
+          />
+        )}
+      </ScrollBody>
+    );
+  }
 
   return (
     <Loaded what="the places" from={loading}>
@@ -44,17 +58,6 @@ function Results({ finder, query, onPick, onMatch, header }: Props & { finder: F
     if (place.kind === "station") onPick(place.stationId);
     else setChoice({ query, place });
   }
-
-  const empty =
-    readingsOf(query).length > 0 ? (
-      <NothingFound />
-    ) : (
-      <Placard
-        icon="search"
-        title={`${formatWhole(finder.stationCount)} stations`}
-        message="Type a town, a harbour, a county or a position to see the nearest."
-      />
-    );
 
   return (
     <CardFlatList
@@ -82,7 +85,7 @@ function Results({ finder, query, onPick, onMatch, header }: Props & { finder: F
           onPress={() => choose(place)}
         />
       )}
-      empty={header ? undefined : empty}
+      empty={header ? undefined : <NothingFound />}
     />
   );
 }
