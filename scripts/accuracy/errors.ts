@@ -1,4 +1,4 @@
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import { DAY_MS } from "@/core/time/span";
 import { mean } from "@/features/editor/match/outcome";
 import { missesOf, type Model } from "../stations/tide/errors";
@@ -7,7 +7,7 @@ import { percentile } from "../support/percentile";
 type TypicalError = { minutes: number; centimetres: number };
 
 /** How far out a model is at each official turn, and how high it reads on average. */
-export function turnErrors(model: Model, official: readonly Turn[]) {
+export function turnErrors(model: Model, official: readonly TableTurn[]) {
   const weeks = groupsOf(official, ({ timeMs }) => Math.floor(timeMs / (7 * DAY_MS)));
   const { minutes, metres } = missesOf(model, [...weeks.values()]);
   return {

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { heightAt, type Harmonics } from "@/core/tides/engine";
 import { toMetres } from "@/core/tides/heights";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import { dateAt } from "@/core/time/portTime";
 import { DAY_MS, HOUR_MS, isWithin } from "@/core/time/span";
 import { reviewTable } from "@/features/editor/match/doubts";
@@ -30,7 +30,7 @@ const TIDES_IN_A_DAY = 4;
 const ONE_DAY_TARGET = { minutes: 12, centimetres: 9, percentOfDays: 85 };
 const PAIR_TARGET_METRES = 1;
 
-const SLIPS: Record<string, (tide: Turn) => Partial<Turn>> = {
+const SLIPS: Record<string, (tide: TableTurn) => Partial<TableTurn>> = {
   "10 ft too high": ({ height }) => ({ height: height + toMetres(10, "ft") }),
   "1 m too high": ({ height }) => ({ height: height + 1 }),
   "2 h late": ({ timeMs }) => ({ timeMs: timeMs + 2 * HOUR_MS }),
@@ -60,10 +60,10 @@ export function reportMatch(folder: string) {
   );
 }
 
-function reportGain(year: readonly Turn[]) {
+function reportGain(year: readonly TableTurn[]) {
   const days = daysOf(SAN_FRANCISCO, year);
   const errorOf = (port: Harmonics) => medianError(turnErrors(appModel(port), year));
-  function tryOn(pick: (day: Turn[]) => Turn[]) {
+  function tryOn(pick: (day: TableTurn[]) => TableTurn[]) {
     const errors = days
       .filter(isWhole)
       .map((day) => errorOf(fitToTable(SAN_FRANCISCO, pick(day)).harmonics));
@@ -90,7 +90,7 @@ function reportGain(year: readonly Turn[]) {
   );
 }
 
-function reportPairs(year: readonly Turn[]) {
+function reportPairs(year: readonly TableTurn[]) {
   const misses = year.slice(1).flatMap((tide, index) => {
     const { harmonics } = fitToTable(TACOMA, [year[index]!, tide]);
     const week = { fromMs: tide.timeMs, toMs: tide.timeMs + 7 * DAY_MS };
@@ -106,11 +106,11 @@ function reportPairs(year: readonly Turn[]) {
   );
 }
 
-function doubtRow(port: Station, tableName: string, table: readonly Turn[]) {
+function doubtRow(port: Station, tableName: string, table: readonly TableTurn[]) {
   const days = daysOf(port, table).filter((day) => day.length > 1);
   const reviews = days.map((day) => reviewTable(port, day));
   const caught = Object.entries(SLIPS).map(([name, slip]) => {
-    const isCaught = (tide: Turn, index: number, day: Turn[]) => {
+    const isCaught = (tide: TableTurn, index: number, day: TableTurn[]) => {
       const slipped = { ...tide, ...slip(tide) };
       return reviewTable(port, day.with(index, slipped)).doubts[0]?.tide === slipped;
     };
@@ -130,11 +130,11 @@ function doubtRow(port: Station, tableName: string, table: readonly Turn[]) {
   };
 }
 
-function daysOf(port: Station, table: readonly Turn[]): Turn[][] {
+function daysOf(port: Station, table: readonly TableTurn[]): TableTurn[][] {
   return [...groupsOf(table, ({ timeMs }) => dateAt(port, timeMs)).values()];
 }
 
-function isWhole(day: readonly Turn[]): boolean {
+function isWhole(day: readonly TableTurn[]): boolean {
   return day.length === TIDES_IN_A_DAY;
 }
 

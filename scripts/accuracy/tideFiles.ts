@@ -1,11 +1,11 @@
 import { z } from "zod";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import { instantCell, numberCell, readCsv } from "./csv";
 
 const heightRow = z.object({ time_utc: instantCell, height_m: numberCell });
 const turnRow = heightRow.extend({ type: z.enum(["high", "low"], "must be high or low") });
 
-export function readTurns(path: string): Turn[] {
+export function readTurns(path: string): TableTurn[] {
   return readCsv(path, turnRow).map((row) => ({
     type: row.type,
     timeMs: row.time_utc,

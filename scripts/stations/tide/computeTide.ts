@@ -3,7 +3,7 @@ import { Refusal } from "@/core/failures";
 import { roundTo } from "@/core/text/numbers";
 import { CONSTITUENT_NAMES, hasTide, predictTides, type Harmonics } from "@/core/tides/engine";
 import { roundHarmonics } from "@/core/tides/harmonics";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import type { StationQuality } from "@/features/stations/station";
 import { chartDatum, listedDatum } from "./datum";
 import { appModel, typicalError } from "./errors";
@@ -36,7 +36,7 @@ function publishedConstituents({ harmonic_constituents: published }: Gauge) {
   });
 }
 
-function subordinateTide(referenceTurns: Turn[][], offsets: Offsets) {
+function subordinateTide(referenceTurns: TableTurn[][], offsets: Offsets) {
   const turns = referenceTurns.map((run) => run.map((turn) => applyOffsets(turn, offsets)));
   const fitted = rate(fitToTurns(turns), "subordinate", turns);
   const { minutes, metres } = fitted.quality.error;
@@ -47,7 +47,7 @@ function subordinateTide(referenceTurns: Turn[][], offsets: Offsets) {
   return fitted;
 }
 
-function rate(harmonics: Harmonics, method: StationQuality["method"], truth: Turn[][]) {
+function rate(harmonics: Harmonics, method: StationQuality["method"], truth: TableTurn[][]) {
   const { minutes, metres } = typicalError(appModel(harmonics), truth);
   const { heights } = predictTides(harmonics, ...SAMPLE_MONTH).curve;
   const quality: StationQuality = {

@@ -5,13 +5,13 @@ import {
   REACH_HOURS,
   REACH_MS,
   type Difference,
-  type Turn,
+  type TableTurn,
 } from "@/core/tides/pairTurns";
 import type { Span } from "@/core/time/span";
 import { percentile } from "../../support/percentile";
 
 /** Anything that predicts highs and lows. */
-export type Model = (span: Span) => Turn[];
+export type Model = (span: Span) => TableTurn[];
 
 export function appModel(harmonics: Harmonics): Model {
   return ({ fromMs, toMs }) => predictTides(harmonics, fromMs, toMs).events;
@@ -21,7 +21,7 @@ export function appModel(harmonics: Harmonics): Model {
  * A model's miss at each true turn, where each run is some days' turns in order. A turn that the
  * model lacks counts as the whole reach out, and has no height to compare.
  */
-export function missesOf(model: Model, runs: readonly Turn[][]) {
+export function missesOf(model: Model, runs: readonly TableTurn[][]) {
   const misses = runs
     .filter((run) => run.length > 0)
     .flatMap((run) => {
@@ -39,7 +39,7 @@ export function missesOf(model: Model, runs: readonly Turn[][]) {
 }
 
 /** The median size of a model's misses. */
-export function typicalError(model: Model, runs: readonly Turn[][]): Difference {
+export function typicalError(model: Model, runs: readonly TableTurn[][]): Difference {
   const { minutes, metres } = missesOf(model, runs);
   return {
     minutes: percentile(minutes.map(Math.abs), 50),
@@ -48,6 +48,6 @@ export function typicalError(model: Model, runs: readonly Turn[][]): Difference 
 }
 
 /** Where the partners of a run's turns can lie. */
-export function spanAround(run: readonly Turn[]): Span {
+export function spanAround(run: readonly TableTurn[]): Span {
   return { fromMs: run[0]!.timeMs - REACH_MS, toMs: run.at(-1)!.timeMs + REACH_MS };
 }

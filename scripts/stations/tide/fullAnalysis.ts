@@ -1,6 +1,6 @@
 import type { Station as Gauge } from "@neaps/tide-database";
 import { createTidePredictor, type Extreme } from "@neaps/tide-predictor";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import { DAY_MS, type Span } from "@/core/time/span";
 import { devDependencies } from "../../../package.json";
 import { cached } from "./cache";
@@ -17,7 +17,7 @@ const CURVE_STEP_SECONDS = 100 * 60;
  * Each window's turns by all of a gauge's constituents and their nodal factors. They are half of a
  * build's work, and no rule changes them, so they are kept on disk.
  */
-export function sampleTurns(gauge: Gauge, z0: number): Turn[][] {
+export function sampleTurns(gauge: Gauge, z0: number): TableTurn[][] {
   const predictor = createTidePredictor(gauge.harmonic_constituents);
   const inputs = [devDependencies["@neaps/tide-predictor"], WINDOWS, gauge.harmonic_constituents];
   const windows = cached(inputs, () =>
@@ -34,7 +34,7 @@ export function sampleHeights(gauge: Gauge, z0: number) {
   ).map(({ time, level }) => ({ timeMs: time.getTime(), height: z0 + level }));
 }
 
-export function toTurn({ high, time, level }: Extreme): Turn {
+export function toTurn({ high, time, level }: Extreme): TableTurn {
   return { type: high ? "high" : "low", timeMs: time.getTime(), height: level };
 }
 

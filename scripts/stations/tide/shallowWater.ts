@@ -1,7 +1,7 @@
 import type { Station as Gauge } from "@neaps/tide-database";
 import type { Harmonics } from "@/core/tides/engine";
 import { fitHarmonics } from "@/core/tides/fit";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import { percentile } from "../../support/percentile";
 import { appModel, missesOf, typicalError } from "./errors";
 import { sampleHeights } from "./fullAnalysis";
@@ -22,7 +22,7 @@ const TURN_NOISE = { noise: 0.5, slopeNoise: 0.4 };
 export function refitShallowWater(
   gauge: Gauge,
   published: Harmonics,
-  runs: readonly Turn[][],
+  runs: readonly TableTurn[][],
 ): Harmonics | null {
   const lag = Math.max(steadyLag(published, runs, "high"), steadyLag(published, runs, "low"));
   if (lag <= WORTHWHILE_MINUTES) return null;
@@ -40,7 +40,11 @@ export function refitShallowWater(
 }
 
 /** How many minutes early or late a typical turn of one type is. */
-function steadyLag(harmonics: Harmonics, runs: readonly Turn[][], type: Turn["type"]): number {
+function steadyLag(
+  harmonics: Harmonics,
+  runs: readonly TableTurn[][],
+  type: TableTurn["type"],
+): number {
   const ofType = runs.map((run) => run.filter((turn) => turn.type === type));
   return Math.abs(percentile(missesOf(appModel(harmonics), ofType).minutes, 50));
 }

@@ -1,5 +1,11 @@
-import { ASTRONOMY, CONSTITUENT_NAMES, type Constituent, type Harmonics } from "./engine";
-import { angleAt } from "./engine/height";
+import {
+  angleAt,
+  ASTRONOMY,
+  CONSTITUENT_NAMES,
+  RADIANS_PER_DEGREE,
+  type Constituent,
+  type Harmonics,
+} from "./engine";
 import { roundHarmonics } from "./harmonics";
 import { solveLeastSquares, type Equation } from "./leastSquares";
 
@@ -17,8 +23,6 @@ type Prior = {
   constituents: readonly Constituent[];
   leeway: (constituent: Constituent) => number;
 };
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 // With a = A·cos g and b = A·sin g, h(t) = Z0 + Σ a·cos θ + b·sin θ, where θ = ω·t + V0.
 // That is linear in the unknowns, which run Z0, M2's a, M2's b, S2's a, and so on.

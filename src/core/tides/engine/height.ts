@@ -4,7 +4,7 @@ export type Trend = "rising" | "falling";
 
 const EPOCH_MS = Date.UTC(2000, 0, 1);
 const HOUR_MS = 3_600_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const TREND_LOOKAHEAD_MS = 5 * 60_000;
 
 /** How far a constituent turns in a length of time, in radians: ω·Δt. */

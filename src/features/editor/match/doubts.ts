@@ -1,10 +1,12 @@
 import type { Harmonics } from "@/core/tides/engine";
-import { partnerAmong, predictedPartner, REACH_MS, type Turn } from "@/core/tides/pairTurns";
+import { partnerAmong, predictedPartner, REACH_MS, type TableTurn } from "@/core/tides/pairTurns";
 import { fitToTable, missesAt, type TableFit } from "./fitToTable";
 
 /** A tide that looks mistyped. `expected` is where the other tides put it. */
-export type Doubt = { tide: Turn } & (
-  { about: "time" | "height"; expected: Turn } | { about: "type" } | { about: "repeat"; twin: Turn }
+export type Doubt = { tide: TableTurn } & (
+  | { about: "time" | "height"; expected: TableTurn }
+  | { about: "type" }
+  | { about: "repeat"; twin: TableTurn }
 );
 
 export type Review = {
@@ -19,7 +21,7 @@ const MOST_STRAIN_PER_TIDE = 12;
 const FEWEST_TO_BLAME_ONE = 3;
 
 /** Picks out the tides that disagree with the rest, one at a time and the worst first. */
-export function reviewTable(port: Harmonics, tides: readonly Turn[]): Review {
+export function reviewTable(port: Harmonics, tides: readonly TableTurn[]): Review {
   const whole = fitToTable(port, tides);
   const doubt = tides.length >= FEWEST_TO_BLAME_ONE && worstDoubt(port, tides, whole);
   if (!doubt) {
@@ -29,11 +31,15 @@ export function reviewTable(port: Harmonics, tides: readonly Turn[]): Review {
   return { ...rest, doubts: [doubt, ...rest.doubts] };
 }
 
-export function without(tides: readonly Turn[], tide: Turn): Turn[] {
+export function without(tides: readonly TableTurn[], tide: TableTurn): TableTurn[] {
   return tides.filter((other) => other !== tide);
 }
 
-function worstDoubt(port: Harmonics, tides: readonly Turn[], whole: TableFit): Doubt | undefined {
+function worstDoubt(
+  port: Harmonics,
+  tides: readonly TableTurn[],
+  whole: TableFit,
+): Doubt | undefined {
   const suspect = tides
     .map((tide) => ({
       tide,
@@ -60,7 +66,7 @@ function worstDoubt(port: Harmonics, tides: readonly Turn[], whole: TableFit): D
 }
 
 /** The same turn entered again, as when tomorrow's is typed under today's date. */
-function twinOf(tide: Turn, tides: readonly Turn[]): Turn | undefined {
+function twinOf(tide: TableTurn, tides: readonly TableTurn[]): TableTurn | undefined {
   const inOrder = [...tides].sort((first, second) => first.timeMs - second.timeMs);
   const place = inOrder.indexOf(tide);
   const neighbours = inOrder.filter((_, index) => Math.abs(index - place) === 1);

@@ -1,13 +1,14 @@
 import {
   ASTRONOMY,
   heightAt,
+  RADIANS_PER_DEGREE,
   type Constituent,
   type ConstituentName,
   type Harmonics,
 } from "@/core/tides/engine";
 import { fitHarmonics } from "@/core/tides/fit";
 import { solveLeastSquares } from "@/core/tides/leastSquares";
-import { predictedPartner, REACH_MS, type Turn } from "@/core/tides/pairTurns";
+import { predictedPartner, REACH_MS, type TableTurn } from "@/core/tides/pairTurns";
 import { HOUR_MS } from "@/core/time/span";
 
 export type TableFit = {
@@ -33,7 +34,6 @@ const NOISE = { shareOfSize: 0.07, metres: 0.02 };
 const HARDEST_SCALE_PULL = 3;
 const LEAST_SCALE = 0.1;
 const MAIN_CONSTITUENTS: ConstituentName[] = ["M2", "S2", "N2", "K1", "O1"];
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const M2_RADIAN_MS = HOUR_MS / (ASTRONOMY.M2.speedDegPerHour * RADIANS_PER_DEGREE);
 // Half a cycle. Any further, and the next tide is nearer.
 export const FURTHEST_SHIFT_MS = Math.PI * M2_RADIAN_MS;
@@ -42,7 +42,7 @@ export const FURTHEST_SHIFT_MS = Math.PI * M2_RADIAN_MS;
  * Fits a port to a few highs and lows. Its whole tide is shifted and scaled first, and then each
  * constant may give a little. What the tides can't show stays as the port has it.
  */
-export function fitToTable(port: Harmonics, tides: readonly Turn[]): TableFit {
+export function fitToTable(port: Harmonics, tides: readonly TableTurn[]): TableFit {
   const shiftMs = fitShift(port, tides);
   const scale = fitScale(port, tides, shiftMs);
   const constituents = port.constituents.map(({ name, amplitude, phaseDeg }) => ({
@@ -74,7 +74,7 @@ export function fitToTable(port: Harmonics, tides: readonly Turn[]): TableFit {
  * How far a curve is from turning as a tide does, all in metres. Time is judged by the slope, so
  * an hour at a flat turn counts no more than a few minutes at a sharp one.
  */
-export function missesAt(harmonics: Harmonics, tide: Turn) {
+export function missesAt(harmonics: Harmonics, tide: TableTurn) {
   const { height, slope, bend } = shapeAt(harmonics, tide.timeMs);
   return {
     height: Math.abs(height - tide.height),
@@ -84,7 +84,7 @@ export function missesAt(harmonics: Harmonics, tide: Turn) {
 }
 
 /** The mean difference in time, with each turn weighted by its curvature squared. */
-function fitShift(port: Harmonics, tides: readonly Turn[]): number {
+function fitShift(port: Harmonics, tides: readonly TableTurn[]): number {
   const noise = noiseOf(port.constituents);
   const equations = tides.flatMap((tide) => {
     const partner = predictedPartner(port, tide, FURTHEST_SHIFT_MS);
@@ -96,7 +96,7 @@ function fitShift(port: Harmonics, tides: readonly Turn[]): number {
 }
 
 /** The slope of the line through the table's heights against the port's. */
-function fitScale(port: Harmonics, tides: readonly Turn[], shiftMs: number): number {
+function fitScale(port: Harmonics, tides: readonly TableTurn[], shiftMs: number): number {
   const noise = noiseOf(port.constituents);
   const [scale] = solveLeastSquares([
     ...tides.map(({ timeMs, height }) => ({

@@ -1,6 +1,6 @@
 import { formatDecimal } from "@/core/text/numbers";
 import { UNIT_NAMES, type HeightUnit } from "@/core/tides/heights";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import type { TideFormat } from "@/core/tides/tideFormat";
 import { formatDuration } from "@/core/time/clockText";
 import { MINUTE_MS } from "@/core/time/span";
@@ -41,7 +41,11 @@ export function describeRise(metres: number, format: TideFormat): string {
   return size === format.height(0) ? NO_CHANGE : `${size} ${metres < 0 ? "lower" : "higher"}`;
 }
 
-export function doubtWarning(doubt: Doubt, tides: readonly Turn[], format: TideFormat): Warning {
+export function doubtWarning(
+  doubt: Doubt,
+  tides: readonly TableTurn[],
+  format: TideFormat,
+): Warning {
   const { type, timeMs, height } = doubt.tide;
   const name = tideName(tides.indexOf(doubt.tide));
   const time = format.time(timeMs);

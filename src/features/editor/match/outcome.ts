@@ -5,7 +5,7 @@ import {
   predictedPartner,
   REACH_MS,
   type Difference,
-  type Turn,
+  type TableTurn,
 } from "@/core/tides/pairTurns";
 import { DAY_MS } from "@/core/time/span";
 import { without } from "./doubts";
@@ -17,7 +17,7 @@ export type Outcome = {
   /** The new range over the old. */
   scale: number;
   /** How much later the highs and the lows now come. */
-  laterMs: Record<Turn["type"], number>;
+  laterMs: Record<TableTurn["type"], number>;
   /** A change that is too large for a nearby harbour. */
   oddity: "shift" | "range" | null;
   /** The mean miss at the tides, unless they are too few to tell. */
@@ -32,7 +32,7 @@ const TIDES_IN_A_DAY = 4;
 const WIDE_SPREAD_MS = 3.5 * DAY_MS;
 const SPRINGS_TO_SPRINGS_MS = 15 * DAY_MS;
 
-export function outcomeOf(port: Harmonics, tides: readonly Turn[]): Outcome {
+export function outcomeOf(port: Harmonics, tides: readonly TableTurn[]): Outcome {
   const fit = fitToTable(port, tides);
   const scale = overallAmplitude(fit.harmonics) / overallAmplitude(port);
   const times = tides.map(({ timeMs }) => timeMs);
@@ -62,7 +62,7 @@ function delays(port: Harmonics, { harmonics, shiftMs }: TableFit, fromMs: numbe
   const shifted = turnsOf(port).map((turn) => ({ ...turn, timeMs: turn.timeMs + shiftMs }));
   const matched = turnsOf(harmonics);
 
-  function delayOf(type: Turn["type"]) {
+  function delayOf(type: TableTurn["type"]) {
     const furtherMs = shifted.flatMap((turn) => {
       const partner = turn.type === type && partnerAmong(matched, turn);
       return partner ? partner.timeMs - turn.timeMs : [];
@@ -73,7 +73,7 @@ function delays(port: Harmonics, { harmonics, shiftMs }: TableFit, fromMs: numbe
 }
 
 /** A fit flatters the tides that made it, so each is tried on a fit made from the others. */
-function trialOf(port: Harmonics, tides: readonly Turn[]): Outcome["trial"] {
+function trialOf(port: Harmonics, tides: readonly TableTurn[]): Outcome["trial"] {
   const misses = tides.flatMap((tide) => {
     const [before, after] = [port, fitToTable(port, without(tides, tide)).harmonics].map(
       (harmonics) => predictedPartner(harmonics, tide, FURTHEST_SHIFT_MS),

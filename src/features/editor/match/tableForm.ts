@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 import type { HeightUnit } from "@/core/tides/heights";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import type { HourStyle } from "@/core/time/clockText";
 import { couldBeEitherHalf, parseTimeOfDay } from "@/core/time/parseTime";
 import { instantAt, type PortClock } from "@/core/time/portTime";
@@ -34,7 +34,7 @@ export function tableFormSchema(port: PortClock, hourStyle: HourStyle) {
     .transform(({ clock, unit, tides }) => ({
       clock: clocks[clock],
       unit,
-      tides: tides.map(({ type, date, time, height }): Turn => ({
+      tides: tides.map(({ type, date, time, height }): TableTurn => ({
         type,
         height,
         timeMs: instantAt(clocks[clock], date, time),

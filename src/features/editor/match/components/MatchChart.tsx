@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { predictTides, type Harmonics } from "@/core/tides/engine";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import type { Span } from "@/core/time/span";
 import type { Point } from "@/ui/chart/layout/geometry";
 import { polyline } from "@/ui/chart/layout/paths";
@@ -11,9 +11,9 @@ import { usePalette } from "@/ui/Themed";
 
 /** A table's tides, and the port before and after it was matched to them. */
 export type Comparison = {
-  tides: readonly Turn[];
+  tides: readonly TableTurn[];
   /** The tides that were left out of the match. */
-  dropped: readonly Turn[];
+  dropped: readonly TableTurn[];
   before: Harmonics;
   after: Harmonics;
 };

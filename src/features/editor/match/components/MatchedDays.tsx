@@ -1,5 +1,5 @@
 import { Fragment } from "react";
-import { predictedPartner, type Turn } from "@/core/tides/pairTurns";
+import { predictedPartner, type TableTurn } from "@/core/tides/pairTurns";
 import { TIDE_TONES, TURN_NAMES, type TideFormat } from "@/core/tides/tideFormat";
 import { formatOffsetOver } from "@/core/time/clockText";
 import { dateAt, portDay } from "@/core/time/portTime";
@@ -52,7 +52,7 @@ export function MatchedDays({ format, ...comparison }: Props) {
   });
 }
 
-function TideRow({ tide, dropped, before, after, format }: Props & { tide: Turn }) {
+function TideRow({ tide, dropped, before, after, format }: Props & { tide: TableTurn }) {
   const title = TURN_NAMES[tide.type] + (dropped.includes(tide) ? ", left out" : "");
   const date = dateAt(format.clock, tide.timeMs);
   const turns = {

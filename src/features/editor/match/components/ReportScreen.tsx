@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import type { Turn } from "@/core/tides/pairTurns";
+import type { TableTurn } from "@/core/tides/pairTurns";
 import { createTideFormat } from "@/core/tides/tideFormat";
 import { WarningCard } from "@/features/stations/components/WarningCard";
 import { Button } from "@/ui/Button";
@@ -35,7 +35,7 @@ function Report({ table: { tides, clock, unit } }: { table: ParsedTable }) {
   const { site, apply } = useMatch();
   const confirm = useConfirm();
   const format = createTideFormat(clock, unit, useHourStyle());
-  const [kept, setKept] = useState<Turn[]>([]);
+  const [kept, setKept] = useState<TableTurn[]>([]);
 
   const review = reviewTable(site, tides);
   const dropped = review.doubts.map(({ tide }) => tide).filter((tide) => !kept.includes(tide));
