@@ -95,7 +95,7 @@ test("a free user's far-off station is named on Upgrade, and buying goes on to m
 test("punctuation alone matches none of the user's ports", async ({ app }) => {
   await app.start({ link: "/ports" });
   await app.fill({ [SEARCH]: "?" });
-  await expect(app.heading(/^[\d,]+ stations$/)).toBeVisible();
+  await expect(app.heading("Thousands of stations")).toBeVisible();
   await expect(app.part("port")).toHaveCount(0);
 });
 
