@@ -7,7 +7,8 @@ import {
   METHODS,
   type CatalogueStation,
 } from "@/features/stations/station";
-import { formatError, formatSpread, groupsOf, isWithinTarget, medianError } from "./errors";
+import { groupsOf } from "../support/groupsOf";
+import { formatError, formatSpread, isWithinTarget, medianError } from "./errors";
 import { printTable, printTarget } from "./report";
 
 const SUBORDINATE_TARGET = { minutes: 8, centimetres: 7 };

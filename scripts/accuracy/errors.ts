@@ -2,6 +2,7 @@ import type { TableTurn } from "@/core/tides/pairTurns";
 import { DAY_MS } from "@/core/time/span";
 import { mean } from "@/features/editor/match/outcome";
 import { missesOf, type Model } from "../stations/tide/errors";
+import { groupsOf } from "../support/groupsOf";
 import { percentile } from "../support/percentile";
 
 type TypicalError = { minutes: number; centimetres: number };
@@ -45,10 +46,4 @@ export function formatError({ minutes, centimetres }: TypicalError): string {
 /** The median and the 95th percentile, as "7.8 / 21.6". */
 export function formatSpread(errors: readonly number[]): string {
   return [50, 95].map((percent) => percentile(errors, percent).toFixed(1)).join(" / ");
-}
-
-export function groupsOf<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
-  const groups = new Map(items.map((item): [Key, Item[]] => [keyOf(item), []]));
-  for (const item of items) groups.get(keyOf(item))!.push(item);
-  return groups;
 }

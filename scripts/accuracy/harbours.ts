@@ -3,15 +3,16 @@ import { join } from "node:path";
 import { allStations } from "@neaps/tide-database";
 import { useStation as neapsPredictor, type Station as NeapsStation } from "@neaps/tide-predictor";
 import { z } from "zod";
-import { distanceKm } from "@/core/geo";
 import { formatDecimal } from "@/core/text/numbers";
 import { DAY_MS } from "@/core/time/span";
 import { findStation, listStations } from "@/features/stations/catalogue";
 import type { CatalogueStation } from "@/features/stations/station";
+import { nearby } from "../stations/nearby";
 import { appModel, type Model } from "../stations/tide/errors";
 import { toTurn } from "../stations/tide/fullAnalysis";
+import { groupsOf } from "../support/groupsOf";
 import { requirePath } from "./csv";
-import { formatError, groupsOf, medianError, medianOver, turnErrors } from "./errors";
+import { formatError, medianError, medianOver, turnErrors } from "./errors";
 import { printTable, printTarget } from "./report";
 import { readTurns } from "./tideFiles";
 
@@ -28,6 +29,7 @@ const harbourRule = z.object({
 type Harbour = z.infer<typeof harbourRule>;
 type Result = ReturnType<typeof judge>;
 
+const STATIONS = listStations();
 const SAME_HARBOUR_KM = 3;
 const GAUGE_ZERO_TARGET = { centimetres: 10, biasCentimetres: 15 };
 const SHALLOW_WATER_TARGET = { names: ["Portsmouth", "Cuxhaven"], minutes: 16 };
@@ -64,9 +66,7 @@ export function reportHarbours(folder: string) {
 
 /** The table's own gauge if that is shipped, or else the nearest station in the harbour. */
 function stationAt(harbour: Harbour): CatalogueStation | undefined {
-  const [nearest] = listStations()
-    .filter((station) => distanceKm(harbour, station) <= SAME_HARBOUR_KM)
-    .sort((first, second) => distanceKm(harbour, first) - distanceKm(harbour, second));
+  const [nearest] = nearby(harbour, STATIONS, SAME_HARBOUR_KM);
   return findStation(harbour.stationId ?? "") ?? (nearest && findStation(nearest.stationId));
 }
 

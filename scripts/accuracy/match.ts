@@ -10,14 +10,8 @@ import { outcomeOf } from "@/features/editor/match/outcome";
 import type { Station } from "@/features/ports/port";
 import { findStation } from "@/features/stations/catalogue";
 import { appModel } from "../stations/tide/errors";
-import {
-  formatError,
-  groupsOf,
-  isWithinTarget,
-  medianError,
-  medianOver,
-  turnErrors,
-} from "./errors";
+import { groupsOf } from "../support/groupsOf";
+import { formatError, isWithinTarget, medianError, medianOver, turnErrors } from "./errors";
 import { printTable, printTarget } from "./report";
 import { readTurns } from "./tideFiles";
 

@@ -1,8 +1,6 @@
-import { writeFileSync } from "node:fs";
 import moment from "moment-timezone";
 import { HISTORY_SPAN, packHistory, type Spell } from "@/core/time/zoneHistory";
-
-const OUTPUT = "src/core/time/zoneRules.generated.json";
+import { writeGenerated } from "../support/writeGenerated";
 
 const zones = moment.tz.names().map((name) => moment.tz.zone(name)!);
 
@@ -56,12 +54,9 @@ function findLatestChanges() {
   );
 }
 
-const rules = {
-  generated: "By `npm run build:zones`. Do not edit.",
+writeGenerated("build:zones", "src/core/time/zoneRules.generated.json", {
   version: moment.tz.dataVersion,
   latestChanges: findLatestChanges(),
   histories: buildHistories(),
-};
-const text = `${JSON.stringify(rules, null, 1)}\n`;
-writeFileSync(new URL(`../../${OUTPUT}`, import.meta.url), text);
-console.log(`${OUTPUT}: ${zones.length} zones, ${Math.ceil(Buffer.byteLength(text) / 1000)} KB`);
+});
+console.log(`${zones.length} zones`);

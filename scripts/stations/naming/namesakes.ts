@@ -1,6 +1,7 @@
 import { bearingDeg, compassPoint } from "@/core/geo";
 import { foldText } from "@/core/text/foldText";
 import { NAME_LIMIT } from "@/features/ports/portRules";
+import { groupsOf } from "../../support/groupsOf";
 import type { Candidate } from "../candidates";
 import { isFromTicon } from "../gauges";
 import { nearby } from "../nearby";
@@ -14,13 +15,7 @@ const STRAY_KM = 60;
  * one harbour keep their shared name, for the audit to find.
  */
 export function tellApart(stations: readonly Candidate[]): Candidate[] {
-  const groups = new Map<string, Candidate[]>();
-  for (const station of stations) {
-    const label = labelOf(station);
-    groups.set(label, [...(groups.get(label) ?? []), station]);
-  }
-
-  return [...groups.values()].flatMap((group) =>
+  return [...groupsOf(stations, labelOf).values()].flatMap((group) =>
     group.map((station) => {
       const namesakes = group.filter((other) => other !== station);
       const isDistinct = namesakes.length > 0 && !mayBeListedTwice(station, namesakes);
